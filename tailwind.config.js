@@ -1,0 +1,20 @@
+const { light } = require('./src/shared/ui/palettes.json');
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: [
+    './App.tsx',
+    './src/**/*.tsx',
+    './desktop/**/*.tsx',
+    '!./src/**/tests/**',
+  ],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    extend: {
+      colors: Object.fromEntries(
+        Object.keys(light).map(role => [role, `var(--${role})`]),
+      ),
+    },
+  },
+};

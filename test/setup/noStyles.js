@@ -1,0 +1,1 @@
+// Jest draws nothing, so it needs no style sheet.
