@@ -1,0 +1,114 @@
+import type { Follow, LineItem, Measurement, Sheet } from '../entities';
+import { plainUnit, unitOf, type UnitSystem } from '../units/units';
+import { less } from './convert';
+import { resized, stageOf, type Line, type Piece, type Stage } from './Line';
+import { doorwaysOf, perimeterOf, sizeOf } from './measure';
+
+/** What the pipeline needs to know around an item. */
+export interface Surroundings {
+  readonly system: UnitSystem;
+  measurementsOf(itemId: string): readonly Measurement[];
+  sheet(sheetId: string): Sheet | undefined;
+  leader(itemId: string): Line | undefined;
+}
+
+function ownPieces(item: LineItem, around: Surroundings): Piece[] {
+  const measurements = around.measurementsOf(item.id);
+  const cutOuts = new Map<string, Measurement[]>();
+  for (const hole of measurements) {
+    if (hole.cutsOutOf) {
+      cutOuts.set(hole.cutsOutOf, [
+        ...(cutOuts.get(hole.cutsOutOf) ?? []),
+        hole,
+      ]);
+    }
+  }
+  return measurements
+    .filter(measurement => !measurement.cutsOutOf)
+    .map(measurement => {
+      const sheet = measurement.sheetId
+        ? around.sheet(measurement.sheetId)
+        : undefined;
+      const size = sizeOf(measurement, sheet, cutOuts.get(measurement.id));
+      return {
+        measurement,
+        sheet,
+        repeats: measurement.repeats * (sheet?.repeats ?? 1),
+        size,
+      };
+    });
+}
+
+/** What a follower gets from its leader, or null when the leader has no such thing. */
+export function takenFrom(
+  leader: Line,
+  takes: Follow['takes'],
+  system: UnitSystem,
+): Stage | null {
+  const { source } = leader;
+  const { dimension } = unitOf(source.unit);
+  switch (takes) {
+    case 'measured':
+      return source;
+    case 'converted':
+      return leader.result;
+    case 'count':
+      return dimension === 'count'
+        ? source
+        : resized(source, 'EA', piece => Number(piece.size > 0));
+    default:
+      return dimension === 'area'
+        ? resized(
+            source,
+            plainUnit('length', system),
+            ({ measurement, sheet }) =>
+              less(
+                perimeterOf(measurement, sheet),
+                takes === 'base' ? doorwaysOf(measurement, sheet) : 0,
+              ),
+          )
+        : null;
+  }
+}
+
+/** An item's own measurements, and what it takes from those it follows. */
+export function sourceOf(
+  item: LineItem,
+  around: Surroundings,
+  problems: Set<string>,
+): Stage {
+  const own = stageOf(
+    ownPieces(item, around),
+    plainUnit(item.kind, around.system),
+  );
+  const stages = own.pieces.length > 0 ? [own] : [];
+  for (const { itemId, takes } of item.follows) {
+    const leader = around.leader(itemId);
+    const taken = leader && takenFrom(leader, takes, around.system);
+    if (
+      !taken ||
+      unitOf(taken.unit).dimension !==
+        unitOf((stages[0] ?? taken).unit).dimension
+    ) {
+      problems.add(
+        `cannot follow ${leader?.item.name ?? 'an item that is gone'}`,
+      );
+      continue;
+    }
+    if (
+      (takes === 'perimeter' || takes === 'base') &&
+      taken.pieces.some(piece => piece.measurement.typed?.type === 'amount')
+    ) {
+      problems.add(
+        `gets no perimeter from an area of ${leader.item.name} typed without its sides`,
+      );
+    }
+    stages.push(taken);
+  }
+  return stages.length > 1
+    ? stageOf(
+        stages.flatMap(stage => stage.pieces),
+        stages[0].unit,
+      )
+    : (stages[0] ?? own);
+}
