@@ -1,0 +1,12 @@
+import { token } from '../token';
+
+/** Paths under `assets/`. */
+export type AssetName =
+  'demo/demo-house.pdf' | 'fonts/Inter-Regular.ttf' | 'fonts/Inter-Bold.ttf';
+
+/** Files that ship with the app. */
+export interface BundledAssets {
+  read(name: AssetName): Promise<Uint8Array>;
+}
+
+export const BUNDLED_ASSETS = token<BundledAssets>('BundledAssets');

@@ -1,0 +1,9 @@
+import { token } from '../token';
+import type { OutsideFile } from './FileStore';
+
+/** Files dropped on the window, or opened from another app. Any that came before the first listener wait for it. */
+export interface IncomingFiles {
+  subscribe(listener: (files: OutsideFile[]) => void): () => void;
+}
+
+export const INCOMING_FILES = token<IncomingFiles>('IncomingFiles');
