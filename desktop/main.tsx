@@ -1,0 +1,10 @@
+import { createRoot } from 'react-dom/client';
+import App from '../App';
+import './page.css';
+
+createRoot(document.getElementById('root')!).render(
+  <App
+    openPorts={() => Promise.reject(new Error('No adapters are wired.'))}
+    basePath={location.pathname}
+  />,
+);

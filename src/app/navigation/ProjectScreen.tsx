@@ -1,0 +1,33 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { BidScreen } from '../../features/bid';
+import { SheetsScreen } from '../../features/sheets';
+import { TakeoffScreen } from '../../features/takeoff';
+import type { ProjectTabs } from '../../shared/ui/routes';
+import { useIsWide } from '../../shared/ui/theme';
+import { ProjectTabBar } from './ProjectTabBar';
+import { gated } from './ScreenGate';
+
+const Tabs = createBottomTabNavigator<ProjectTabs>();
+
+const tabBar = (props: BottomTabBarProps) => <ProjectTabBar {...props} />;
+
+export function ProjectScreen() {
+  return (
+    <Tabs.Navigator
+      tabBar={tabBar}
+      screenLayout={gated}
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: useIsWide() ? 'left' : 'bottom',
+      }}
+    >
+      <Tabs.Screen name="Sheets" component={SheetsScreen} />
+      <Tabs.Screen name="Takeoff" component={TakeoffScreen} />
+      <Tabs.Screen name="Bid" component={BidScreen} />
+    </Tabs.Navigator>
+  );
+}

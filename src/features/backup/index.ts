@@ -1,0 +1,1 @@
+export { ARCHIVER, type Archiver } from './application/Archiver';

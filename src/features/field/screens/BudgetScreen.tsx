@@ -1,0 +1,9 @@
+import { Page, TopBar } from '../../../shared/ui/kit';
+
+export default function BudgetScreen() {
+  return (
+    <Page>
+      <TopBar title="Budget" />
+    </Page>
+  );
+}

@@ -1,0 +1,9 @@
+import { Page, TopBar } from '../../../shared/ui/kit';
+
+export default function FieldScreen() {
+  return (
+    <Page>
+      <TopBar title="Field" />
+    </Page>
+  );
+}

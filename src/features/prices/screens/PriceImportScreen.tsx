@@ -1,0 +1,9 @@
+import { Page, TopBar } from '../../../shared/ui/kit';
+
+export default function PriceImportScreen() {
+  return (
+    <Page>
+      <TopBar title="PriceImport" />
+    </Page>
+  );
+}

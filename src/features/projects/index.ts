@@ -1,0 +1,3 @@
+import { lazy } from 'react';
+
+export const StartScreen = lazy(() => import('./screens/StartScreen'));

@@ -1,0 +1,9 @@
+import { Page, TopBar } from '../../../shared/ui/kit';
+
+export default function StartScreen() {
+  return (
+    <Page>
+      <TopBar title="Start" />
+    </Page>
+  );
+}

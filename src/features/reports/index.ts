@@ -1,0 +1,4 @@
+import { lazy } from 'react';
+
+export const ProposalScreen = lazy(() => import('./screens/ProposalScreen'));
+export { PRINTER, type Printer } from './application/Printer';

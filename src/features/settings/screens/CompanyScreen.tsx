@@ -1,0 +1,9 @@
+import { Page, TopBar } from '../../../shared/ui/kit';
+
+export default function CompanyScreen() {
+  return (
+    <Page>
+      <TopBar title="Company" />
+    </Page>
+  );
+}

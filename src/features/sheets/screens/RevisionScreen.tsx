@@ -1,0 +1,9 @@
+import { Page, TopBar } from '../../../shared/ui/kit';
+
+export default function RevisionScreen() {
+  return (
+    <Page>
+      <TopBar title="Revision" />
+    </Page>
+  );
+}

@@ -1,0 +1,4 @@
+import { lazy } from 'react';
+
+export const TakeoffScreen = lazy(() => import('./screens/TakeoffScreen'));
+export const ItemScreen = lazy(() => import('./screens/ItemScreen'));

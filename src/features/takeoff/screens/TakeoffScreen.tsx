@@ -1,0 +1,9 @@
+import { Page, TopBar } from '../../../shared/ui/kit';
+
+export default function TakeoffScreen() {
+  return (
+    <Page>
+      <TopBar title="Takeoff" />
+    </Page>
+  );
+}

@@ -1,0 +1,13 @@
+/** Every key of the query cache, with what makes it out of date. Edits never live there. */
+export const CACHED = {
+  /** Whenever Start comes into view, and after a project is renamed, copied, restored or deleted. */
+  recentWork: ['recentWork'],
+  /** After an own kit is saved or deleted, and after a restore. */
+  ownKits: ['ownKits'],
+  /** After a price or a link is saved, imported or deleted, and after a restore. */
+  prices: ['prices'],
+  /** Set together with the stored value. */
+  preference: (key: string) => ['preference', key],
+  /** Never: a stored picture does not change under its path. */
+  storedPicture: (path: string) => ['storedPicture', path],
+} as const;

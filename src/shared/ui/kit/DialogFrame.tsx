@@ -1,0 +1,118 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Themed } from '../theme';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { touches } from './touches';
+
+export interface DialogProps extends PropsWithChildren {
+  title: string;
+  onClose(): void;
+  /** Buttons that stay in view below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** `rows` run edge to edge; a `list` scrolls by itself in a tall dialog. */
+  content?: 'form' | 'rows' | 'list';
+}
+
+export function Scrim({ onPress }: { onPress?(): void }) {
+  return (
+    <View
+      className="absolute inset-0 bg-black/50"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+    />
+  );
+}
+
+export function DialogHeading({
+  title,
+  onClose,
+  children,
+}: PropsWithChildren<Pick<DialogProps, 'title' | 'onClose'>>) {
+  return (
+    <View className="flex-row items-center py-2 pl-4 pr-2">
+      <Text
+        variant="heading"
+        role="heading"
+        className="flex-1 py-2"
+        numberOfLines={3}
+      >
+        {title}
+      </Text>
+      {children}
+      <IconButton label="Close" icon={X} tone="soft" onPress={onClose} />
+    </View>
+  );
+}
+
+/** A bottom sheet on a phone, and a centred dialog where there is room. */
+export function DialogFrame({
+  title,
+  onClose,
+  footer,
+  content = 'form',
+  children,
+  above,
+}: DialogProps & { above?: ReactNode }) {
+  const isCentred = useWindowDimensions().width >= 600;
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <Themed>
+        {/* A stray tap beside a form must not throw away what was typed in it. */}
+        <Scrim onPress={footer ? undefined : onClose} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[touches.childrenOnly, { flex: 1 }]}
+        >
+          <View
+            className={`flex-1 items-center ${isCentred ? 'justify-center pb-3' : 'justify-end'}`}
+            style={[touches.childrenOnly, { paddingTop: insets.top + 12 }]}
+          >
+            <View
+              className={`w-full shrink overflow-hidden border-line bg-card ${isCentred ? 'max-w-lg rounded-2xl border' : 'rounded-t-2xl border-t'} ${content === 'list' ? 'h-[640px]' : ''}`}
+              style={{ paddingBottom: isCentred ? 0 : insets.bottom }}
+            >
+              <DialogHeading title={title} onClose={onClose} />
+              {content === 'list' ? (
+                <View className="flex-1">{children}</View>
+              ) : (
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  className="shrink grow-0"
+                >
+                  <View
+                    className={content === 'form' ? 'gap-4 px-4 pb-4' : 'pb-2'}
+                  >
+                    {children}
+                  </View>
+                </ScrollView>
+              )}
+              {footer && (
+                <View className="flex-row flex-wrap justify-end gap-3 border-t border-line p-4">
+                  {footer}
+                </View>
+              )}
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+        {above}
+      </Themed>
+    </Modal>
+  );
+}

@@ -1,0 +1,103 @@
+import { useState, type PropsWithChildren, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { usePalette } from '../theme';
+import { Icon, type Glyph } from './Icon';
+import { Text, typeface } from './Text';
+
+export interface LabelProps {
+  /** Also the control's accessible name. */
+  label: string;
+  /** For a control whose row or column already says what it is. */
+  hideLabel?: boolean;
+  problem?: string | null;
+  hint?: string | null;
+  className?: string;
+}
+
+export function Labelled({
+  label,
+  hideLabel,
+  problem,
+  hint,
+  className = '',
+  children,
+}: PropsWithChildren<LabelProps>) {
+  return (
+    <View className={`gap-1 ${className}`}>
+      {!hideLabel && <Text weight="medium">{label}</Text>}
+      {children}
+      {problem || hint ? (
+        <Text
+          variant="caption"
+          tone={problem ? 'danger' : 'soft'}
+          role={problem ? 'alert' : undefined}
+        >
+          {problem || hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export interface FieldProps extends LabelProps, TextInputProps {
+  icon?: Glyph;
+  prefix?: string;
+  suffix?: string;
+  alignRight?: boolean;
+  /** Shorter than a thumb needs, for table cells under a mouse. */
+  dense?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  problem,
+  hint,
+  className,
+  icon,
+  prefix,
+  suffix,
+  alignRight,
+  dense,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps) {
+  const [hasFocus, setFocus] = useState(false);
+  const palette = usePalette();
+  const border = problem
+    ? 'border-danger'
+    : hasFocus
+      ? 'border-primary'
+      : 'border-field-line';
+  return (
+    <Labelled {...{ label, hideLabel, problem, hint, className }}>
+      <View
+        className={`flex-row items-center gap-1.5 border bg-card ${dense ? 'rounded-lg px-2' : 'rounded-xl px-3'} ${border}`}
+      >
+        {icon && <Icon glyph={icon} tone="soft" size={18} />}
+        {prefix ? <Text tone="soft">{prefix}</Text> : null}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.soft}
+          maxFontSizeMultiplier={2}
+          disableFullscreenUI
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={`w-0 flex-1 px-0 text-base text-ink ${input.multiline ? 'min-h-24 py-2.5' : dense ? 'min-h-9 py-0' : 'min-h-11 py-0'} ${alignRight ? 'text-right' : ''}`}
+          style={alignRight ? typeface.figures : typeface.words}
+          onFocus={event => {
+            setFocus(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocus(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {suffix ? <Text tone="soft">{suffix}</Text> : null}
+      </View>
+    </Labelled>
+  );
+}
