@@ -1,0 +1,15 @@
+/**
+ * A long analysis, written so that it can be paused. It yields at least every millisecond or so of
+ * desktop time (phones run some twenty times slower), with the share done when it knows it.
+ */
+export type Work<Result> = Generator<number | void, Result, void>;
+
+/** Runs work to its end without a pause. */
+export function finish<Result>(work: Work<Result>): Result {
+  for (;;) {
+    const step = work.next();
+    if (step.done) {
+      return step.value;
+    }
+  }
+}
