@@ -1,4 +1,5 @@
 import { ARCHIVER } from '../../features/backup';
+import { BACKGROUND_WORK } from '../../features/reading';
 import { PRINTER } from '../../features/reports';
 import { BUNDLED_ASSETS } from '../../shared/application/ports/BundledAssets';
 import { DEVICE_REGION } from '../../shared/application/ports/DeviceRegion';
@@ -22,6 +23,7 @@ export const PORT_TOKENS = {
   sharer: SHARER,
   archiver: ARCHIVER,
   region: DEVICE_REGION,
+  background: BACKGROUND_WORK,
 };
 
 /** All that an entry hands to the app. The database has no token: it is reached through the save queue. */

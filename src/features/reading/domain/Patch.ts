@@ -9,4 +9,3 @@ export interface Patch {
   /** Image pixels to a sheet pixel. */
   readonly zoom: number;
 }
-

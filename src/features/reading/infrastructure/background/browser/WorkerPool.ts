@@ -10,7 +10,10 @@ import type {
 import type { Analyst } from './analysis.worker';
 
 /** One core is left to the screen and one to the plan renderer. */
-const MOST_WORKERS = Math.max(1, Math.min(3, navigator.hardwareConcurrency - 2));
+const MOST_WORKERS = Math.max(
+  1,
+  Math.min(3, navigator.hardwareConcurrency - 2),
+);
 
 interface Hand {
   readonly analyst: Remote<Analyst>;

@@ -1,0 +1,1 @@
+export { BACKGROUND_WORK } from './application/BackgroundWork';
