@@ -22,14 +22,19 @@ const analyst = {
   async run(
     id: number,
     name: AnalysisName,
-    input: InputOf<AnalysisName>,
+    input: unknown,
     onProgress?: (share: number) => void,
   ): Promise<unknown> {
     const control = new AbortController();
     running.set(id, control);
     try {
       const options = { signal: control.signal, onProgress };
-      return await runInSlices(name, input, options, letMessagesIn);
+      return await runInSlices(
+        name,
+        input as InputOf<AnalysisName>,
+        options,
+        letMessagesIn,
+      );
     } finally {
       running.delete(id);
     }
