@@ -7,6 +7,7 @@ export { Choice, Segmented, type Option } from './Choice';
 export { Dialog, Menu, type MenuEntry } from './Dialog';
 export { Field, Labelled, type FieldProps } from './Field';
 export { Icon, type Glyph } from './Icon';
+export { NameDialog } from './NameDialog';
 export { NoticeLayer } from './NoticeLayer';
 export { ask, askFirst, hideToast, showFailure, showToast } from './notices';
 export { ActionBar, Column, Page, ScrollBody, TopBar } from './Page';
