@@ -1,4 +1,4 @@
 import { lazy } from 'react';
 
 export const BidScreen = lazy(() => import('./screens/BidScreen'));
-export const WarningCount = () => null;
+export { WarningCount } from './components/WarningCount';

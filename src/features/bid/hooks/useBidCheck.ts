@@ -1,0 +1,33 @@
+import { useJob } from '../../../shared/ui/hooks/useJob';
+import { useRoutes } from '../../../shared/ui/routes';
+import type { Warning } from '../domain/bidCheck';
+import { useProjectEdit } from './useProjectEdit';
+import { useWarnings } from './useWarnings';
+
+export function useBidCheck() {
+  const routes = useRoutes();
+  const change = useProjectEdit();
+  const { projectId, dismissed, isEmpty } = useJob(job => ({
+    projectId: job.project.id,
+    dismissed: job.project.dismissedChecks.length,
+    isEmpty: job.items.length === 0,
+  }));
+  return {
+    warnings: useWarnings(),
+    dismissed,
+    isEmpty,
+    goTo: ({ target }: Warning) =>
+      'itemId' in target
+        ? routes.navigate('Item', { projectId, ...target })
+        : routes.navigate('Viewer', { projectId, ...target }),
+    dismiss: ({ dismissKeys }: Warning) =>
+      change(
+        'Dismiss overlap',
+        ({ dismissedChecks }) => ({
+          dismissedChecks: [...dismissedChecks, ...dismissKeys],
+        }),
+        'Overlap dismissed',
+      ),
+    restore: () => change('Restore overlaps', () => ({ dismissedChecks: [] })),
+  };
+}

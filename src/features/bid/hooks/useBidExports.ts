@@ -1,0 +1,18 @@
+import { useDesk } from '../../../shared/ui/hooks/useJob';
+import { useNotation, useService } from '../../../shared/ui/hooks/useServices';
+import { useExport } from '../../reports';
+import { CLASH_WATCH } from '../application/ClashWatch';
+import { checkBid } from '../domain/bidCheck';
+
+/** Exports, with the bid check run to its end for the report's list of warnings. */
+export function useBidExports() {
+  const desk = useDesk();
+  const watch = useService(CLASH_WATCH);
+  const notation = useNotation();
+  return useExport(async () => {
+    const { job } = desk;
+    return checkBid(job, await watch.review(job), notation).map(
+      warning => warning.message,
+    );
+  });
+}

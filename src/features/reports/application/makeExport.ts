@@ -1,0 +1,65 @@
+import { breathing } from '../../../shared/application/breathing';
+import { DESK } from '../../../shared/application/Desk';
+import { NOTATION } from '../../../shared/application/notation';
+import {
+  EXPORTS_FOLDER,
+  FILE_STORE,
+  SCRATCH_FOLDER,
+} from '../../../shared/application/ports/FileStore';
+import { SHARER } from '../../../shared/application/ports/Sharer';
+import { SETTINGS_BOOK } from '../../../shared/application/SettingsBook';
+import type { Services } from '../../../shared/application/token';
+import { TRADE_LIST } from '../../../shared/application/TradeList';
+import { newId } from '../../../shared/domain/entities';
+import { stopIfCancelled } from '../../../shared/domain/errors';
+import { safeFileName } from '../../../shared/domain/words';
+import { estimateOf } from '../domain/Estimate';
+import type { ExportKind } from './exportKinds';
+import type { ExportOrder } from './ExportOrder';
+
+interface Request extends Pick<ExportOrder, 'signal' | 'listWarnings'> {
+  /** Ends with 1, once the file is written and before it is handed over. */
+  onProgress(fraction: number): void;
+}
+
+/** Writes one export of the open project and hands it to the user. One that fails or is cancelled leaves no file. */
+export async function makeExport(
+  kind: ExportKind,
+  services: Services,
+  { onProgress, ...request }: Request,
+): Promise<void> {
+  const files = services.get(FILE_STORE);
+  const estimate = estimateOf(services.get(DESK).job, {
+    trades: services.get(TRADE_LIST).all,
+    settings: services.get(SETTINGS_BOOK).current,
+    notation: services.get(NOTATION),
+    today: new Date(),
+  });
+  const folder = `${EXPORTS_FOLDER}/${newId()}`;
+  const scratch = `${SCRATCH_FOLDER}/${newId()}`;
+  const path = `${folder}/${safeFileName(estimate.project.name, kind.ending)}`;
+  // Start-up empties both folders, so a failure to tidy must not hide how the export went.
+  const tidy = (left: string) => files.remove(left).catch(() => undefined);
+  const breathe = breathing(request.signal);
+  try {
+    await kind.write({
+      ...request,
+      estimate,
+      services,
+      path,
+      scratch,
+      reach(fraction) {
+        onProgress(Math.min(fraction, 0.99));
+        return breathe();
+      },
+    });
+    stopIfCancelled(request.signal);
+    onProgress(1);
+    await services.get(SHARER).share(path, kind.mimeType);
+  } catch (error) {
+    await tidy(folder);
+    throw error;
+  } finally {
+    await tidy(scratch);
+  }
+}
