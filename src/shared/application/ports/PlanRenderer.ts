@@ -1,5 +1,6 @@
 import { Refusal } from '../../domain/errors';
 import type { Box } from '../../domain/geometry/points';
+import { LIMITS } from '../../domain/limits';
 import type { GreyImage, TextRun } from '../../domain/page';
 import { token } from '../token';
 
@@ -8,6 +9,16 @@ export class UnreadablePlanError extends Refusal {
 
   constructor() {
     super("This file couldn't be opened");
+  }
+}
+
+export class OversizedImageError extends Refusal {
+  override name = 'OversizedImageError';
+
+  constructor() {
+    super(
+      `This image is over ${LIMITS.imagePixels / 1e6} megapixels. Save a smaller copy and import that.`,
+    );
   }
 }
 
@@ -65,6 +76,10 @@ export interface PlanDocument {
 export interface PlanRenderer {
   /** Takes a path in the file store. Rejects with `UnreadablePlanError` or `LockedPlanError`. */
   open(uri: string, password?: string | null): Promise<PlanDocument>;
+  /** How many thumbnails can be drawn at once without delaying the open sheet. */
+  readonly pagesAtOnce: number;
+  /** Gets ready while the user is idle or picking, where the engine is slow to start. */
+  warmUp?(): void;
 }
 
 export const PLAN_RENDERER = token<PlanRenderer>('PlanRenderer');

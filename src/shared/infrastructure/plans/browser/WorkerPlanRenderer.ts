@@ -1,0 +1,111 @@
+import type { FileStore } from '../../../application/ports/FileStore';
+import {
+  UnreadablePlanError,
+  type PlanDocument,
+  type PlanPicture,
+  type PlanRenderer,
+} from '../../../application/ports/PlanRenderer';
+import { stopIfCancelled } from '../../../domain/errors';
+import { Lane } from './Lane';
+
+interface StoredFiles extends Pick<FileStore, 'write'> {
+  /** A handle on the stored file, none of which is read yet. */
+  file(path: string): Promise<Blob>;
+}
+
+const BACKGROUND_IDLE_MS = 2000;
+
+/** One worker serves the open sheet. Thumbnails and the text of other pages go to workers of their own. */
+export class WorkerPlanRenderer implements PlanRenderer {
+  readonly pagesAtOnce = Math.max(1, Math.min(3, navigator.hardwareConcurrency - 1));
+  private readonly front = new Lane(null);
+  private readonly back = Array.from({ length: this.pagesAtOnce }, () => new Lane(BACKGROUND_IDLE_MS));
+  private opened = 0;
+
+  constructor(private readonly files: StoredFiles) {}
+
+  warmUp(): void {
+    if (!this.front.isStarted) {
+      // A failure shows when a plan is opened, which tries again.
+      this.front.run(worker => worker.warmUp()).catch(() => {});
+    }
+  }
+
+  async open(uri: string, password: string | null = null): Promise<PlanDocument> {
+    const { front, back, files } = this;
+    const file = await files.file(uri).catch(() => {
+      throw new UnreadablePlanError();
+    });
+    const source = { id: ++this.opened, file, password };
+    const nameOf = (page: number) => `${source.id}/${page}`;
+
+    return {
+      ...(await front.run(worker => worker.describe(source), { urgent: true })),
+
+      pageSize: page => front.run(worker => worker.pageSize(source, page), { urgent: true }),
+
+      async renderRegion(page, { signal, region, width, height }) {
+        const bmp = await front.run(
+          worker => worker.drawBmp(source, page, { region, width, height }),
+          { urgent: true, signal, page: nameOf(page) },
+        );
+        return decoded(bmp, signal);
+      },
+
+      readPixels: (page, { signal, region, width, height }) =>
+        front.run(worker => worker.readPixels(source, page, { region, width, height }), { signal, page: nameOf(page) }),
+
+      async renderPage(page, maxSide, path) {
+        const { bytes, ...size } = await laneFor(nameOf(page), back).run(
+          worker => worker.drawJpeg(source, page, maxSide),
+          { page: nameOf(page) },
+        );
+        await files.write(path, bytes);
+        return size;
+      },
+
+      readText(page) {
+        const name = nameOf(page);
+        const lane = front.page === name ? front : laneFor(name, back);
+        return lane.run(worker => worker.readText(source, page), { page: name });
+      },
+
+      async close() {
+        await Promise.all(
+          [front, ...back]
+            .filter(lane => lane.isStarted)
+            .map(lane => lane.run(worker => worker.close(source.id))),
+        );
+      },
+    };
+  }
+}
+
+/** Parsing a page costs as much as drawing it, so a worker that has parsed it comes before an idle one. */
+const laneFor = (page: string, lanes: readonly Lane[]): Lane =>
+  lanes.find(lane => lane.page === page) ??
+  lanes.reduce((best, lane) => (lane.load < best.load ? lane : best));
+
+/** While an image holds the address, the browser shows it elsewhere without loading it again. */
+async function decoded(bmp: Blob, signal?: AbortSignal): Promise<PlanPicture> {
+  const uri = URL.createObjectURL(bmp);
+  const image = new Image();
+  const release = () => {
+    image.removeAttribute('src');
+    URL.revokeObjectURL(uri);
+  };
+  try {
+    image.src = uri;
+    await image.decode().catch((error: unknown) => {
+      // Chromium declines once many large pictures are held, though each has loaded and will show.
+      if (!image.naturalWidth) {
+        throw error;
+      }
+    });
+    stopIfCancelled(signal);
+    return { uri, release };
+  } catch (error) {
+    release();
+    throw error;
+  }
+}
