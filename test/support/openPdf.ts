@@ -8,13 +8,21 @@ import {
 let started: Promise<Pdfium> | undefined;
 
 /** Opens a PDF in Node, with the code that the desktop app's worker runs. */
-export async function openPdf(bytes: Uint8Array, password: string | null = null): Promise<PdfFile> {
+export async function openPdf(
+  bytes: Uint8Array,
+  password: string | null = null,
+): Promise<PdfFile> {
   started ??= startPdfium(
-    new Uint8Array(readFileSync(require.resolve('@embedpdf/pdfium/pdfium.wasm'))).buffer,
+    new Uint8Array(
+      readFileSync(require.resolve('@embedpdf/pdfium/pdfium.wasm')),
+    ).buffer,
   );
   return new PdfFile(
     await started,
-    { size: bytes.length, read: (offset, length) => bytes.subarray(offset, offset + length) },
+    {
+      size: bytes.length,
+      read: (offset, length) => bytes.subarray(offset, offset + length),
+    },
     password,
   );
 }

@@ -81,7 +81,10 @@ export class Lane {
   private async work(): Promise<void> {
     clearTimeout(this.idleTimer);
     while (this.waiting.length > 0) {
-      const next = Math.max(0, this.waiting.findIndex(turn => turn.urgent));
+      const next = Math.max(
+        0,
+        this.waiting.findIndex(turn => turn.urgent),
+      );
       const [turn] = this.waiting.splice(next, 1);
       this.current = turn;
       await turn.take();
@@ -118,6 +121,8 @@ export class Lane {
 }
 
 function hire() {
-  const worker = new Worker(new URL('./plan.worker.ts', import.meta.url), { type: 'module' });
+  const worker = new Worker(new URL('./plan.worker.ts', import.meta.url), {
+    type: 'module',
+  });
   return { worker, remote: wrap<PlanWorker>(worker) };
 }

@@ -14,7 +14,10 @@ export interface OpenPlan {
 }
 
 /** Kept off the graphics card, since every pixel drawn on it is read back. */
-export function paperOf({ width, height }: Cut): OffscreenCanvasRenderingContext2D {
+export function paperOf({
+  width,
+  height,
+}: Cut): OffscreenCanvasRenderingContext2D {
   const paper = new OffscreenCanvas(width, height).getContext('2d', {
     alpha: false,
     willReadFrequently: true,

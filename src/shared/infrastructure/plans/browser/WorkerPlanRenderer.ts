@@ -17,9 +17,15 @@ const BACKGROUND_IDLE_MS = 2000;
 
 /** One worker serves the open sheet. Thumbnails and the text of other pages go to workers of their own. */
 export class WorkerPlanRenderer implements PlanRenderer {
-  readonly pagesAtOnce = Math.max(1, Math.min(3, navigator.hardwareConcurrency - 1));
+  readonly pagesAtOnce = Math.max(
+    1,
+    Math.min(3, navigator.hardwareConcurrency - 1),
+  );
   private readonly front = new Lane(null);
-  private readonly back = Array.from({ length: this.pagesAtOnce }, () => new Lane(BACKGROUND_IDLE_MS));
+  private readonly back = Array.from(
+    { length: this.pagesAtOnce },
+    () => new Lane(BACKGROUND_IDLE_MS),
+  );
   private opened = 0;
 
   constructor(private readonly files: StoredFiles) {}
@@ -31,7 +37,10 @@ export class WorkerPlanRenderer implements PlanRenderer {
     }
   }
 
-  async open(uri: string, password: string | null = null): Promise<PlanDocument> {
+  async open(
+    uri: string,
+    password: string | null = null,
+  ): Promise<PlanDocument> {
     const { front, back, files } = this;
     const file = await files.file(uri).catch(() => {
       throw new UnreadablePlanError();
@@ -42,7 +51,8 @@ export class WorkerPlanRenderer implements PlanRenderer {
     return {
       ...(await front.run(worker => worker.describe(source), { urgent: true })),
 
-      pageSize: page => front.run(worker => worker.pageSize(source, page), { urgent: true }),
+      pageSize: page =>
+        front.run(worker => worker.pageSize(source, page), { urgent: true }),
 
       async renderRegion(page, { signal, region, width, height }) {
         const bmp = await front.run(
@@ -53,7 +63,10 @@ export class WorkerPlanRenderer implements PlanRenderer {
       },
 
       readPixels: (page, { signal, region, width, height }) =>
-        front.run(worker => worker.readPixels(source, page, { region, width, height }), { signal, page: nameOf(page) }),
+        front.run(
+          worker => worker.readPixels(source, page, { region, width, height }),
+          { signal, page: nameOf(page) },
+        ),
 
       async renderPage(page, maxSide, path) {
         const { bytes, ...size } = await laneFor(nameOf(page), back).run(
@@ -67,7 +80,9 @@ export class WorkerPlanRenderer implements PlanRenderer {
       readText(page) {
         const name = nameOf(page);
         const lane = front.page === name ? front : laneFor(name, back);
-        return lane.run(worker => worker.readText(source, page), { page: name });
+        return lane.run(worker => worker.readText(source, page), {
+          page: name,
+        });
       },
 
       async close() {

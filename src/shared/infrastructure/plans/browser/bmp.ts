@@ -13,5 +13,7 @@ export function bmpOf({ bytes }: Rows, { width, height }: Cut): Blob {
   header.setInt32(22, -height, true); // top row first
   header.setUint16(26, 1, true); // planes
   header.setUint16(28, 24, true); // bits a pixel
-  return new Blob([header, bytes as Uint8Array<ArrayBuffer>], { type: 'image/bmp' });
+  return new Blob([header, bytes as Uint8Array<ArrayBuffer>], {
+    type: 'image/bmp',
+  });
 }

@@ -15,14 +15,19 @@ export const loadPdfium = (): Promise<Pdfium> =>
     .then(response => response.arrayBuffer())
     .then(startPdfium));
 
-export async function openPdf(file: Blob, password: string | null): Promise<OpenPlan> {
+export async function openPdf(
+  file: Blob,
+  password: string | null,
+): Promise<OpenPlan> {
   const pdf = new PdfFile(await loadPdfium(), inBlocks(file), password);
   return {
     sourceType: 'pdf',
     pageCount: pdf.pageCount,
     pageSize: page => pdf.pageSize(page),
-    drawBmp: (page, cut, pause) => pdf.drawColour(page, cut, rows => bmpOf(rows, cut), pause),
-    drawCanvas: (page, cut, pause) => pdf.drawColour(page, cut, rows => canvasOf(rows, cut), pause),
+    drawBmp: (page, cut, pause) =>
+      pdf.drawColour(page, cut, rows => bmpOf(rows, cut), pause),
+    drawCanvas: (page, cut, pause) =>
+      pdf.drawColour(page, cut, rows => canvasOf(rows, cut), pause),
     readPixels: (page, cut, pause) => pdf.readPixels(page, cut, pause),
     readText: page => pdf.readText(page),
     close: () => pdf.close(),
@@ -34,7 +39,9 @@ function inBlocks(file: Blob): ByteSource {
   const reader = new FileReaderSync();
   const blocks = new Map<number, Uint8Array>();
   const slice = (offset: number, length: number) =>
-    new Uint8Array(reader.readAsArrayBuffer(file.slice(offset, offset + length)));
+    new Uint8Array(
+      reader.readAsArrayBuffer(file.slice(offset, offset + length)),
+    );
   return {
     size: file.size,
     read(offset, length) {
@@ -61,7 +68,11 @@ function canvasOf({ bytes, stride }: Rows, cut: Cut): OffscreenCanvas {
   const pixels = new Uint32Array(image.data.buffer);
   for (let y = 0, to = 0; y < height; y++) {
     for (let x = 0, from = y * stride; x < width; x++, from += 3) {
-      pixels[to++] = 0xff000000 | (bytes[from] << 16) | (bytes[from + 1] << 8) | bytes[from + 2];
+      pixels[to++] =
+        0xff000000 |
+        (bytes[from] << 16) |
+        (bytes[from + 1] << 8) |
+        bytes[from + 2];
     }
   }
   const paper = paperOf(cut);

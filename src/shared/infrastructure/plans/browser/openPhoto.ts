@@ -35,7 +35,8 @@ export async function openPhoto(file: Blob): Promise<OpenPlan> {
     paper.drawImage(photo, -region.x, -region.y, 1, 1);
     return paper;
   };
-  const coloursOf = (cut: Cut) => draw(cut).getImageData(0, 0, cut.width, cut.height).data;
+  const coloursOf = (cut: Cut) =>
+    draw(cut).getImageData(0, 0, cut.width, cut.height).data;
 
   return {
     sourceType: 'image',
@@ -61,7 +62,11 @@ export async function openPhoto(file: Blob): Promise<OpenPlan> {
       const colours = coloursOf(cut);
       const pixels = new Uint8Array(width * height);
       for (let to = 0, from = 0; to < pixels.length; to++, from += 4) {
-        pixels[to] = (77 * colours[from] + 151 * colours[from + 1] + 28 * colours[from + 2]) >> 8;
+        pixels[to] =
+          (77 * colours[from] +
+            151 * colours[from + 1] +
+            28 * colours[from + 2]) >>
+          8;
       }
       return { width, height, pixels };
     },

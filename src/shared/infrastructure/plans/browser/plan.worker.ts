@@ -22,10 +22,15 @@ let interruptions = 0;
 async function planOf({ id, file, password }: PlanFile): Promise<OpenPlan> {
   let plan = plans.get(id);
   if (!plan) {
-    const start = await file.slice(0, 1024).text().catch(() => {
-      throw new UnreadablePlanError();
-    });
-    plan = await (start.includes('%PDF-') ? openPdf(file, password) : openPhoto(file));
+    const start = await file
+      .slice(0, 1024)
+      .text()
+      .catch(() => {
+        throw new UnreadablePlanError();
+      });
+    plan = await (start.includes('%PDF-')
+      ? openPdf(file, password)
+      : openPhoto(file));
     plans.set(id, plan);
   }
   return plan;
@@ -86,7 +91,10 @@ const planWorker = {
     const height = Math.max(1, Math.round(size.height * scale));
     const cut = { region: WHOLE_PAGE, width, height };
     const canvas = await plan.drawCanvas(page, cut, pause);
-    const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
+    const jpeg = await canvas.convertToBlob({
+      type: 'image/jpeg',
+      quality: JPEG_QUALITY,
+    });
     const bytes = new Uint8Array(await jpeg.arrayBuffer());
     return transfer({ width, height, bytes }, [bytes.buffer]);
   },

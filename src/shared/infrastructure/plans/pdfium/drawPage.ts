@@ -73,7 +73,13 @@ function drawAtOnce(
     const clip = matrix + 24;
     floatsAt(api, matrix, 6).set([across, 0, 0, down, left, top]);
     floatsAt(api, clip, 4).set([0, 0, width, height]);
-    api.FPDF_RenderPageBitmapWithMatrix(bitmap, page, matrix, clip, WITH_ANNOTATIONS);
+    api.FPDF_RenderPageBitmapWithMatrix(
+      bitmap,
+      page,
+      matrix,
+      clip,
+      WITH_ANNOTATIONS,
+    );
   });
 }
 
@@ -90,7 +96,17 @@ async function drawInSlices(
   const pauser = allocate(api, 12);
   integersAt(api, pauser, 3).set([1, isDue, 0]);
   try {
-    let state = api.FPDF_RenderPageBitmap_Start(bitmap, page, 0, 0, width, height, 0, WITH_ANNOTATIONS, pauser);
+    let state = api.FPDF_RenderPageBitmap_Start(
+      bitmap,
+      page,
+      0,
+      0,
+      width,
+      height,
+      0,
+      WITH_ANNOTATIONS,
+      pauser,
+    );
     while (state === TO_BE_CONTINUED) {
       await pause();
       until = Date.now() + SLICE_MS;

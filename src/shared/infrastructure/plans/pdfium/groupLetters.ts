@@ -35,7 +35,10 @@ export function groupLetters(letters: readonly Letter[]): TextRun[] {
   return runs.map(({ text, inks }) => ({
     text,
     box: boxAround(
-      inks.flatMap(({ x, y, width, height }) => [[x, y] as const, [x + width, y + height] as const]),
+      inks.flatMap(({ x, y, width, height }) => [
+        [x, y] as const,
+        [x + width, y + height] as const,
+      ]),
     ),
   }));
 }

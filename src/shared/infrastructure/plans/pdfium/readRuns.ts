@@ -41,7 +41,10 @@ const isOnPage = ({ x, y, width, height }: Box) =>
 
 function rectangleAt(api: Pdfium, pointer: number): Box {
   const [left, top, right, bottom] = floatsAt(api, pointer, 4);
-  return boxAround([[left, top], [right, bottom]]);
+  return boxAround([
+    [left, top],
+    [right, bottom],
+  ]);
 }
 
 function readLetters(api: Pdfium, page: number, out: number): Letter[] {
