@@ -1,0 +1,61 @@
+import type { Box, SheetPoint } from '../../../shared/domain/geometry/points';
+import { plainText } from '../../../shared/domain/numbers/parseNumber';
+import type { TextRun } from '../../../shared/domain/page';
+
+export interface SheetSize {
+  readonly widthPx: number;
+  readonly heightPx: number;
+}
+
+/** A run of text placed in sheet pixels, with its quotes, dashes and spaces made plain. */
+export interface Lettering extends TextRun {
+  /** It reads up or down the sheet. */
+  readonly upright: boolean;
+  /** The height of its letters. */
+  readonly size: number;
+}
+
+export const placeBox = (
+  { x, y, width, height }: Box,
+  { widthPx, heightPx }: SheetSize,
+): Box => ({
+  x: x * widthPx,
+  y: y * heightPx,
+  width: width * widthPx,
+  height: height * heightPx,
+});
+
+export function letteringOf(
+  runs: readonly TextRun[],
+  sheet: SheetSize,
+): Lettering[] {
+  return runs
+    .map(run => {
+      const text = plainText(run.text);
+      const box = placeBox(run.box, sheet);
+      // One or two letters are taller than wide whichever way they read.
+      const upright = text.length > 2 && box.height > box.width;
+      return { text, box, upright, size: upright ? box.width : box.height };
+    })
+    .filter(({ text, size }) => text !== '' && size > 0);
+}
+
+export const centreOf = (box: Box): SheetPoint => [
+  box.x + box.width / 2,
+  box.y + box.height / 2,
+];
+
+/** The clear space between two boxes, across and down; negative where they overlap. */
+export const gapsBetween = (a: Box, b: Box): [x: number, y: number] => [
+  Math.max(a.x, b.x) - Math.min(a.x + a.width, b.x + b.width),
+  Math.max(a.y, b.y) - Math.min(a.y + a.height, b.y + b.height),
+];
+
+export function spaceBetween(a: Box, b: Box): number {
+  const [x, y] = gapsBetween(a, b);
+  return Math.hypot(Math.max(0, x), Math.max(0, y));
+}
+
+export function median(values: readonly number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
+}

@@ -1,0 +1,96 @@
+import { gapsBetween, spaceBetween, type SheetSize } from '../Lettering';
+import { asRead, type Entry } from './captions';
+import { isSmallPrint, namesADrawing } from './titleBlockWords';
+
+const MOST_LINES = 4;
+const LONGEST = 100;
+/** As a share of the sheet's diagonal. */
+const FURTHEST_FROM_NUMBER = 0.35;
+const ENOUGH = 1.5;
+
+function isNextLine(above: Entry, below: Entry): boolean {
+  const [a, b] = [asRead(above), asRead(below)];
+  const [across, down] = gapsBetween(a, b);
+  return (
+    above.upright === below.upright &&
+    below.caption === null &&
+    Math.abs(Math.log(above.size / below.size)) < 0.28 &&
+    b.y > a.y + a.height / 2 &&
+    across < 0 &&
+    down < 0.9 * above.size
+  );
+}
+
+/** Gathers lines of one size that stand one under another. */
+function paragraphsOf(entries: readonly Entry[]): Entry[][] {
+  const paragraphs: Entry[][] = [];
+  for (const entry of [...entries].sort((a, b) => asRead(a).y - asRead(b).y)) {
+    const open = paragraphs.find(lines =>
+      isNextLine(lines[lines.length - 1], entry),
+    );
+    if (open) {
+      open.push(entry);
+    } else {
+      paragraphs.push([entry]);
+    }
+  }
+  return paragraphs;
+}
+
+/** The words near the sheet number that are most like its title, by caption, wording, size and nearness. */
+export function findSheetTitle(
+  entries: readonly Entry[],
+  number: Entry,
+  bodySize: number,
+  { widthPx, heightPx }: SheetSize,
+): string | null {
+  const away = (entry: Entry) =>
+    spaceBetween(entry.box, number.box) / Math.hypot(widthPx, heightPx);
+  const nearby = entries.filter(
+    entry =>
+      entry.box !== number.box &&
+      away(entry) < FURTHEST_FROM_NUMBER &&
+      entry.size > 0.7 * bodySize &&
+      /\p{L}{3}/u.test(entry.text),
+  );
+  let best: string | null = null;
+  let bestScore = ENOUGH;
+  for (const lines of paragraphsOf(nearby)) {
+    const text = lines.map(line => line.text).join(' ');
+    const [{ caption, size }] = lines;
+    if (lines.length > MOST_LINES || text.length > LONGEST) {
+      continue;
+    }
+    const score =
+      (caption === 'title' ? 4 : 0) -
+      (caption === 'other' ? 3 : 0) -
+      (isSmallPrint(text) || text.endsWith(':') ? 5 : 0) +
+      (namesADrawing(text) ? 3 : 0) +
+      1.5 * Math.min(1.2, Math.log2(size / bodySize)) -
+      12 * Math.min(...lines.map(away)) +
+      0.5;
+    if (score > bestScore) {
+      [best, bestScore] = [text, score];
+    }
+  }
+  return best;
+}
+
+const KEPT_IN_CAPITALS =
+  /^(?:HVAC|MEP|ADA|ADU|AHU|RTU|I{2,3}|IV|[B-DF-HJ-NP-TV-XZ]+|\p{L})$|\d/u;
+const KEPT_SMALL = /^(?:AND|OF|THE|AT|FOR|TO|IN|DE|DU|EN|ET|UND|\d+\p{L}{2})$/u;
+
+/** "2ND FLOOR HVAC PLAN" reads better in a list as "2nd Floor HVAC Plan". */
+export function inTitleCase(title: string): string {
+  if (title !== title.toUpperCase()) {
+    return title;
+  }
+  return title.replace(/[\p{L}\d]+(?:'\p{L})?/gu, (word, at: number) => {
+    if (KEPT_SMALL.test(word) && (at > 0 || /\d/.test(word))) {
+      return word.toLowerCase();
+    }
+    return KEPT_IN_CAPITALS.test(word)
+      ? word
+      : word[0] + word.slice(1).toLowerCase();
+  });
+}
