@@ -25,6 +25,14 @@ export class Notation {
     return this.write(value, fewest, most, { useGrouping: false });
   }
 
+  /** A length as a field shows it for editing, in a form that `lengthParser` reads back. */
+  editableLength({ value, unit }: Amount): string {
+    const isInSixteenths = Number.isInteger(roundTo(value * 192, 6));
+    return unit === 'ft' && isInSixteenths && !Number.isInteger(value)
+      ? feetAndInches(value, 16)
+      : `${this.editable(value)} ${unit}`;
+  }
+
   /** $1,270.50 */
   money(value: number, currency: string): string {
     return this.write(value, 2, 2, { style: 'currency', currency });

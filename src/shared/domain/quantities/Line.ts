@@ -1,4 +1,10 @@
-import type { ConversionStep, LineItem, Measurement, Sheet } from '../entities';
+import type {
+  ConversionStep,
+  LineItem,
+  Measurement,
+  Overrides,
+  Sheet,
+} from '../entities';
 
 /** One measurement on its way through the pipeline, in its own item or in a follower. */
 export interface Piece {
@@ -8,6 +14,10 @@ export interface Piece {
   readonly size: number;
   /** The measurement's repeats times its sheet's. */
   readonly repeats: number;
+  /** Those of the measurement's overrides that reach this item. */
+  readonly overrides: Overrides;
+  /** Still the size that was drawn or typed, so the measurement's outline describes it. */
+  readonly isAsMeasured: boolean;
 }
 
 /** All of an item's pieces at one point of the pipeline. */
@@ -59,6 +69,8 @@ export function resized(
       measurement: piece.measurement,
       sheet: piece.sheet,
       repeats: piece.repeats,
+      overrides: piece.overrides,
+      isAsMeasured: false,
       size: sizeOf(piece),
     })),
     unit,

@@ -81,8 +81,8 @@ function convertPiece(
   piece: Piece,
   from: Dimension,
 ): number {
-  const { size } = piece;
-  const { overrides, openings } = piece.measurement;
+  const { size, overrides } = piece;
+  const { openings } = piece.measurement;
   switch (step.type) {
     case 'height': {
       const height = toBase(overrides.height ?? step.height);

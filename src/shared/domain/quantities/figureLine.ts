@@ -1,21 +1,32 @@
-import type { LineItem } from '../entities';
+import type { ConversionStep, LineItem } from '../entities';
 import { product, roundUp, settle } from '../numbers/decimal';
 import { fromBase, unitOf } from '../units/units';
 import { convert, unitAfter } from './convert';
 import { resized, type Line, type Stage } from './Line';
+import { takesStrips } from './rollGoods';
 import { sourceOf, type Surroundings } from './source';
+
+export const OPENINGS_TOO_LARGE = 'has openings larger than their wall';
 
 const isSound = (size: number) => size >= 0 && size < 1e18;
 
 /** No quantity is ever negative, infinite or NaN: such a piece counts as nothing, and says why. */
-function sound(stage: Stage, problems: Set<string>): Stage {
+function sound(
+  stage: Stage,
+  problems: Set<string>,
+  step?: ConversionStep,
+): Stage {
   const bad = stage.pieces.find(piece => !isSound(piece.size));
   if (!bad) {
     return stage;
   }
+  const hasOpenings =
+    !step ||
+    step.type === 'openings' ||
+    (step.type === 'height' && bad.measurement.openings.length > 0);
   problems.add(
-    bad.size < 0
-      ? 'has openings larger than their wall'
+    bad.size < 0 && hasOpenings
+      ? OPENINGS_TOO_LARGE
       : 'has a conversion that cannot be worked out',
   );
   return resized(stage, stage.unit, piece =>
@@ -35,7 +46,10 @@ export function figureLine(item: LineItem, around: Surroundings): Line {
     if (next === null) {
       break;
     }
-    result = sound(convert(result, step, next, sides), problems);
+    if (step.type === 'roll' && !result.pieces.every(takesStrips)) {
+      problems.add('has an area with no outline to lay whole strips in');
+    }
+    result = sound(convert(result, step, next, sides), problems, step);
     conversions.push({ ...result, step });
     sides = step.type === 'height' ? step.sides : sides;
   }

@@ -46,10 +46,14 @@ function rollLength(ring: readonly SheetPoint[], width: number): number {
   return length;
 }
 
+/** Strips are laid in an outline: not in a wall's area, or in an area typed without its sides. */
+export const takesStrips = ({ isAsMeasured, measurement }: Piece): boolean =>
+  isAsMeasured && measurement.typed?.type !== 'amount';
+
 /** Square metres of whole strips, laid square to the room's longest wall. */
 export function rollArea(step: StepOf<'roll'>, piece: Piece): number {
   const { shape, scale } = outlineOf(piece.measurement, piece.sheet);
-  if (piece.measurement.kind !== 'area' || shape.points.length < 3) {
+  if (!takesStrips(piece)) {
     return piece.size;
   }
   const { from, to } = edgesOf(shape).reduce((a, b) =>

@@ -34,6 +34,8 @@ function ownPieces(item: LineItem, around: Surroundings): Piece[] {
         measurement,
         sheet,
         repeats: measurement.repeats * (sheet?.repeats ?? 1),
+        overrides: measurement.overrides,
+        isAsMeasured: true,
         size,
       };
     });
@@ -71,6 +73,19 @@ export function takenFrom(
   }
 }
 
+export const hasDepth = (item: LineItem): boolean =>
+  item.steps.some(({ type }) => type === 'depth' || type === 'section');
+
+/** A thicker slab does not make the gravel under it deeper, where a taller wall does need more paint. */
+const withoutDepths = (stage: Stage): Stage => ({
+  ...stage,
+  pieces: stage.pieces.map(piece =>
+    piece.overrides.depth
+      ? { ...piece, overrides: { ...piece.overrides, depth: undefined } }
+      : piece,
+  ),
+});
+
 /** An item's own measurements, and what it takes from those it follows. */
 export function sourceOf(
   item: LineItem,
@@ -103,7 +118,7 @@ export function sourceOf(
         `gets no perimeter from an area of ${leader.item.name} typed without its sides`,
       );
     }
-    stages.push(taken);
+    stages.push(hasDepth(leader.item) ? withoutDepths(taken) : taken);
   }
   return stages.length > 1
     ? stageOf(

@@ -28,7 +28,8 @@ export function amountInSystem(amount: Amount, system: UnitSystem): Amount {
   return { value: amountIn(amount, unit), unit };
 }
 
-function describeStep(
+/** What a step does, as the working shows it: "× 8 ft × 2 sides". */
+export function describeStep(
   step: ConversionStep,
   before: Stage,
   after: Stage,
@@ -44,7 +45,7 @@ function describeStep(
     show: (value: NonNullable<Overrides[K]>) => string,
   ) => {
     const values = new Set(
-      before.pieces.map(piece => piece.measurement.overrides[key] ?? usual),
+      before.pieces.map(piece => piece.overrides[key] ?? usual),
     );
     return [...new Set([...values].map(show))].join(' or ') || show(usual);
   };
@@ -162,9 +163,12 @@ export function workingOf(
     moves.length > 0
       ? inUnit(once, source.unit)
       : { value: line.measured, unit: item.unit };
+  // "34.00, so 35 sheets" would read as a mistake.
+  const unrounded = (value: number) =>
+    notation.number(value, 2, value % 1 < 0.005 ? 6 : 2);
   const sums = moves.map(
     ({ does, gives }, i) =>
-      `${does} = ${rounding && i === moves.length - 1 ? notation.number(gives.value, 2, 2) : show(gives)}`,
+      `${does} = ${rounding && i === moves.length - 1 ? unrounded(gives.value) : show(gives)}`,
   );
   return `${show(start)} ${sums.join('; ')}`.trim() + rounding;
 }
