@@ -6,6 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <link rel="icon" href="./assets/icon.svg" />
     <title>Tallyrod</title>
   </head>
   <body>

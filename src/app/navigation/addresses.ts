@@ -35,7 +35,7 @@ const config: LinkingOptions<Routes>['config'] = {
  */
 export function addressesUnder(basePath: string): LinkingOptions<Routes> {
   return {
-    prefixes: [],
+    prefixes: [basePath],
     config,
     getPathFromState(state, options) {
       const path = getPathFromState(state, options);

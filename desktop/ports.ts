@@ -1,0 +1,28 @@
+import type { AppPorts } from '../src/app/bootstrap/AppPorts';
+import { WorkerPool } from '../src/features/reading/infrastructure/background/browser/WorkerPool';
+import { browserAssets } from '../src/shared/infrastructure/assets/browser/browserAssets';
+import { BrowserFiles } from '../src/shared/infrastructure/files/browser/BrowserFiles';
+import { droppedFiles } from '../src/shared/infrastructure/incoming/browser/droppedFiles';
+import { browserPickers } from '../src/shared/infrastructure/pickers/browser/browserPickers';
+import { openBrowserRecords } from '../src/shared/infrastructure/records/browser/browserRecords';
+import { deviceRegion } from '../src/shared/infrastructure/region/deviceRegion';
+import { downloads } from '../src/shared/infrastructure/sharing/browser/downloads';
+import { storedValues } from '../src/shared/infrastructure/values/storedValues';
+
+const files = new BrowserFiles();
+const incomingFiles = droppedFiles();
+
+export async function openBrowserPorts(): Promise<AppPorts> {
+  const ports: Partial<AppPorts> = {
+    records: await openBrowserRecords('database'),
+    smallValues: storedValues(),
+    files,
+    assets: browserAssets,
+    pickers: browserPickers,
+    incomingFiles,
+    sharer: downloads,
+    region: deviceRegion(),
+    background: new WorkerPool(),
+  };
+  return ports as AppPorts;
+}

@@ -1,0 +1,63 @@
+import startSqlite from '@sqlite.org/sqlite-wasm';
+import { StorageFullError } from '../../../domain/errors';
+import type { SqlDriver, SqlValue } from '../SqlDriver';
+
+/** SQLite on the browser's private files. It works only in a worker, and in one worker at a time. */
+export async function openWasmDriver(folder: string): Promise<SqlDriver> {
+  const { capi, installOpfsSAHPoolVfs, SQLite3Error } = await startSqlite();
+  const pool = await installOpfsSAHPoolVfs({
+    directory: folder,
+    initialCapacity: 4,
+  });
+  const db = new pool.OpfsSAHPoolDb('/tallyrod.db');
+
+  async function guarded<T>(work: () => T): Promise<T> {
+    try {
+      return work();
+    } catch (error) {
+      // The pool reports a spent quota as an I/O error.
+      const noRoom: number[] = [capi.SQLITE_FULL, capi.SQLITE_IOERR];
+      throw error instanceof SQLite3Error &&
+        noRoom.includes(error.resultCode & 0xff)
+        ? new StorageFullError()
+        : error;
+    }
+  }
+
+  // The write-ahead log needs the exclusive lock here, and makes a write several times faster.
+  await guarded(() =>
+    db.exec(
+      'PRAGMA locking_mode = exclusive; PRAGMA journal_mode = wal; PRAGMA temp_store = memory',
+    ),
+  );
+
+  return {
+    query: (sql, params = []) =>
+      guarded(
+        () =>
+          db.selectArrays(
+            sql,
+            params.length > 0 ? params : undefined,
+          ) as SqlValue[][],
+      ),
+    transact: statements =>
+      guarded(() => {
+        db.exec('BEGIN');
+        try {
+          for (const { sql, runs } of statements) {
+            const statement = db.prepare(sql);
+            try {
+              runs.forEach(params => statement.bind(params).stepReset());
+            } finally {
+              statement.finalize();
+            }
+          }
+          db.exec('COMMIT');
+        } finally {
+          if (!capi.sqlite3_get_autocommit(db)) {
+            db.exec('ROLLBACK');
+          }
+        }
+      }),
+  };
+}

@@ -1,0 +1,36 @@
+import type { AppPorts } from '../../src/app/bootstrap/AppPorts';
+import { slicedWork } from '../../src/features/reading/infrastructure/background/phone/slicedWork';
+import type { DeviceRegion } from '../../src/shared/application/ports/DeviceRegion';
+import { Arrivals } from '../../src/shared/infrastructure/incoming/Arrivals';
+import { checkedOutAssets } from './checkedOutAssets';
+import { MemoryFiles } from './MemoryFiles';
+import { MemoryRecords } from './MemoryRecords';
+import { MemoryValues } from './MemoryValues';
+import { RecordingSharer } from './RecordingSharer';
+import { ScriptedPickers } from './ScriptedPickers';
+
+const UNITED_STATES: DeviceRegion = {
+  locale: 'en-US',
+  currency: 'USD',
+  unitSystem: 'imperial',
+  paper: 'letter',
+};
+
+/** A whole device in memory. */
+export function standInPorts(region = UNITED_STATES) {
+  const files = new MemoryFiles();
+  const ports = {
+    records: new MemoryRecords(),
+    smallValues: new MemoryValues(),
+    files,
+    assets: checkedOutAssets,
+    pickers: new ScriptedPickers(),
+    incomingFiles: new Arrivals('another app'),
+    sharer: new RecordingSharer(files),
+    region,
+    background: slicedWork,
+  };
+  return ports as typeof ports & AppPorts;
+}
+
+export type StandInPorts = ReturnType<typeof standInPorts>;
