@@ -5,6 +5,7 @@ import { BUNDLED_ASSETS } from '../../shared/application/ports/BundledAssets';
 import { DEVICE_REGION } from '../../shared/application/ports/DeviceRegion';
 import { FILE_STORE } from '../../shared/application/ports/FileStore';
 import { INCOMING_FILES } from '../../shared/application/ports/IncomingFiles';
+import { KEYS_AND_WHEEL } from '../../shared/application/ports/KeysAndWheel';
 import { PICKERS } from '../../shared/application/ports/Pickers';
 import { PLAN_RENDERER } from '../../shared/application/ports/PlanRenderer';
 import type { RecordStore } from '../../shared/application/ports/RecordStore';
@@ -22,6 +23,7 @@ export const PORT_TOKENS = {
   printer: PRINTER,
   sharer: SHARER,
   archiver: ARCHIVER,
+  keys: KEYS_AND_WHEEL,
   region: DEVICE_REGION,
   background: BACKGROUND_WORK,
 };

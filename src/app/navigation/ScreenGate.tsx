@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { OpenJobContext, useDesk } from '../../shared/ui/hooks/useJob';
 import { InViewContext } from '../../shared/ui/hooks/useServices';
+import { UndoKeys } from '../../shared/ui/job/UndoKeys';
 import { Button, Failed, Page, Waiting } from '../../shared/ui/kit';
 import { useRoutes } from '../../shared/ui/routes';
 
@@ -40,6 +41,8 @@ function ProjectGate({
   if (job) {
     return (
       <OpenJobContext key={projectId} value={job}>
+        {/* Ahead of the screen, whose own keys are then newer and heard first. */}
+        <UndoKeys />
         {children}
       </OpenJobContext>
     );
