@@ -37,6 +37,8 @@ class SqlRecords implements RecordStore {
   constructor(private readonly driver: SqlDriver) {
     this.db = drizzle(
       async (query, params) => ({ rows: await driver.query(query, params) }),
+      // Drizzle reads the casing only from its third argument.
+      undefined,
       { casing: 'snake_case' },
     );
   }
