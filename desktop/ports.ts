@@ -3,6 +3,7 @@ import { WorkerPool } from '../src/features/reading/infrastructure/background/br
 import { browserAssets } from '../src/shared/infrastructure/assets/browser/browserAssets';
 import { BrowserFiles } from '../src/shared/infrastructure/files/browser/BrowserFiles';
 import { droppedFiles } from '../src/shared/infrastructure/incoming/browser/droppedFiles';
+import { WindowKeysAndWheel } from '../src/shared/infrastructure/keys/browser/WindowKeysAndWheel';
 import { browserPickers } from '../src/shared/infrastructure/pickers/browser/browserPickers';
 import { openBrowserRecords } from '../src/shared/infrastructure/records/browser/browserRecords';
 import { deviceRegion } from '../src/shared/infrastructure/region/deviceRegion';
@@ -22,6 +23,7 @@ export async function openBrowserPorts(): Promise<AppPorts> {
     incomingFiles,
     sharer: downloads,
     region: deviceRegion(),
+    keys: new WindowKeysAndWheel(),
     background: new WorkerPool(),
   };
   return ports as AppPorts;

@@ -7,6 +7,7 @@ import { MemoryFiles } from './MemoryFiles';
 import { MemoryRecords } from './MemoryRecords';
 import { MemoryValues } from './MemoryValues';
 import { RecordingSharer } from './RecordingSharer';
+import { ScriptedKeysAndWheel } from './ScriptedKeysAndWheel';
 import { ScriptedPickers } from './ScriptedPickers';
 
 const UNITED_STATES: DeviceRegion = {
@@ -28,6 +29,7 @@ export function standInPorts(region = UNITED_STATES) {
     incomingFiles: new Arrivals('another app'),
     sharer: new RecordingSharer(files),
     region,
+    keys: new ScriptedKeysAndWheel(),
     background: slicedWork,
   };
   return ports as typeof ports & AppPorts;
