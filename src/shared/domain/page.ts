@@ -12,3 +12,18 @@ export interface TextRun {
   readonly text: string;
   readonly box: Box;
 }
+
+/** A scale that the drawing program wrote into a PDF, for part of a page. */
+export interface EmbeddedScale {
+  readonly unitsPerPx: number;
+  /** As the file spells it. AutoCAD leaves it blank. */
+  readonly unit: string;
+  /** In sheet pixels. */
+  readonly box: Box;
+}
+
+export interface PageEntry {
+  /** Points to one of the page's own units. */
+  readonly userUnit: number;
+  readonly scales: readonly EmbeddedScale[];
+}
