@@ -1,4 +1,5 @@
 import type { AppPorts } from '../src/app/bootstrap/AppPorts';
+import { workerArchiver } from '../src/features/backup/infrastructure/archives/browser/workerArchiver';
 import { WorkerPool } from '../src/features/reading/infrastructure/background/browser/WorkerPool';
 import { browserAssets } from '../src/shared/infrastructure/assets/browser/browserAssets';
 import { BrowserFiles } from '../src/shared/infrastructure/files/browser/BrowserFiles';
@@ -22,6 +23,7 @@ export async function openBrowserPorts(): Promise<AppPorts> {
     pickers: browserPickers,
     incomingFiles,
     sharer: downloads,
+    archiver: workerArchiver,
     region: deviceRegion(),
     keys: new WindowKeysAndWheel(),
     background: new WorkerPool(),

@@ -3,6 +3,7 @@ import { slicedWork } from '../../src/features/reading/infrastructure/background
 import type { DeviceRegion } from '../../src/shared/application/ports/DeviceRegion';
 import { Arrivals } from '../../src/shared/infrastructure/incoming/Arrivals';
 import { checkedOutAssets } from './checkedOutAssets';
+import { MemoryArchiver } from './MemoryArchiver';
 import { MemoryFiles } from './MemoryFiles';
 import { MemoryRecords } from './MemoryRecords';
 import { MemoryValues } from './MemoryValues';
@@ -28,6 +29,7 @@ export function standInPorts(region = UNITED_STATES) {
     pickers: new ScriptedPickers(),
     incomingFiles: new Arrivals('another app'),
     sharer: new RecordingSharer(files),
+    archiver: new MemoryArchiver(files),
     region,
     keys: new ScriptedKeysAndWheel(),
     background: slicedWork,

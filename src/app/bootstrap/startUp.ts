@@ -1,5 +1,6 @@
 import 'reflect-metadata/lite';
 import { container } from 'tsyringe';
+import { tidyFiles } from '../../features/backup';
 import { Desk, DESK } from '../../shared/application/Desk';
 import { SAVE_QUEUE, SaveQueue } from '../../shared/application/SaveQueue';
 import {
@@ -41,5 +42,6 @@ export async function startUp(ports: AppPorts): Promise<Services> {
 
   await settings.load();
   await trades.load();
+  await tidyFiles(services);
   return services;
 }

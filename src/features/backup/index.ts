@@ -1,1 +1,5 @@
-export { ARCHIVER, type Archiver } from './application/Archiver';
+export { ARCHIVER } from './application/Archiver';
+export { tidyFiles } from './application/tidyFiles';
+export { BackupSection } from './components/BackupSection';
+export { isProjectFile } from './domain/format';
+export { useProjectFile } from './hooks/useProjectFile';

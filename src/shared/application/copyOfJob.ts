@@ -37,7 +37,14 @@ export function copyOfJob({
     sourceFile: pathInProject(drawing.sourceFile, projectId),
   });
   return {
-    project: { ...project, id: projectId },
+    project: {
+      ...project,
+      id: projectId,
+      // Their keys name items.
+      dismissedChecks: project.dismissedChecks.map(key =>
+        key.split(':').map(renewed).join(':'),
+      ),
+    },
     sheets: sheets.map(sheet => ({
       ...moved(sheet),
       id: renewed(sheet.id),

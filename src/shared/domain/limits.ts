@@ -8,6 +8,8 @@ export const LIMITS = {
   pointsInShape: 5_000,
   priceRows: 100_000,
   unpackedArchiveBytes: 8_000 * MB,
+  /** One project's records in a project file: about 400,000 measurements. */
+  projectRecordBytes: 200 * MB,
   /** The largest number any field takes, which keeps every product of them finite. */
   typedNumber: 1e12,
 } as const;

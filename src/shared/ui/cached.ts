@@ -6,6 +6,8 @@ export const CACHED = {
   ownKits: ['ownKits'],
   /** After a price or a link is saved, imported or deleted, and after a restore. */
   prices: ['prices'],
+  /** Whenever Settings opens, and after a restore. */
+  space: ['space'],
   /** Set together with the stored value. */
   preference: (key: string) => ['preference', key],
   /** Never: a stored picture does not change under its path. */

@@ -20,3 +20,14 @@ export interface Archiver {
 }
 
 export const ARCHIVER = token<Archiver>('Archiver');
+
+/** Where an entry unpacks to. Throws for a name that could lead anywhere else. */
+export function pathForEntry(folder: string, name: string): string {
+  if (
+    /[\\:]/.test(name) ||
+    name.split('/').some(part => /^\.{0,2}$/.test(part))
+  ) {
+    throw new Error(`The entry “${name}” leaves its folder.`);
+  }
+  return `${folder}/${name}`;
+}

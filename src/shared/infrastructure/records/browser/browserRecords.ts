@@ -1,36 +1,19 @@
-import { wrap } from 'comlink';
 import type { RecordStore } from '../../../application/ports/RecordStore';
-import { Refusal, StorageFullError } from '../../../domain/errors';
+import { callWorker, rethrow } from '../../workers/browser/callWorker';
 
-/** An error crosses from a worker with its name, but not its class. */
-function rethrow(error: Error): never {
-  if (['StorageFullError', 'QuotaExceededError'].includes(error.name)) {
-    throw new StorageFullError();
-  }
-  throw error.name === 'Refusal' ? new Refusal(error.message) : error;
-}
+type Open = (folder: string) => Promise<RecordStore>;
 
 /** The record store, run in a worker on a folder of the browser's private files. */
 export async function openBrowserRecords(folder: string): Promise<RecordStore> {
   const worker = new Worker(new URL('./records.worker.ts', import.meta.url), {
     type: 'module',
   });
-  const open = wrap<(folder: string) => Promise<RecordStore>>(worker);
-  const unloadable = new Promise<never>((_, reject) =>
-    worker.addEventListener('error', () =>
-      reject(
-        new Refusal(
-          'Part of Tallyrod failed to load. Check the connection, then try again.',
-        ),
-      ),
-    ),
-  );
-  const store = await Promise.race([open(folder), unloadable]).catch(
-    (error: Error) => {
-      worker.terminate();
-      return rethrow(error);
-    },
-  );
+  const store = await callWorker<Open, RecordStore>(worker, open =>
+    open(folder),
+  ).catch((error: unknown) => {
+    worker.terminate();
+    throw error;
+  });
   return {
     get: (collection, id) => store.get(collection, id).catch(rethrow),
     list: (collection, projectId) =>

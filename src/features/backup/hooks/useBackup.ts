@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { DEVICE_REGION } from '../../../shared/application/ports/DeviceRegion';
+import { FILE_STORE } from '../../../shared/application/ports/FileStore';
+import { SETTINGS_BOOK } from '../../../shared/application/SettingsBook';
+import { timestamp } from '../../../shared/domain/entities';
+import { CACHED } from '../../../shared/ui/cached';
+import { useServices, useSettings } from '../../../shared/ui/hooks/useServices';
+import { showToast } from '../../../shared/ui/kit';
+import { sizeInWords } from '../domain/sizeInWords';
+import { useFileWork } from './useFileWork';
+
+export function useBackup() {
+  const services = useServices();
+  const { lastBackupAt } = useSettings();
+  const { handOver, dialogs } = useFileWork();
+  const space = useQuery({
+    queryKey: CACHED.space,
+    queryFn: () => services.get(FILE_STORE).space(),
+  });
+
+  return {
+    spaceUsed: space.data
+      ? sizeInWords(space.data.used)
+      : space.isError
+        ? 'Unknown'
+        : '…',
+    lastBackup: lastBackupAt
+      ? new Date(lastBackupAt).toLocaleDateString(
+          services.get(DEVICE_REGION).locale,
+          { day: 'numeric', month: 'short', year: 'numeric' },
+        )
+      : 'Never',
+    async backUp() {
+      if (
+        await handOver('Backing up', ({ packEverything }, watch) =>
+          packEverything(services, watch),
+        )
+      ) {
+        services.get(SETTINGS_BOOK).change({ lastBackupAt: timestamp() });
+        showToast('Backup made. Keep it somewhere other than this device.');
+      }
+    },
+    dialogs,
+  };
+}
