@@ -6,6 +6,7 @@ import { BrowserFiles } from '../src/shared/infrastructure/files/browser/Browser
 import { droppedFiles } from '../src/shared/infrastructure/incoming/browser/droppedFiles';
 import { WindowKeysAndWheel } from '../src/shared/infrastructure/keys/browser/WindowKeysAndWheel';
 import { browserPickers } from '../src/shared/infrastructure/pickers/browser/browserPickers';
+import { WorkerPlanRenderer } from '../src/shared/infrastructure/plans/browser/WorkerPlanRenderer';
 import { openBrowserRecords } from '../src/shared/infrastructure/records/browser/browserRecords';
 import { deviceRegion } from '../src/shared/infrastructure/region/deviceRegion';
 import { downloads } from '../src/shared/infrastructure/sharing/browser/downloads';
@@ -20,6 +21,7 @@ export async function openBrowserPorts(): Promise<AppPorts> {
     smallValues: storedValues(),
     files,
     assets: browserAssets,
+    renderer: new WorkerPlanRenderer(files),
     pickers: browserPickers,
     incomingFiles,
     sharer: downloads,

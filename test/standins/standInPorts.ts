@@ -7,6 +7,7 @@ import { MemoryArchiver } from './MemoryArchiver';
 import { MemoryFiles } from './MemoryFiles';
 import { MemoryRecords } from './MemoryRecords';
 import { MemoryValues } from './MemoryValues';
+import { NodePlanRenderer } from './NodePlanRenderer';
 import { RecordingSharer } from './RecordingSharer';
 import { ScriptedKeysAndWheel } from './ScriptedKeysAndWheel';
 import { ScriptedPickers } from './ScriptedPickers';
@@ -26,6 +27,7 @@ export function standInPorts(region = UNITED_STATES) {
     smallValues: new MemoryValues(),
     files,
     assets: checkedOutAssets,
+    renderer: new NodePlanRenderer(files),
     pickers: new ScriptedPickers(),
     incomingFiles: new Arrivals('another app'),
     sharer: new RecordingSharer(files),

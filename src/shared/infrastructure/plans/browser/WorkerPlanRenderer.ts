@@ -6,12 +6,8 @@ import {
   type PlanRenderer,
 } from '../../../application/ports/PlanRenderer';
 import { stopIfCancelled } from '../../../domain/errors';
+import { storedFile } from '../../files/browser/privateFiles';
 import { Lane } from './Lane';
-
-interface StoredFiles extends Pick<FileStore, 'write'> {
-  /** A handle on the stored file, none of which is read yet. */
-  file(path: string): Promise<Blob>;
-}
 
 const BACKGROUND_IDLE_MS = 2000;
 
@@ -28,7 +24,7 @@ export class WorkerPlanRenderer implements PlanRenderer {
   );
   private opened = 0;
 
-  constructor(private readonly files: StoredFiles) {}
+  constructor(private readonly files: FileStore) {}
 
   warmUp(): void {
     if (!this.front.isStarted) {
@@ -42,7 +38,7 @@ export class WorkerPlanRenderer implements PlanRenderer {
     password: string | null = null,
   ): Promise<PlanDocument> {
     const { front, back, files } = this;
-    const file = await files.file(uri).catch(() => {
+    const file = await storedFile(uri).catch(() => {
       throw new UnreadablePlanError();
     });
     const source = { id: ++this.opened, file, password };
