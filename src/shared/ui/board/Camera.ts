@@ -1,0 +1,176 @@
+import { PixelRatio } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import { Watched } from '../../application/Watched';
+import type { Drawing, SheetView } from '../../domain/entities';
+import type { Box } from '../../domain/geometry/points';
+import {
+  lookingAt,
+  middleOfFrame,
+  moved,
+  toSheet,
+  turnedBox,
+  type BoardView,
+  type Frame,
+  type Placing,
+  type Reach,
+  type ScreenPoint,
+} from './view';
+
+const MOST_ZOOM = 16;
+const GUTTER = 12;
+
+export interface CameraSetting extends Pick<Drawing, 'widthPx' | 'heightPx'> {
+  readonly turn: Frame['turn'];
+  /** The height of any controls that float over the board's foot, which a fitted page keeps clear of. */
+  readonly footroom: number;
+}
+
+/**
+ * Where the sheet lies on the board. A gesture moves `live` on every frame with no render; the layers
+ * are drawn for `view`, which catches up when the gesture rests.
+ */
+export class Camera extends Watched {
+  /** Null until the board is laid out. */
+  view: BoardView | null = null;
+  private resting: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    readonly live: SharedValue<Placing>,
+    readonly reach: SharedValue<Reach | null>,
+    private setting: CameraSetting,
+    /** What to come back to. Null is the whole page, at any size of board. */
+    public outlook: SheetView | null,
+  ) {
+    super();
+  }
+
+  /** The view at this instant, in mid-gesture too. */
+  get now(): BoardView | null {
+    return this.view && { ...this.view, ...this.live.get() };
+  }
+
+  layOut(
+    size: Pick<Frame, 'width' | 'height'> | null,
+    setting = this.setting,
+  ): void {
+    this.setting = setting;
+    // A screen that another covers is laid out with no size.
+    if (size && size.width > 0 && size.height > 0) {
+      const frame = {
+        width: size.width,
+        height: size.height,
+        turn: setting.turn,
+      };
+      this.reach.set(this.reachIn(frame));
+      this.draw(
+        this.outlook
+          ? lookingAt(frame, this.outlook)
+          : this.framing(frame, this.page),
+      );
+    }
+  }
+
+  readonly fit = (): void => {
+    this.outlook = null;
+    this.layOut(this.view);
+  };
+
+  /** Centres a box of the sheet, with room around it. */
+  show(box: Box): void {
+    const zoom = this.view
+      ? Math.min(1.5, 0.6 * this.framing(this.view, box).zoom)
+      : 1;
+    this.outlook = {
+      centre: [box.x + box.width / 2, box.y + box.height / 2],
+      zoom,
+    };
+    this.layOut(this.view);
+  }
+
+  zoomBy(magnify: number): void {
+    if (this.view) {
+      this.move(middleOfFrame(this.view), { x: 0, y: 0 }, magnify);
+      this.settle();
+    }
+  }
+
+  move(at: ScreenPoint, slide: ScreenPoint, magnify: number): void {
+    if (this.view) {
+      const to = { x: at.x + slide.x, y: at.y + slide.y };
+      this.live.set(
+        moved(this.live.get(), this.reachIn(this.view), at, to, magnify),
+      );
+    }
+  }
+
+  /** Redraws once the camera has been still for this long. */
+  readonly settleAfter = (milliseconds: number): void => {
+    this.stop();
+    this.resting = setTimeout(this.settle, milliseconds);
+  };
+
+  readonly settle = (): void => {
+    const { now, view } = this;
+    if (
+      now &&
+      (now.x !== view?.x || now.y !== view.y || now.zoom !== view.zoom)
+    ) {
+      this.outlook = {
+        centre: toSheet(now, middleOfFrame(now)),
+        zoom: now.zoom,
+      };
+      this.draw(now);
+    }
+  };
+
+  readonly stop = (): void => clearTimeout(this.resting);
+
+  private get page(): Box {
+    return {
+      x: 0,
+      y: 0,
+      width: this.setting.widthPx,
+      height: this.setting.heightPx,
+    };
+  }
+
+  private draw(view: BoardView): void {
+    this.stop();
+    // On whole device pixels, tiles are copied to the screen rather than blurred across it.
+    const placing = {
+      x: PixelRatio.roundToNearestPixel(view.x),
+      y: PixelRatio.roundToNearestPixel(view.y),
+      zoom: view.zoom,
+    };
+    this.live.set(placing);
+    this.view = { ...view, ...placing };
+    this.announce();
+  }
+
+  private framing(frame: Frame, box: Box): BoardView {
+    const room = Math.max(
+      frame.height / 2,
+      frame.height - this.setting.footroom,
+    );
+    const { width, height } = turnedBox(box, frame.turn);
+    const zoom = Math.min(
+      Math.max(1, frame.width - 2 * GUTTER) / width,
+      Math.max(1, room - 2 * GUTTER) / height,
+    );
+    return lookingAt(
+      frame,
+      { centre: [box.x + box.width / 2, box.y + box.height / 2], zoom },
+      { x: frame.width / 2, y: room / 2 },
+    );
+  }
+
+  private reachIn(frame: Frame): Reach {
+    const { zoom } = this.framing(frame, this.page);
+    return {
+      frame,
+      page: turnedBox(this.page, frame.turn),
+      leastZoom: zoom / 2,
+      mostZoom: Math.max(MOST_ZOOM, 2 * zoom),
+    };
+  }
+}

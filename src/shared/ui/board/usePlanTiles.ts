@@ -1,0 +1,85 @@
+import { useEffect, useRef, useState } from 'react';
+import { PixelRatio } from 'react-native';
+import { PLAN_PICTURES } from '../../application/PlanPictures';
+import type { Drawing } from '../../domain/entities';
+import type { Box } from '../../domain/geometry/points';
+import { overviewOf, tilesOver, type Tile } from '../../domain/tiles';
+import { useService, useWatched } from '../hooks/useServices';
+
+export interface DrawnTile {
+  readonly key: string;
+  readonly uri: string;
+  /** In the drawing's pixels. */
+  readonly box: Box;
+}
+
+const keysOf = (tiles: readonly Tile[]) =>
+  tiles
+    .map(({ key }) => key)
+    .sort()
+    .join();
+
+/** Keeps these pictures in the cache, and gives those that are drawn so far. */
+function useDrawnTiles(tiles: readonly Tile[]): DrawnTile[] {
+  const pictures = useService(PLAN_PICTURES);
+  const held = useRef<{ keys: string; letGo(): void } | null>(null);
+  useEffect(() => {
+    const [before, keys] = [held.current, keysOf(tiles)];
+    if (before?.keys !== keys) {
+      // Holding the new before letting go of the old keeps the work on any tile that is in both.
+      held.current = { keys, letGo: pictures.hold(tiles) };
+      before?.letGo();
+    }
+  });
+  useEffect(
+    () => () => {
+      held.current?.letGo();
+      held.current = null;
+    },
+    [],
+  );
+
+  const uris = useWatched(pictures, () =>
+    tiles.map(tile => pictures.uriOf(tile)),
+  );
+  return tiles.flatMap(
+    ({ key, region, drawing: { widthPx, heightPx } }, index) => {
+      const uri = uris[index];
+      const box = {
+        x: region.x * widthPx,
+        y: region.y * heightPx,
+        width: region.width * widthPx,
+        height: region.height * heightPx,
+      };
+      return uri ? { key, uri, box } : [];
+    },
+  );
+}
+
+/** The pictures that show a box of a drawing, lowest first: its overview, the last sharp view, then this one. */
+export function usePlanTiles(
+  drawing: Drawing,
+  box: Box,
+  zoom: number,
+): { tiles: DrawnTile[]; isSharp: boolean } {
+  const overview = overviewOf(drawing);
+  const wanted = tilesOver(drawing, box, zoom * PixelRatio.get());
+  // A picture takes a moment to decode, so the view before stays under one that has only just come.
+  const [[before, last], setSharpViews] = useState<
+    readonly (readonly Tile[])[]
+  >([[], []]);
+  const isLast = keysOf(last) === keysOf(wanted);
+  const under = (isLast ? before : last).filter(
+    tile =>
+      wanted.length > 0 &&
+      tile.key.startsWith(`${overview.key} `) &&
+      !wanted.some(({ key }) => key === tile.key),
+  );
+
+  const tiles = useDrawnTiles([overview, ...under, ...wanted]);
+  const isSharp = tiles.length === 1 + under.length + wanted.length;
+  if (isSharp && !isLast) {
+    setSharpViews([last, wanted]);
+  }
+  return { tiles, isSharp };
+}
