@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import type { LineItem } from '../../../shared/domain/entities';
+import { roundTo } from '../../../shared/domain/numbers/decimal';
+import { useNotation } from '../../../shared/ui/hooks/useServices';
+import { Badge, Text } from '../../../shared/ui/kit';
+
+export function ItemPrice({ item, currency }: { item: Pick<LineItem, 'unit' | 'unitCost' | 'measureOnly'>; currency: string }) {
+  const notation = useNotation();
+  if (item.measureOnly) {
+    return <Badge label="Measure only" />;
+  }
+  return item.unitCost === null ? (
+    <Badge label="Unpriced" look="warning" />
+  ) : (
+    <View className="items-end">
+      <Text variant="row" figures>
+        {notation.unitCost(roundTo(item.unitCost, item.unitCost < 1 ? 3 : 2), currency)}
+      </Text>
+      <Text variant="caption" tone="soft">
+        {item.unit === 'EA' ? 'each' : `per ${item.unit}`}
+      </Text>
+    </View>
+  );
+}

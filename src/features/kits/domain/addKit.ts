@@ -1,0 +1,73 @@
+import { GENERAL_TRADE, newId, newLineItem, newMeasurement, type Follow, type LineItem } from '../../../shared/domain/entities';
+import { added, updated, type ChangeSet } from '../../../shared/domain/job/changes';
+import type { JobView } from '../../../shared/domain/job/Job';
+import { isUnpriced } from '../../../shared/domain/quantities/Line';
+import { headsOf, isMeasuredByHand, type Kit, type KitItem } from './Kit';
+
+/** The project's items whose measurements stand in for a kit's leaders, by the leader's id. */
+export type Sources = Readonly<Record<string, LineItem | undefined>>;
+
+export interface Addition {
+  readonly changes: ChangeSet;
+  readonly items: readonly LineItem[];
+  /** What the user measures next, unless the kit already has its quantities. */
+  readonly toMeasure: LineItem | undefined;
+}
+
+export const isInJob = (job: JobView, kit: Kit): boolean =>
+  job.items.some(({ kitItemId }) => kit.items.some(({ id }) => id === kitItemId));
+
+/** The kit now prices it, so it is no longer "unpriced", and it joins the kit's trade if it had none. */
+const carrying = (source: LineItem, leader: KitItem) =>
+  updated('lineItems', source, {
+    measureOnly: true,
+    wastePct: 0,
+    tradeId: source.tradeId === GENERAL_TRADE.id ? leader.tradeId : source.tradeId,
+  });
+
+/** Copies a kit, already answered, priced and ticked, into the project. */
+export function addKit(job: JobView, kit: Kit, sources: Sources = {}): Addition {
+  const isReplaced = (item: KitItem) => sources[item.id] && item.measureOnly && item.steps.length === 0;
+  const copied = kit.items.filter(item => !isReplaced(item));
+  const ids = Object.fromEntries(copied.map(({ id }) => [id, newId()]));
+  const relinked = ({ itemId, takes }: Follow): Follow => {
+    const source = itemId in ids ? undefined : sources[itemId];
+    // The leader it replaces had no conversion, so the source's own must not reach the followers.
+    return source
+      ? { itemId: source.id, takes: takes === 'converted' ? 'measured' : takes }
+      : { itemId: ids[itemId], takes };
+  };
+
+  const copies = copied.map((template, index) => {
+    const { quantity, ...fields } = template;
+    const source = sources[template.id];
+    const item = newLineItem(job, template, {
+      ...fields,
+      id: ids[template.id],
+      kitItemId: template.id,
+      sortOrder: job.nextItemOrder + index,
+      follows: source ? [{ itemId: source.id, takes: 'measured' }] : template.follows.map(relinked),
+      alternate: sources[headsOf(kit, template)[0].id]?.alternate ?? null,
+    });
+    return { template, item, quantity };
+  });
+
+  return {
+    items: copies.map(({ item }) => item),
+    toMeasure: kit.items.some(({ id }) => sources[id])
+      ? undefined
+      : copies.find(({ template }) => isMeasuredByHand(template))?.item,
+    changes: [
+      ...kit.items.flatMap(leader => {
+        const source = sources[leader.id];
+        return source && isUnpriced(source) ? [carrying(source, leader)] : [];
+      }),
+      ...copies.map(({ item }) => added('lineItems', item)),
+      ...copies.flatMap(({ item, quantity }) =>
+        quantity === null
+          ? []
+          : added('measurements', newMeasurement(item, { sheetId: null, typed: { type: 'amount', amount: { value: quantity, unit: 'EA' } } })),
+      ),
+    ],
+  };
+}

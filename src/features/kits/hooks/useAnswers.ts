@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { amountInSystem } from '../../../shared/domain/quantities/working';
+import { useJob } from '../../../shared/ui/hooks/useJob';
+import { useNotation } from '../../../shared/ui/hooks/useServices';
+import type { Sources } from '../domain/addKit';
+import type { Answer, Kit, KitQuestion } from '../domain/Kit';
+import { answerIn, fieldFor, figureOf, usualAnswer } from '../domain/questions';
+
+/** A wall or roof that is already measured keeps its height or pitch. */
+function answerInSources(sources: Sources, question: KitQuestion): Answer | undefined {
+  const isShared = (question.step === 'height' && question.field === 'height') || question.step === 'pitch';
+  return Object.values(isShared ? sources : {})
+    .map(source => source && answerIn(source, question))
+    .find(answer => answer !== undefined);
+}
+
+/** A kit's questions, prefilled. */
+export function useAnswers(kit: Kit, sources: Sources) {
+  const notation = useNotation();
+  const system = useJob(job => job.project.unitSystem);
+  const [texts, setTexts] = useState<Record<string, string>>({});
+  const [isChecked, setChecked] = useState(false);
+
+  const fields = kit.questions.flatMap(question => {
+    const usual = answerInSources(sources, question) ?? usualAnswer(kit, question);
+    if (usual === undefined) {
+      return [];
+    }
+    const { label } = question;
+    const shown = typeof usual === 'number' ? usual : amountInSystem(usual, system);
+    const { usualText, parse, unit, isLength } = fieldFor(question, shown, system, notation);
+    const text = texts[label] ?? usualText;
+    const parsed = parse(text, notation.decimalMark);
+    const type = (typed: string) => {
+      setTexts(now => ({ ...now, [label]: typed }));
+      setChecked(false);
+    };
+    const read = parsed.ok ? parsed.value : undefined;
+    return {
+      question,
+      text,
+      isLength,
+      // A unit typed in the text overrules the field's.
+      unit: /[a-z'"‘’“”]/i.test(text) ? undefined : unit,
+      // An untouched size stays exact, however it was rounded to be shown.
+      answer: text === usualText ? usual : read,
+      problem: isChecked && !parsed.ok ? parsed.problem : null,
+      type,
+      choose: (choice: Answer) => type(notation.editable(figureOf(choice))),
+    };
+  });
+
+  return {
+    fields,
+    showProblems: () => setChecked(true),
+    /** Null while any answer is refused. */
+    answers: fields.reduce<Record<string, Answer> | null>(
+      (all, { question, answer }) => (all && answer !== undefined ? { ...all, [question.label]: answer } : null),
+      {},
+    ),
+  };
+}
+
+export type AnswersModel = ReturnType<typeof useAnswers>;

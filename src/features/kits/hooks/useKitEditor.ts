@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { timestamp, type OwnKit } from '../../../shared/domain/entities';
+import { parsePercent, parseUnitCost, type Parser } from '../../../shared/domain/numbers/parseNumber';
+import { pricedAt } from '../../../shared/domain/pricing/unitCost';
+import { useNotation } from '../../../shared/ui/hooks/useServices';
+import { askFirst, parseName, showToast } from '../../../shared/ui/kit';
+import { tickable, withoutUnticked } from '../domain/ticking';
+import { useOwnKits } from './useOwnKits';
+import { useTicks } from './useTicks';
+
+/** A draft of one of the user's kits: its name, and each item's name, price, waste and tick. */
+export function useKitEditor(kit: OwnKit, onClose: () => void) {
+  const notation = useNotation();
+  const own = useOwnKits();
+  const [texts, setTexts] = useState<Record<string, string>>({});
+  const choices = tickable(kit.items);
+  const ticks = useTicks(choices);
+
+  /** `typed` is undefined until the text has changed, so that an untouched price keeps its parts. */
+  const entry = <T>(key: string, stored: string, parse: Parser<T>) => {
+    const value = texts[key] ?? stored;
+    const parsed = parse(value, notation.decimalMark);
+    return {
+      typed: parsed.ok && value !== stored ? parsed.value : undefined,
+      field: {
+        value,
+        problem: parsed.ok ? null : parsed.problem,
+        onChangeText: (text: string) => setTexts(now => ({ ...now, [key]: text })),
+      },
+    };
+  };
+
+  const kitName = entry('name', kit.name, parseName);
+  const rows = choices.map(item => ({
+    item,
+    name: entry(`${item.id} name`, item.name, parseName),
+    cost: entry(`${item.id} cost`, item.unitCost === null ? '' : notation.editable(item.unitCost, 2), parseUnitCost),
+    waste: entry(`${item.id} waste`, notation.editable(item.wastePct), parsePercent),
+  }));
+
+  const save = () => {
+    const wrong = rows.find(({ item, name, cost, waste }) => !ticks.unticked.has(item.id) && [name, cost, waste].some(({ field }) => field.problem));
+    if (wrong || kitName.field.problem) {
+      showToast(wrong ? `Check “${wrong.item.name}” first.` : 'Give the kit a name first.');
+      return;
+    }
+    const items = kit.items.map(item => {
+      const row = rows.find(each => each.item === item);
+      return {
+        ...item,
+        name: row?.name.typed ?? item.name,
+        wastePct: row?.waste.typed ?? item.wastePct,
+        ...(row?.cost.typed !== undefined && pricedAt(row.cost.typed)),
+      };
+    });
+    own.save({ ...kit, name: kitName.typed ?? kit.name, items: withoutUnticked(items, ticks.unticked), updatedAt: timestamp() });
+    showToast('Kit saved');
+    onClose();
+  };
+
+  const remove = async () => {
+    if (await askFirst({ title: `Delete “${kit.name}”?`, message: 'Projects that used this kit keep their items.', action: 'Delete', danger: true })) {
+      own.remove(kit);
+      onClose();
+    }
+  };
+
+  const close = async () => {
+    const isChanged = Object.keys(texts).length + ticks.unticked.size > 0;
+    if (!isChanged || (await askFirst({ title: 'Discard your changes?', action: 'Discard', danger: true }))) {
+      onClose();
+    }
+  };
+
+  return { kitName, rows, ticks, save, remove, close };
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import type { LineItem } from '../../../shared/domain/entities';
+import { KIT_CURRENCY, kitRateOf } from '../../../shared/domain/pricing/kitRate';
+import { useDesk, useEdit, useJob } from '../../../shared/ui/hooks/useJob';
+import { askFirst, hideToast, showToast } from '../../../shared/ui/kit';
+import { addKit, isInJob, type Addition, type Sources } from '../domain/addKit';
+import { isMeasuredByHand, type Kit } from '../domain/Kit';
+import { pricedFor } from '../domain/kitPrices';
+import { answered } from '../domain/questions';
+import { doubledItems } from '../domain/sources';
+import { tickable, withoutUnticked } from '../domain/ticking';
+import { useAnswers } from './useAnswers';
+import { useTicks } from './useTicks';
+
+function firstSources(kit: Kit, toPrice: LineItem | undefined): Sources {
+  const leader = kit.items.find(item => isMeasuredByHand(item) && item.kind === toPrice?.kind);
+  return leader ? { [leader.id]: toPrice } : {};
+}
+
+/** One kit on its way into the project: its answers, ticks, sources and prices. */
+export function useKitForm(listed: Kit, toPrice: LineItem | undefined, onAdded: (addition: Addition) => void) {
+  const desk = useDesk();
+  const edit = useEdit();
+  const project = useJob(job => job.project);
+  const [sources, setSources] = useState(() => firstSources(listed, toPrice));
+  const [otherRate, setOtherRate] = useState<number | null>(null);
+  const [isAskingRate, setAskingRate] = useState(false);
+
+  const knownRate = listed.currency === KIT_CURRENCY ? kitRateOf(project) : otherRate;
+  const rate = listed.currency === project.currency ? 1 : knownRate;
+  const kit = rate === null ? listed : pricedFor(listed, project, rate);
+  const doubled = useJob(job => doubledItems(job, listed, sources));
+  const choices = tickable(kit.items);
+  const ticks = useTicks(choices, doubled);
+  const questions = useAnswers(kit, sources);
+
+  const add = async () => {
+    if (!questions.answers) {
+      questions.showProblems();
+      const wrong = questions.fields.find(({ answer }) => answer === undefined);
+      showToast(`Check “${wrong?.question.label}” first.`);
+      return;
+    }
+    hideToast();
+    if (rate === null) {
+      setAskingRate(true);
+      return;
+    }
+    if (
+      isInJob(desk.job, kit) &&
+      !(await askFirst({
+        title: `Add “${kit.name}” again?`,
+        message: 'This project already has items from this kit. You will get a second set, measured and priced on its own.',
+        action: 'Add again',
+      }))
+    ) {
+      return;
+    }
+    const items = withoutUnticked(answered(kit, questions.answers).items, ticks.unticked);
+    const addition = addKit(desk.job, { ...kit, items }, sources);
+    if (edit(`Add ${kit.name}`, () => addition.changes, addition.toMeasure ? undefined : `Added “${kit.name}”`)) {
+      onAdded(addition);
+    }
+  };
+
+  return {
+    kit,
+    choices,
+    staying: withoutUnticked(kit.items, ticks.unticked),
+    doubled,
+    ticks,
+    questions,
+    sources,
+    setSource: (leaderId: string, source: LineItem | undefined) => setSources(now => ({ ...now, [leaderId]: source })),
+    exchange: {
+      from: listed.currency,
+      to: project.currency,
+      rate,
+      isAsking: isAskingRate,
+      setAsking: setAskingRate,
+      setOtherRate,
+    },
+    add,
+  };
+}
+
+export type KitFormModel = ReturnType<typeof useKitForm>;
