@@ -12,4 +12,16 @@ import roofing from './kits/roofing.json';
 import type { BundledKit } from './kitSchema';
 
 /** A test runs the schema over these, so the app need not each time it loads them. */
-export const BUNDLED_KITS = [...framing, ...drywall, ...flooring, ...paint, ...roofing, ...concrete, ...electrical, ...plumbing, ...hvac, ...openings, ...general] as readonly BundledKit[];
+export const BUNDLED_KITS = [
+  ...framing,
+  ...drywall,
+  ...flooring,
+  ...paint,
+  ...roofing,
+  ...concrete,
+  ...electrical,
+  ...plumbing,
+  ...hvac,
+  ...openings,
+  ...general,
+] as readonly BundledKit[];

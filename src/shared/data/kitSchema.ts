@@ -19,7 +19,10 @@ const step: z.ZodType<ConversionStep> = z.discriminatedUnion('type', [
   stepOf('pitch', { rise: aboveZero, along: z.enum(['slope', 'hip']) }),
   stepOf('drops', { length: amount, count: aboveZero.int() }),
   stepOf('spacing', { spacing: amount, plusOne: z.boolean() }),
-  stepOf('roll', { width: amount, direction: z.enum(['least', 'long', 'short']) }),
+  stepOf('roll', {
+    width: amount,
+    direction: z.enum(['least', 'long', 'short']),
+  }),
   stepOf('duct', { width: amount, height: amount.nullable() }),
   stepOf('extra', { amount }),
   stepOf('times', { factor: aboveZero, label: words }),
@@ -34,7 +37,12 @@ const variant = z.strictObject({
   /** Installed, in US dollars. Null for an item that only carries measurements. */
   unitCost: aboveZero.nullable(),
   costParts: z
-    .strictObject({ material: zeroOrMore, labourHours: zeroOrMore, labourRate: aboveZero, equipment: zeroOrMore })
+    .strictObject({
+      material: zeroOrMore,
+      labourHours: zeroOrMore,
+      labourRate: aboveZero,
+      equipment: zeroOrMore,
+    })
     .optional(),
   steps: z.array(step).optional(),
   notes: words.optional(),
@@ -48,7 +56,12 @@ const item = variant.extend({
   kind: z.enum(['length', 'area', 'count']),
   wastePct: zeroOrMore.max(100),
   follows: z
-    .array(z.strictObject({ itemId: words, takes: z.enum(['measured', 'converted', 'perimeter', 'base', 'count']) }))
+    .array(
+      z.strictObject({
+        itemId: words,
+        takes: z.enum(['measured', 'converted', 'perimeter', 'base', 'count']),
+      }),
+    )
     .optional(),
   /** For what no plan shows, such as a permit: it arrives with this many typed in. */
   quantity: aboveZero.optional(),
@@ -60,7 +73,21 @@ const choice = z.strictObject({ label: words, value: aboveZero.or(amount) });
 /** Sets one field of one type of step, or the typed quantity, on the items it names. */
 const question = z.strictObject({
   label: words,
-  step: z.enum(['height', 'depth', 'section', 'pitch', 'drops', 'spacing', 'roll', 'duct', 'extra', 'times', 'rate', 'coverage', 'quantity']),
+  step: z.enum([
+    'height',
+    'depth',
+    'section',
+    'pitch',
+    'drops',
+    'spacing',
+    'roll',
+    'duct',
+    'extra',
+    'times',
+    'rate',
+    'coverage',
+    'quantity',
+  ]),
   field: words,
   itemIds: z.array(words).min(1),
   choices: z.array(choice.extend({ metric: choice.optional() })).optional(),

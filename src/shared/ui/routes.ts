@@ -27,8 +27,8 @@ export type Routes = {
   /** Lines a revised drawing up with the one it replaces, and compares the two. */
   Revision: { projectId: string; sheetId: string };
   Item: { projectId: string; itemId: string };
-  /** `sheetId` is the sheet to measure on afterwards. */
-  Kits: { projectId: string; sheetId?: string };
+  /** `sheetId` is the sheet to measure on afterwards, and `itemId` a measured item to price from a kit. */
+  Kits: { projectId: string; sheetId?: string; itemId?: string };
   Field: { projectId: string; itemId?: string };
   Budget: { projectId: string };
   Proposal: { projectId: string };

@@ -1,10 +1,25 @@
 import { View } from 'react-native';
 import type { OwnKit } from '../../../shared/domain/entities';
-import { Button, Checkbox, Dialog, Field, NUMBER_KEYBOARD } from '../../../shared/ui/kit';
+import {
+  Button,
+  Checkbox,
+  Dialog,
+  Field,
+  NUMBER_KEYBOARD,
+} from '../../../shared/ui/kit';
 import { useKitEditor } from '../hooks/useKitEditor';
 
-export function EditKitDialog({ kit, onClose }: { kit: OwnKit; onClose(): void }) {
-  const { kitName, rows, ticks, save, remove, close } = useKitEditor(kit, onClose);
+export function EditKitDialog({
+  kit,
+  onClose,
+}: {
+  kit: OwnKit;
+  onClose(): void;
+}) {
+  const { kitName, rows, ticks, save, remove, close } = useKitEditor(
+    kit,
+    onClose,
+  );
   return (
     <Dialog
       title="Edit kit"
@@ -12,7 +27,13 @@ export function EditKitDialog({ kit, onClose }: { kit: OwnKit; onClose(): void }
       footer={
         <>
           <Button label="Delete kit" look="danger-outline" onPress={remove} />
-          <Button label="Save kit" look="primary" className="grow" disabled={ticks.count === 0} onPress={save} />
+          <Button
+            label="Save kit"
+            look="primary"
+            className="grow"
+            disabled={ticks.count === 0}
+            onPress={save}
+          />
         </>
       }
     >
@@ -26,8 +47,19 @@ export function EditKitDialog({ kit, onClose }: { kit: OwnKit; onClose(): void }
         const isKept = !ticks.unticked.has(item.id);
         return (
           <View key={item.id} className="gap-2 border-t border-line pt-2">
-            <Checkbox label={`Keep ${item.name}`} value={isKept} onChange={isTicked => ticks.set(item.id, isTicked)} />
-            {isKept && <Field label={`Name of ${item.name}`} hideLabel maxLength={200} {...name.field} />}
+            <Checkbox
+              label={`Keep ${item.name}`}
+              value={isKept}
+              onChange={isTicked => ticks.set(item.id, isTicked)}
+            />
+            {isKept && (
+              <Field
+                label={`Name of ${item.name}`}
+                hideLabel
+                maxLength={200}
+                {...name.field}
+              />
+            )}
             {isKept && !item.measureOnly && (
               <View className="flex-row gap-3">
                 <Field
@@ -38,7 +70,14 @@ export function EditKitDialog({ kit, onClose }: { kit: OwnKit; onClose(): void }
                   {...NUMBER_KEYBOARD}
                   {...cost.field}
                 />
-                <Field label="Waste" aria-label={`Waste on ${item.name}`} className="flex-1" suffix="%" {...NUMBER_KEYBOARD} {...waste.field} />
+                <Field
+                  label="Waste"
+                  aria-label={`Waste on ${item.name}`}
+                  className="flex-1"
+                  suffix="%"
+                  {...NUMBER_KEYBOARD}
+                  {...waste.field}
+                />
               </View>
             )}
           </View>

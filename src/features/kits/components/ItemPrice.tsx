@@ -4,7 +4,13 @@ import { roundTo } from '../../../shared/domain/numbers/decimal';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { Badge, Text } from '../../../shared/ui/kit';
 
-export function ItemPrice({ item, currency }: { item: Pick<LineItem, 'unit' | 'unitCost' | 'measureOnly'>; currency: string }) {
+export function ItemPrice({
+  item,
+  currency,
+}: {
+  item: Pick<LineItem, 'unit' | 'unitCost' | 'measureOnly'>;
+  currency: string;
+}) {
   const notation = useNotation();
   if (item.measureOnly) {
     return <Badge label="Measure only" />;
@@ -14,7 +20,10 @@ export function ItemPrice({ item, currency }: { item: Pick<LineItem, 'unit' | 'u
   ) : (
     <View className="items-end">
       <Text variant="row" figures>
-        {notation.unitCost(roundTo(item.unitCost, item.unitCost < 1 ? 3 : 2), currency)}
+        {notation.unitCost(
+          roundTo(item.unitCost, item.unitCost < 1 ? 3 : 2),
+          currency,
+        )}
       </Text>
       <Text variant="caption" tone="soft">
         {item.unit === 'EA' ? 'each' : `per ${item.unit}`}

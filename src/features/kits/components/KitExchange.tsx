@@ -6,7 +6,14 @@ import { Button, Text } from '../../../shared/ui/kit';
 import type { KitFormModel } from '../hooks/useKitForm';
 
 /** The rate that a kit in another currency is converted at, and the way to change it. */
-export function KitExchange({ from, to, rate, isAsking, setAsking, setOtherRate }: KitFormModel['exchange']) {
+export function KitExchange({
+  from,
+  to,
+  rate,
+  isAsking,
+  setAsking,
+  setOtherRate,
+}: KitFormModel['exchange']) {
   const notation = useNotation();
   const close = () => setAsking(false);
   return from === to ? null : (
@@ -16,7 +23,11 @@ export function KitExchange({ from, to, rate, isAsking, setAsking, setOtherRate 
           ? `These prices are in ${from}. This project is in ${to}.`
           : `Converted at 1 ${from} = ${notation.number(rate, 0, 6)} ${to}`}
       </Text>
-      <Button label={rate === null ? 'Set rate' : 'Change rate'} look="plain" onPress={() => setAsking(true)} />
+      <Button
+        label={rate === null ? 'Set rate' : 'Change rate'}
+        look="plain"
+        onPress={() => setAsking(true)}
+      />
       {isAsking &&
         (from === KIT_CURRENCY ? (
           <KitRateDialog onSaved={close} onCancel={close} />

@@ -8,7 +8,11 @@ import type { KitFormModel } from '../hooks/useKitForm';
 import { ItemPrice } from './ItemPrice';
 import { TickHeading } from './TickHeading';
 
-const BY_HAND: Record<Kind, string> = { length: 'By length', area: 'By area', count: 'By count' };
+const BY_HAND: Record<Kind, string> = {
+  length: 'By length',
+  area: 'By area',
+  count: 'By count',
+};
 
 function originOf(kit: Kit, item: KitItem): string {
   const leaders = leadersOf(kit, item).map(({ name }) => name);
@@ -26,11 +30,15 @@ export function KitItems({ form }: { form: KitFormModel }) {
     if (form.doubled.includes(item.id)) {
       return 'Already priced on these measurements';
     }
-    if (ticks.unticked.has(item.id) && form.staying.some(({ id }) => id === item.id)) {
+    if (
+      ticks.unticked.has(item.id) &&
+      form.staying.some(({ id }) => id === item.id)
+    ) {
       return 'Stays at no cost, to carry measurements for the rest';
     }
     return [
-      item.tradeId !== kit.tradeId && trades.find(({ id }) => id === item.tradeId)?.name,
+      item.tradeId !== kit.tradeId &&
+        trades.find(({ id }) => id === item.tradeId)?.name,
       originOf(kit, item),
       item.wastePct > 0 && `${notation.percent(item.wastePct)} waste`,
     ]

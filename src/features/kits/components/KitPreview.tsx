@@ -30,23 +30,35 @@ export function KitPreview({ kit, own, toPrice, onAdded, onClose }: Props) {
 
   const body = (
     <>
-      <Text tone="soft" className="-mt-1">{kit.summary}</Text>
+      <Text tone="soft" className="-mt-1">
+        {kit.summary}
+      </Text>
       <KitExchange {...form.exchange} />
       <KitSources form={form} />
       <KitQuestions questions={form.questions} />
       <KitItems form={form} />
       {!own && (
         <Text variant="caption" tone="soft">
-          Starting prices: material, labour and equipment, before markup. Check them against your own.
+          Starting prices: material, labour and equipment, before markup. Check
+          them against your own.
         </Text>
       )}
-      {own && isEditing && <EditKitDialog kit={own} onClose={() => setEditing(false)} />}
+      {own && isEditing && (
+        <EditKitDialog kit={own} onClose={() => setEditing(false)} />
+      )}
     </>
   );
   const buttons = (
     <>
       {own && <Button label="Edit kit" onPress={() => setEditing(true)} />}
-      <Button label="Add kit" look="primary" icon={Plus} className={isWide ? 'min-w-44' : 'grow'} disabled={form.ticks.count === 0} onPress={form.add} />
+      <Button
+        label="Add kit"
+        look="primary"
+        icon={Plus}
+        className={isWide ? 'min-w-44' : 'grow'}
+        disabled={form.ticks.count === 0}
+        onPress={form.add}
+      />
     </>
   );
 
@@ -58,7 +70,9 @@ export function KitPreview({ kit, own, toPrice, onAdded, onClose }: Props) {
         </Text>
         <View className="gap-4 px-6 pb-5 pt-2">{body}</View>
       </ScrollView>
-      <View className="flex-row justify-end gap-3 border-t border-line px-6 py-3">{buttons}</View>
+      <View className="flex-row justify-end gap-3 border-t border-line px-6 py-3">
+        {buttons}
+      </View>
     </Card>
   ) : (
     <Dialog title={kit.name} onClose={onClose} footer={buttons}>

@@ -1,5 +1,10 @@
 import { View } from 'react-native';
-import { Field, LENGTH_KEYBOARD, NUMBER_KEYBOARD, Segmented } from '../../../shared/ui/kit';
+import {
+  Field,
+  LENGTH_KEYBOARD,
+  NUMBER_KEYBOARD,
+  Segmented,
+} from '../../../shared/ui/kit';
 import { figureOf } from '../domain/questions';
 import type { AnswersModel } from '../hooks/useAnswers';
 
@@ -12,7 +17,10 @@ export function KitQuestions({ questions }: { questions: AnswersModel }) {
             key={label}
             label={label}
             className="min-w-44 max-w-full grow"
-            options={choices.map(choice => ({ label: choice.label, value: figureOf(choice.value) }))}
+            options={choices.map(choice => ({
+              label: choice.label,
+              value: figureOf(choice.value),
+            }))}
             value={figureOf(field.answer ?? 0)}
             onChange={field.choose}
           />

@@ -8,27 +8,54 @@ import { isMeasuredByHand, type KitItem } from '../domain/Kit';
 import { costsOn, measuredLines } from '../domain/sources';
 import type { KitFormModel } from '../hooks/useKitForm';
 
-function SourceChoice({ form, leader, lines, suggests }: { form: KitFormModel; leader: KitItem; lines: readonly Line[]; suggests?: boolean }) {
+function SourceChoice({
+  form,
+  leader,
+  lines,
+  suggests,
+}: {
+  form: KitFormModel;
+  leader: KitItem;
+  lines: readonly Line[];
+  suggests?: boolean;
+}) {
   const notation = useNotation();
   const source = form.sources[leader.id];
   const costs = useJob(job => (source ? costsOn(job, source) : []));
-  const sizeOf = ({ source: { total, unit } }: Line) => notation.quantity(fromBase(total, unit), unit);
+  const sizeOf = ({ source: { total, unit } }: Line) =>
+    notation.quantity(fromBase(total, unit), unit);
   const fitting = lines.filter(({ item }) => item.kind === leader.kind);
-  const unpriced = suggests && !source ? fitting.filter(({ item }) => isUnpriced(item)).at(-1) : undefined;
+  const unpriced =
+    suggests && !source
+      ? fitting.filter(({ item }) => isUnpriced(item)).at(-1)
+      : undefined;
   return (
     <>
       <Choice
         label={`Measurements for ${leader.name}`}
         options={[
           { value: null, label: 'Measure it next' },
-          ...fitting.map(line => ({ value: line.item.id, label: `${line.item.name} · ${sizeOf(line)}` })),
+          ...fitting.map(line => ({
+            value: line.item.id,
+            label: `${line.item.name} · ${sizeOf(line)}`,
+          })),
         ]}
         value={source?.id ?? null}
-        onChange={id => form.setSource(leader.id, fitting.find(({ item }) => item.id === id)?.item)}
+        onChange={id =>
+          form.setSource(
+            leader.id,
+            fitting.find(({ item }) => item.id === id)?.item,
+          )
+        }
       />
       {unpriced && (
-        <Note message={`“${unpriced.item.name}” has ${sizeOf(unpriced)} measured and no price yet.`}>
-          <Button label="Price it with this kit" onPress={() => form.setSource(leader.id, unpriced.item)} />
+        <Note
+          message={`“${unpriced.item.name}” has ${sizeOf(unpriced)} measured and no price yet.`}
+        >
+          <Button
+            label="Price it with this kit"
+            onPress={() => form.setSource(leader.id, unpriced.item)}
+          />
         </Note>
       )}
       {costs.length > 0 && (
@@ -44,19 +71,36 @@ function SourceChoice({ form, leader, lines, suggests }: { form: KitFormModel; l
 /** Lets what is already measured stand in for the kit's leaders. It shows nothing in a new project. */
 export function KitSources({ form }: { form: KitFormModel }) {
   const lines = useJob(job => [
-    ...new Set([...measuredLines(job), ...Object.values(form.sources).flatMap(source => (source && job.line(source.id)) ?? [])]),
+    ...new Set([
+      ...measuredLines(job),
+      ...Object.values(form.sources).flatMap(
+        source => (source && job.line(source.id)) ?? [],
+      ),
+    ]),
   ]);
   const byHand = form.staying.filter(isMeasuredByHand);
-  const leaders = byHand.filter(({ kind }) => lines.some(({ item }) => item.kind === kind));
+  const leaders = byHand.filter(({ kind }) =>
+    lines.some(({ item }) => item.kind === kind),
+  );
   const main = leaders.find(leader => leader === byHand[0]);
   const others = leaders.filter(leader => leader !== main);
   return (
     <>
-      {main && <SourceChoice form={form} leader={main} lines={lines} suggests />}
+      {main && (
+        <SourceChoice form={form} leader={main} lines={lines} suggests />
+      )}
       {others.length > 0 && (
-        <Fold title="Use other measurements" startOpen={others.some(({ id }) => form.sources[id])}>
+        <Fold
+          title="Use other measurements"
+          startOpen={others.some(({ id }) => form.sources[id])}
+        >
           {others.map(leader => (
-            <SourceChoice key={leader.id} form={form} leader={leader} lines={lines} />
+            <SourceChoice
+              key={leader.id}
+              form={form}
+              leader={leader}
+              lines={lines}
+            />
           ))}
         </Fold>
       )}

@@ -14,7 +14,11 @@ export default function SaveKitForm({ onClose }: { onClose(): void }) {
   if (choices.length === 0) {
     return (
       <Dialog title={TITLE} onClose={onClose}>
-        <Blank icon={Package} title="No items to save" message="Add and price some items, then save them as a kit for the next job." />
+        <Blank
+          icon={Package}
+          title="No items to save"
+          message="Add and price some items, then save them as a kit for the next job."
+        />
       </Dialog>
     );
   }
@@ -23,7 +27,15 @@ export default function SaveKitForm({ onClose }: { onClose(): void }) {
       title={TITLE}
       content="list"
       onClose={onClose}
-      footer={<Button label="Save kit" look="primary" className="grow" disabled={ticks.count === 0} onPress={save} />}
+      footer={
+        <Button
+          label="Save kit"
+          look="primary"
+          className="grow"
+          disabled={ticks.count === 0}
+          onPress={save}
+        />
+      }
     >
       <Field
         label="Kit name"

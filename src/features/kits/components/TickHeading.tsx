@@ -9,7 +9,12 @@ export function TickHeading({ ticks }: { ticks: Ticks }) {
       <Text variant="label" className="shrink">
         {ticks.count} of {ticks.count + ticks.unticked.size} ticked
       </Text>
-      <Button label={hasAll ? 'Untick all' : 'Tick all'} look="plain" className="-mr-4" onPress={() => ticks.setAll(!hasAll)} />
+      <Button
+        label={hasAll ? 'Untick all' : 'Tick all'}
+        look="plain"
+        className="-mr-4"
+        onPress={() => ticks.setAll(!hasAll)}
+      />
     </View>
   );
 }

@@ -2,8 +2,15 @@ import type { ConversionStep, LineItem } from '../../../shared/domain/entities';
 import type { Amount } from '../../../shared/domain/units/units';
 
 /** A template for a line item. Its `follows` name ids within the kit. */
-export interface KitItem
-  extends Omit<LineItem, 'projectId' | 'createdAt' | 'sortOrder' | 'alternate' | 'isBudget' | 'kitItemId'> {
+export interface KitItem extends Omit<
+  LineItem,
+  | 'projectId'
+  | 'createdAt'
+  | 'sortOrder'
+  | 'alternate'
+  | 'isBudget'
+  | 'kitItemId'
+> {
   /** The number typed in on arrival, for what no plan shows. */
   readonly quantity: number | null;
 }
@@ -36,8 +43,12 @@ export const isMeasuredByHand = (item: KitItem): boolean =>
   item.follows.length === 0 && item.quantity === null;
 
 export const leadersOf = (kit: Kit, item: KitItem): KitItem[] =>
-  kit.items.filter(({ id }) => item.follows.some(follow => follow.itemId === id));
+  kit.items.filter(({ id }) =>
+    item.follows.some(follow => follow.itemId === id),
+  );
 
 /** The items at the head of each chain that this one follows, or itself. */
 export const headsOf = (kit: Kit, item: KitItem): KitItem[] =>
-  item.follows.length === 0 ? [item] : leadersOf(kit, item).flatMap(leader => headsOf(kit, leader));
+  item.follows.length === 0
+    ? [item]
+    : leadersOf(kit, item).flatMap(leader => headsOf(kit, leader));

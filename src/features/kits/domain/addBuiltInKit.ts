@@ -16,12 +16,25 @@ export interface KitOrder {
 }
 
 /** Adds a bundled kit at its starting prices, without the picker. */
-export function addBuiltInKit(job: JobView, { kitId, answers = {}, without = [], sources = {} }: KitOrder): Addition {
-  const kit = builtInKits(job.project.unitSystem).find(({ id }) => id === kitId);
+export function addBuiltInKit(
+  job: JobView,
+  { kitId, answers = {}, without = [], sources = {} }: KitOrder,
+): Addition {
+  const kit = builtInKits(job.project.unitSystem).find(
+    ({ id }) => id === kitId,
+  );
   if (!kit) {
     throw new Error(`There is no kit “${kitId}”.`);
   }
   const unticked = new Set(without.map(key => `${kitId}.${key}`));
-  return addKit(job, { ...kit, items: withoutUnticked(answered(kit, answers).items, unticked) },
- Object.fromEntries(Object.entries(sources).map(([key, sourceId]) => [`${kitId}.${key}`, job.items.find(({ kitItemId }) => kitItemId === sourceId)])));
+  return addKit(
+    job,
+    { ...kit, items: withoutUnticked(answered(kit, answers).items, unticked) },
+    Object.fromEntries(
+      Object.entries(sources).map(([key, sourceId]) => [
+        `${kitId}.${key}`,
+        job.items.find(({ kitItemId }) => kitItemId === sourceId),
+      ]),
+    ),
+  );
 }

@@ -1,5 +1,16 @@
-import { GENERAL_TRADE, newId, newLineItem, newMeasurement, type Follow, type LineItem } from '../../../shared/domain/entities';
-import { added, updated, type ChangeSet } from '../../../shared/domain/job/changes';
+import {
+  GENERAL_TRADE,
+  newId,
+  newLineItem,
+  newMeasurement,
+  type Follow,
+  type LineItem,
+} from '../../../shared/domain/entities';
+import {
+  added,
+  updated,
+  type ChangeSet,
+} from '../../../shared/domain/job/changes';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { isUnpriced } from '../../../shared/domain/quantities/Line';
 import { headsOf, isMeasuredByHand, type Kit, type KitItem } from './Kit';
@@ -15,19 +26,27 @@ export interface Addition {
 }
 
 export const isInJob = (job: JobView, kit: Kit): boolean =>
-  job.items.some(({ kitItemId }) => kit.items.some(({ id }) => id === kitItemId));
+  job.items.some(({ kitItemId }) =>
+    kit.items.some(({ id }) => id === kitItemId),
+  );
 
 /** The kit now prices it, so it is no longer "unpriced", and it joins the kit's trade if it had none. */
 const carrying = (source: LineItem, leader: KitItem) =>
   updated('lineItems', source, {
     measureOnly: true,
     wastePct: 0,
-    tradeId: source.tradeId === GENERAL_TRADE.id ? leader.tradeId : source.tradeId,
+    tradeId:
+      source.tradeId === GENERAL_TRADE.id ? leader.tradeId : source.tradeId,
   });
 
 /** Copies a kit, already answered, priced and ticked, into the project. */
-export function addKit(job: JobView, kit: Kit, sources: Sources = {}): Addition {
-  const isReplaced = (item: KitItem) => sources[item.id] && item.measureOnly && item.steps.length === 0;
+export function addKit(
+  job: JobView,
+  kit: Kit,
+  sources: Sources = {},
+): Addition {
+  const isReplaced = (item: KitItem) =>
+    sources[item.id] && item.measureOnly && item.steps.length === 0;
   const copied = kit.items.filter(item => !isReplaced(item));
   const ids = Object.fromEntries(copied.map(({ id }) => [id, newId()]));
   const relinked = ({ itemId, takes }: Follow): Follow => {
@@ -46,7 +65,9 @@ export function addKit(job: JobView, kit: Kit, sources: Sources = {}): Addition 
       id: ids[template.id],
       kitItemId: template.id,
       sortOrder: job.nextItemOrder + index,
-      follows: source ? [{ itemId: source.id, takes: 'measured' }] : template.follows.map(relinked),
+      follows: source
+        ? [{ itemId: source.id, takes: 'measured' }]
+        : template.follows.map(relinked),
       alternate: sources[headsOf(kit, template)[0].id]?.alternate ?? null,
     });
     return { template, item, quantity };
@@ -66,7 +87,16 @@ export function addKit(job: JobView, kit: Kit, sources: Sources = {}): Addition 
       ...copies.flatMap(({ item, quantity }) =>
         quantity === null
           ? []
-          : added('measurements', newMeasurement(item, { sheetId: null, typed: { type: 'amount', amount: { value: quantity, unit: 'EA' } } })),
+          : added(
+              'measurements',
+              newMeasurement(item, {
+                sheetId: null,
+                typed: {
+                  type: 'amount',
+                  amount: { value: quantity, unit: 'EA' },
+                },
+              }),
+            ),
       ),
     ],
   };

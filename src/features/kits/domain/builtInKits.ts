@@ -1,6 +1,9 @@
 import { BUNDLED_KITS } from '../../../shared/data/bundledKits';
 import type { BundledKit } from '../../../shared/data/kitSchema';
-import { BUILT_IN_TRADES, GENERAL_TRADE } from '../../../shared/domain/entities';
+import {
+  BUILT_IN_TRADES,
+  GENERAL_TRADE,
+} from '../../../shared/domain/entities';
 import { KIT_CURRENCY } from '../../../shared/domain/pricing/kitRate';
 import type { UnitSystem } from '../../../shared/domain/units/units';
 import type { Kit, KitItem } from './Kit';
@@ -8,8 +11,12 @@ import type { Kit, KitItem } from './Kit';
 const tradeIdOf = (tradeName: string) =>
   (BUILT_IN_TRADES.find(({ name }) => name === tradeName) ?? GENERAL_TRADE).id;
 
-function itemIn(system: UnitSystem, bundled: BundledKit['items'][number]): KitItem {
-  const item = system === 'metric' ? { ...bundled, ...bundled.metric } : bundled;
+function itemIn(
+  system: UnitSystem,
+  bundled: BundledKit['items'][number],
+): KitItem {
+  const item =
+    system === 'metric' ? { ...bundled, ...bundled.metric } : bundled;
   return {
     id: item.id,
     tradeId: tradeIdOf(item.tradeName),
@@ -39,6 +46,8 @@ export const builtInKits = (system: UnitSystem): Kit[] =>
     items: kit.items.map(item => itemIn(system, item)),
     questions: kit.questions.map(question => ({
       ...question,
-      choices: question.choices?.map(choice => (system === 'metric' && choice.metric) || choice),
+      choices: question.choices?.map(
+        choice => (system === 'metric' && choice.metric) || choice,
+      ),
     })),
   }));

@@ -12,7 +12,8 @@ function pricedItem(item: KitItem, project: Project, rate: number): KitItem {
     material: product(parts.material, rate),
     labourHours: parts.labourHours,
     // The project's own rate is already in its currency.
-    labourRate: project.labourRates[item.tradeId] ?? product(parts.labourRate, rate),
+    labourRate:
+      project.labourRates[item.tradeId] ?? product(parts.labourRate, rate),
     equipment: product(parts.equipment, rate),
   };
   return { ...item, costParts, unitCost: costOfParts(costParts) };

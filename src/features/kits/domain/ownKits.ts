@@ -1,6 +1,18 @@
-import { BUILT_IN_TRADES, GENERAL_TRADE, newId, timestamp, type LineItem, type OwnKit, type Project, type Trade } from '../../../shared/domain/entities';
+import {
+  BUILT_IN_TRADES,
+  GENERAL_TRADE,
+  newId,
+  timestamp,
+  type LineItem,
+  type OwnKit,
+  type Project,
+  type Trade,
+} from '../../../shared/domain/entities';
 import { inAnotherUnit } from '../../../shared/domain/pricing/unitCost';
-import { unitInSystem, type UnitSystem } from '../../../shared/domain/units/units';
+import {
+  unitInSystem,
+  type UnitSystem,
+} from '../../../shared/domain/units/units';
 import { counted } from '../../../shared/domain/words';
 import type { Kit, KitItem, KitQuestion } from './Kit';
 import { answerIn } from './questions';
@@ -26,7 +38,11 @@ const templateOf = (item: OwnItem): Omit<KitItem, 'quantity'> => ({
 });
 
 /** `items` include every leader that they follow. */
-export function newOwnKit(project: Project, name: string, items: readonly LineItem[]): OwnKit {
+export function newOwnKit(
+  project: Project,
+  name: string,
+  items: readonly LineItem[],
+): OwnKit {
   const ids = Object.fromEntries(items.map(({ id }) => [id, newId()]));
   return {
     id: newId(),
@@ -39,7 +55,10 @@ export function newOwnKit(project: Project, name: string, items: readonly LineIt
       id: ids[item.id],
       sortOrder,
       kitItemId: null,
-      follows: item.follows.map(follow => ({ ...follow, itemId: ids[follow.itemId] })),
+      follows: item.follows.map(follow => ({
+        ...follow,
+        itemId: ids[follow.itemId],
+      })),
     })),
   };
 }
@@ -55,17 +74,28 @@ const USUAL_QUESTIONS = [
 const questionsFor = (items: readonly KitItem[]): KitQuestion[] =>
   USUAL_QUESTIONS.flatMap(question => {
     const asked = items.filter(item => answerIn(item, question) !== undefined);
-    const sizes = new Set(asked.map(item => JSON.stringify(answerIn(item, question))));
-    return sizes.size === 1 ? { ...question, itemIds: asked.map(({ id }) => id) } : [];
+    const sizes = new Set(
+      asked.map(item => JSON.stringify(answerIn(item, question))),
+    );
+    return sizes.size === 1
+      ? { ...question, itemIds: asked.map(({ id }) => id) }
+      : [];
   }).slice(0, 3);
 
 /** A saved kit in a project's unit system. An item whose trade has since been deleted goes under General. */
-export function kitFromOwn(own: OwnKit, system: UnitSystem, trades: readonly Trade[]): Kit {
+export function kitFromOwn(
+  own: OwnKit,
+  system: UnitSystem,
+  trades: readonly Trade[],
+): Kit {
   const tradeIds = new Set([...BUILT_IN_TRADES, ...trades].map(({ id }) => id));
   const items = own.items.map(item => ({
     ...inAnotherUnit(templateOf(item), unitInSystem(item.unit, system)),
     tradeId: tradeIds.has(item.tradeId) ? item.tradeId : GENERAL_TRADE.id,
-    quantity: item.unit === 'LS' && item.kind === 'count' && item.follows.length === 0 ? 1 : null,
+    quantity:
+      item.unit === 'LS' && item.kind === 'count' && item.follows.length === 0
+        ? 1
+        : null,
   }));
   return {
     id: own.id,

@@ -1,8 +1,18 @@
 import { settle } from '../../../shared/domain/numbers/decimal';
 import type { Notation } from '../../../shared/domain/numbers/Notation';
 import { lengthParser } from '../../../shared/domain/numbers/parseLength';
-import { accepted, parseAboveZero, parseNumber, parseWholeNumber, where, type Parser } from '../../../shared/domain/numbers/parseNumber';
-import { TAPE_UNITS, type UnitSystem } from '../../../shared/domain/units/units';
+import {
+  accepted,
+  parseAboveZero,
+  parseNumber,
+  parseWholeNumber,
+  where,
+  type Parser,
+} from '../../../shared/domain/numbers/parseNumber';
+import {
+  TAPE_UNITS,
+  type UnitSystem,
+} from '../../../shared/domain/units/units';
 import type { Answer, Kit, KitItem, KitQuestion } from './Kit';
 
 /** What an item holds for a question, if it has that kind of step. */
@@ -10,18 +20,27 @@ export function answerIn(
   item: Pick<KitItem, 'steps'>,
   { step, field }: Pick<KitQuestion, 'step' | 'field'>,
 ): Answer | undefined {
-  const holder: object | undefined = step === 'quantity' ? item : item.steps.find(({ type }) => type === step);
+  const holder: object | undefined =
+    step === 'quantity' ? item : item.steps.find(({ type }) => type === step);
   return (holder as Record<string, Answer> | undefined)?.[field];
 }
 
-export function usualAnswer(kit: Kit, question: KitQuestion): Answer | undefined {
+export function usualAnswer(
+  kit: Kit,
+  question: KitQuestion,
+): Answer | undefined {
   const item = kit.items.find(({ id }) => id === question.itemIds[0]);
   return item && answerIn(item, question);
 }
 
-export const figureOf = (answer: Answer): number => (typeof answer === 'number' ? answer : answer.value);
+export const figureOf = (answer: Answer): number =>
+  typeof answer === 'number' ? answer : answer.value;
 
-function answeredItem(item: KitItem, { step: type, field }: KitQuestion, answer: Answer): KitItem {
+function answeredItem(
+  item: KitItem,
+  { step: type, field }: KitQuestion,
+  answer: Answer,
+): KitItem {
   if (type === 'quantity') {
     return { ...item, quantity: figureOf(answer) };
   }
@@ -31,17 +50,28 @@ function answeredItem(item: KitItem, { step: type, field }: KitQuestion, answer:
     steps:
       figureOf(answer) === 0
         ? item.steps.filter(step => step.type !== type)
-        : item.steps.map(step => (step.type === type ? { ...step, [field]: answer } : step)),
+        : item.steps.map(step =>
+            step.type === type ? { ...step, [field]: answer } : step,
+          ),
   };
 }
 
 /** `answers` are by each question's label. */
-export const answered = (kit: Kit, answers: Readonly<Record<string, Answer>>): Kit => ({
+export const answered = (
+  kit: Kit,
+  answers: Readonly<Record<string, Answer>>,
+): Kit => ({
   ...kit,
   items: kit.items.map(item =>
     kit.questions
-      .filter(({ label, itemIds }) => label in answers && itemIds.includes(item.id))
-      .reduce((soFar, question) => answeredItem(soFar, question, answers[question.label]), item),
+      .filter(
+        ({ label, itemIds }) => label in answers && itemIds.includes(item.id),
+      )
+      .reduce(
+        (soFar, question) =>
+          answeredItem(soFar, question, answers[question.label]),
+        item,
+      ),
   ),
 });
 
@@ -56,31 +86,59 @@ export interface AnswerField {
 const DEGREE = Math.PI / 180;
 
 const giving =
-  (parse: Parser<number>, answerOf: (value: number) => Answer): Parser<Answer> =>
+  (
+    parse: Parser<number>,
+    answerOf: (value: number) => Answer,
+  ): Parser<Answer> =>
   (text, mark) => {
     const parsed = parse(text, mark);
     return parsed.ok ? accepted(answerOf(parsed.value)) : parsed;
   };
 
-const upTo = (most: number) => where(parseNumber, value => value >= 0 && value <= most, `Enter 0 to ${most}.`);
+const upTo = (most: number) =>
+  where(
+    parseNumber,
+    value => value >= 0 && value <= most,
+    `Enter 0 to ${most}.`,
+  );
 
-const parseHowMany = where(parseNumber, value => Number.isInteger(value) && value >= 0, 'Enter a whole number, 0 or more.');
+const parseHowMany = where(
+  parseNumber,
+  value => Number.isInteger(value) && value >= 0,
+  'Enter a whole number, 0 or more.',
+);
 
 /** A roofer's "6/12" is a rise of 6, not a half. */
-const parseRise: Parser<number> = (text, mark) => upTo(48)(text.replace(/(\/|:|in)\s*12\s*$/, ''), mark);
+const parseRise: Parser<number> = (text, mark) =>
+  upTo(48)(text.replace(/(\/|:|in)\s*12\s*$/, ''), mark);
 
 /** How a question is shown and read, starting from its usual answer. */
-export function fieldFor({ step }: KitQuestion, usual: Answer, system: UnitSystem, notation: Notation): AnswerField {
+export function fieldFor(
+  { step }: KitQuestion,
+  usual: Answer,
+  system: UnitSystem,
+  notation: Notation,
+): AnswerField {
   const usualText = notation.editable(figureOf(usual));
   if (typeof usual !== 'number') {
     const { unit } = usual;
     const tapeUnit = TAPE_UNITS.find(code => code === unit);
     return tapeUnit
       ? { usualText, unit, isLength: true, parse: lengthParser(tapeUnit) }
-      : { usualText, unit, parse: giving(step === 'extra' ? parseHowMany : parseAboveZero, value => ({ value, unit })) };
+      : {
+          usualText,
+          unit,
+          parse: giving(
+            step === 'extra' ? parseHowMany : parseAboveZero,
+            value => ({ value, unit }),
+          ),
+        };
   }
   if (step !== 'pitch') {
-    return { usualText, parse: step === 'drops' ? parseHowMany : parseWholeNumber };
+    return {
+      usualText,
+      parse: step === 'drops' ? parseHowMany : parseWholeNumber,
+    };
   }
   return system === 'imperial'
     ? { usualText, unit: 'in 12', parse: parseRise }

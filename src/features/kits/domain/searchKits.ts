@@ -9,18 +9,28 @@ export interface FoundKit {
 
 /** So that "2x4" finds "2×4", and "vapor" finds "vapour". */
 const plain = (text: string) =>
-  text.toLowerCase().replace(/(\d) ?[x×] ?(?=\d)/g, '$1x').replace(/ou(?=[rl])/g, 'o');
+  text
+    .toLowerCase()
+    .replace(/(\d) ?[x×] ?(?=\d)/g, '$1x')
+    .replace(/ou(?=[rl])/g, 'o');
 
 /** Kits that hold every word, in their own name and trade or in one item. */
-export function searchKits(kits: readonly Kit[], search: string, trades: readonly Trade[]): FoundKit[] {
+export function searchKits(
+  kits: readonly Kit[],
+  search: string,
+  trades: readonly Trade[],
+): FoundKit[] {
   const words = plain(search).split(/\s+/);
-  const holdsAll = (text: string) => words.every(word => plain(text).includes(word));
+  const holdsAll = (text: string) =>
+    words.every(word => plain(text).includes(word));
   return kits.flatMap(kit => {
     const title = `${kit.name} ${trades.find(({ id }) => id === kit.tradeId)?.name ?? ''}`;
     if (holdsAll(title)) {
       return { kit, itemNames: [] };
     }
-    const itemNames = kit.items.map(({ name }) => name).filter(name => holdsAll(`${title} ${name}`));
+    const itemNames = kit.items
+      .map(({ name }) => name)
+      .filter(name => holdsAll(`${title} ${name}`));
     return itemNames.length > 0 ? { kit, itemNames } : [];
   });
 }

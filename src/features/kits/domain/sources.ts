@@ -7,21 +7,36 @@ import { headsOf, type Kit } from './Kit';
 
 /** The project's items with measurements of their own, which a kit can use in place of its leaders. */
 export const measuredLines = (job: JobView): Line[] =>
-  job.lines.filter(({ item }) => !item.isBudget && job.measurementsOf(item.id).length > 0);
+  job.lines.filter(
+    ({ item }) => !item.isBudget && job.measurementsOf(item.id).length > 0,
+  );
 
 /** The costs that an item's measurements already carry. */
 export const costsOn = (job: JobView, source: LineItem): LineItem[] =>
   job.items.filter(
-    item => item.unitCost !== null && !item.measureOnly && (item.id === source.id || followsItem(job, item.id, source.id)),
+    item =>
+      item.unitCost !== null &&
+      !item.measureOnly &&
+      (item.id === source.id || followsItem(job, item.id, source.id)),
   );
 
 /** The ids of the kit's items that would price the same measurements a second time. */
-export function doubledItems(job: JobView, kit: Kit, sources: Sources): string[] {
+export function doubledItems(
+  job: JobView,
+  kit: Kit,
+  sources: Sources,
+): string[] {
   return kit.items
     .filter(item =>
       headsOf(kit, item).some(({ id }) => {
         const source = sources[id];
-        return source && costsOn(job, source).some(({ name, kitItemId }) => name === item.name || kitItemId === item.id);
+        return (
+          source &&
+          costsOn(job, source).some(
+            ({ name, kitItemId }) =>
+              name === item.name || kitItemId === item.id,
+          )
+        );
       }),
     )
     .map(({ id }) => id);

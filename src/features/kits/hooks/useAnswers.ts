@@ -7,8 +7,13 @@ import type { Answer, Kit, KitQuestion } from '../domain/Kit';
 import { answerIn, fieldFor, figureOf, usualAnswer } from '../domain/questions';
 
 /** A wall or roof that is already measured keeps its height or pitch. */
-function answerInSources(sources: Sources, question: KitQuestion): Answer | undefined {
-  const isShared = (question.step === 'height' && question.field === 'height') || question.step === 'pitch';
+function answerInSources(
+  sources: Sources,
+  question: KitQuestion,
+): Answer | undefined {
+  const isShared =
+    (question.step === 'height' && question.field === 'height') ||
+    question.step === 'pitch';
   return Object.values(isShared ? sources : {})
     .map(source => source && answerIn(source, question))
     .find(answer => answer !== undefined);
@@ -22,13 +27,20 @@ export function useAnswers(kit: Kit, sources: Sources) {
   const [isChecked, setChecked] = useState(false);
 
   const fields = kit.questions.flatMap(question => {
-    const usual = answerInSources(sources, question) ?? usualAnswer(kit, question);
+    const usual =
+      answerInSources(sources, question) ?? usualAnswer(kit, question);
     if (usual === undefined) {
       return [];
     }
     const { label } = question;
-    const shown = typeof usual === 'number' ? usual : amountInSystem(usual, system);
-    const { usualText, parse, unit, isLength } = fieldFor(question, shown, system, notation);
+    const shown =
+      typeof usual === 'number' ? usual : amountInSystem(usual, system);
+    const { usualText, parse, unit, isLength } = fieldFor(
+      question,
+      shown,
+      system,
+      notation,
+    );
     const text = texts[label] ?? usualText;
     const parsed = parse(text, notation.decimalMark);
     const type = (typed: string) => {
@@ -55,7 +67,10 @@ export function useAnswers(kit: Kit, sources: Sources) {
     showProblems: () => setChecked(true),
     /** Null while any answer is refused. */
     answers: fields.reduce<Record<string, Answer> | null>(
-      (all, { question, answer }) => (all && answer !== undefined ? { ...all, [question.label]: answer } : null),
+      (all, { question, answer }) =>
+        all && answer !== undefined
+          ? { ...all, [question.label]: answer }
+          : null,
       {},
     ),
   };

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { timestamp, type OwnKit } from '../../../shared/domain/entities';
-import { parsePercent, parseUnitCost, type Parser } from '../../../shared/domain/numbers/parseNumber';
+import {
+  parsePercent,
+  parseUnitCost,
+  type Parser,
+} from '../../../shared/domain/numbers/parseNumber';
 import { pricedAt } from '../../../shared/domain/pricing/unitCost';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { askFirst, parseName, showToast } from '../../../shared/ui/kit';
@@ -25,7 +29,8 @@ export function useKitEditor(kit: OwnKit, onClose: () => void) {
       field: {
         value,
         problem: parsed.ok ? null : parsed.problem,
-        onChangeText: (text: string) => setTexts(now => ({ ...now, [key]: text })),
+        onChangeText: (text: string) =>
+          setTexts(now => ({ ...now, [key]: text })),
       },
     };
   };
@@ -34,14 +39,30 @@ export function useKitEditor(kit: OwnKit, onClose: () => void) {
   const rows = choices.map(item => ({
     item,
     name: entry(`${item.id} name`, item.name, parseName),
-    cost: entry(`${item.id} cost`, item.unitCost === null ? '' : notation.editable(item.unitCost, 2), parseUnitCost),
-    waste: entry(`${item.id} waste`, notation.editable(item.wastePct), parsePercent),
+    cost: entry(
+      `${item.id} cost`,
+      item.unitCost === null ? '' : notation.editable(item.unitCost, 2),
+      parseUnitCost,
+    ),
+    waste: entry(
+      `${item.id} waste`,
+      notation.editable(item.wastePct),
+      parsePercent,
+    ),
   }));
 
   const save = () => {
-    const wrong = rows.find(({ item, name, cost, waste }) => !ticks.unticked.has(item.id) && [name, cost, waste].some(({ field }) => field.problem));
+    const wrong = rows.find(
+      ({ item, name, cost, waste }) =>
+        !ticks.unticked.has(item.id) &&
+        [name, cost, waste].some(({ field }) => field.problem),
+    );
     if (wrong || kitName.field.problem) {
-      showToast(wrong ? `Check “${wrong.item.name}” first.` : 'Give the kit a name first.');
+      showToast(
+        wrong
+          ? `Check “${wrong.item.name}” first.`
+          : 'Give the kit a name first.',
+      );
       return;
     }
     const items = kit.items.map(item => {
@@ -53,13 +74,25 @@ export function useKitEditor(kit: OwnKit, onClose: () => void) {
         ...(row?.cost.typed !== undefined && pricedAt(row.cost.typed)),
       };
     });
-    own.save({ ...kit, name: kitName.typed ?? kit.name, items: withoutUnticked(items, ticks.unticked), updatedAt: timestamp() });
+    own.save({
+      ...kit,
+      name: kitName.typed ?? kit.name,
+      items: withoutUnticked(items, ticks.unticked),
+      updatedAt: timestamp(),
+    });
     showToast('Kit saved');
     onClose();
   };
 
   const remove = async () => {
-    if (await askFirst({ title: `Delete “${kit.name}”?`, message: 'Projects that used this kit keep their items.', action: 'Delete', danger: true })) {
+    if (
+      await askFirst({
+        title: `Delete “${kit.name}”?`,
+        message: 'Projects that used this kit keep their items.',
+        action: 'Delete',
+        danger: true,
+      })
+    ) {
       own.remove(kit);
       onClose();
     }
@@ -67,7 +100,14 @@ export function useKitEditor(kit: OwnKit, onClose: () => void) {
 
   const close = async () => {
     const isChanged = Object.keys(texts).length + ticks.unticked.size > 0;
-    if (!isChanged || (await askFirst({ title: 'Discard your changes?', action: 'Discard', danger: true }))) {
+    if (
+      !isChanged ||
+      (await askFirst({
+        title: 'Discard your changes?',
+        action: 'Discard',
+        danger: true,
+      }))
+    ) {
       onClose();
     }
   };

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import type { LineItem } from '../../../shared/domain/entities';
-import { KIT_CURRENCY, kitRateOf } from '../../../shared/domain/pricing/kitRate';
+import {
+  KIT_CURRENCY,
+  kitRateOf,
+} from '../../../shared/domain/pricing/kitRate';
 import { useDesk, useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { askFirst, hideToast, showToast } from '../../../shared/ui/kit';
 import { addKit, isInJob, type Addition, type Sources } from '../domain/addKit';
@@ -13,12 +16,18 @@ import { useAnswers } from './useAnswers';
 import { useTicks } from './useTicks';
 
 function firstSources(kit: Kit, toPrice: LineItem | undefined): Sources {
-  const leader = kit.items.find(item => isMeasuredByHand(item) && item.kind === toPrice?.kind);
+  const leader = kit.items.find(
+    item => isMeasuredByHand(item) && item.kind === toPrice?.kind,
+  );
   return leader ? { [leader.id]: toPrice } : {};
 }
 
 /** One kit on its way into the project: its answers, ticks, sources and prices. */
-export function useKitForm(listed: Kit, toPrice: LineItem | undefined, onAdded: (addition: Addition) => void) {
+export function useKitForm(
+  listed: Kit,
+  toPrice: LineItem | undefined,
+  onAdded: (addition: Addition) => void,
+) {
   const desk = useDesk();
   const edit = useEdit();
   const project = useJob(job => job.project);
@@ -26,7 +35,8 @@ export function useKitForm(listed: Kit, toPrice: LineItem | undefined, onAdded: 
   const [otherRate, setOtherRate] = useState<number | null>(null);
   const [isAskingRate, setAskingRate] = useState(false);
 
-  const knownRate = listed.currency === KIT_CURRENCY ? kitRateOf(project) : otherRate;
+  const knownRate =
+    listed.currency === KIT_CURRENCY ? kitRateOf(project) : otherRate;
   const rate = listed.currency === project.currency ? 1 : knownRate;
   const kit = rate === null ? listed : pricedFor(listed, project, rate);
   const doubled = useJob(job => doubledItems(job, listed, sources));
@@ -50,15 +60,25 @@ export function useKitForm(listed: Kit, toPrice: LineItem | undefined, onAdded: 
       isInJob(desk.job, kit) &&
       !(await askFirst({
         title: `Add “${kit.name}” again?`,
-        message: 'This project already has items from this kit. You will get a second set, measured and priced on its own.',
+        message:
+          'This project already has items from this kit. You will get a second set, measured and priced on its own.',
         action: 'Add again',
       }))
     ) {
       return;
     }
-    const items = withoutUnticked(answered(kit, questions.answers).items, ticks.unticked);
+    const items = withoutUnticked(
+      answered(kit, questions.answers).items,
+      ticks.unticked,
+    );
     const addition = addKit(desk.job, { ...kit, items }, sources);
-    if (edit(`Add ${kit.name}`, () => addition.changes, addition.toMeasure ? undefined : `Added “${kit.name}”`)) {
+    if (
+      edit(
+        `Add ${kit.name}`,
+        () => addition.changes,
+        addition.toMeasure ? undefined : `Added “${kit.name}”`,
+      )
+    ) {
       onAdded(addition);
     }
   };
@@ -71,7 +91,8 @@ export function useKitForm(listed: Kit, toPrice: LineItem | undefined, onAdded: 
     ticks,
     questions,
     sources,
-    setSource: (leaderId: string, source: LineItem | undefined) => setSources(now => ({ ...now, [leaderId]: source })),
+    setSource: (leaderId: string, source: LineItem | undefined) =>
+      setSources(now => ({ ...now, [leaderId]: source })),
     exchange: {
       from: listed.currency,
       to: project.currency,

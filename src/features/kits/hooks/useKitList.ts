@@ -29,23 +29,47 @@ export function useKitList(itemId: string | undefined) {
   const kits = useMemo(
     () =>
       [
-        ...own.all.map(kit => kitFromOwn(kit, system, trades)).sort((a, b) => a.name.localeCompare(b.name)),
+        ...own.all
+          .map(kit => kitFromOwn(kit, system, trades))
+          .sort((a, b) => a.name.localeCompare(b.name)),
         ...builtInKits(system),
-      ].filter(kit => !kind || kit.items.some(item => isMeasuredByHand(item) && item.kind === kind)),
+      ].filter(
+        kit =>
+          !kind ||
+          kit.items.some(item => isMeasuredByHand(item) && item.kind === kind),
+      ),
     [own.all, system, trades, kind],
   );
 
   // A deleted trade keeps its kits, and adding one brings the trade back.
-  const kitTrades = BUILT_IN_TRADES.map(usual => trades.find(({ id }) => id === usual.id) ?? usual);
-  const shelves = [OWN_SHELF, ...kitTrades].filter(({ id }) => kits.some(kit => (kit.tradeId ?? OWN_SHELF.id) === id));
+  const kitTrades = BUILT_IN_TRADES.map(
+    usual => trades.find(({ id }) => id === usual.id) ?? usual,
+  );
+  const shelves = [OWN_SHELF, ...kitTrades].filter(({ id }) =>
+    kits.some(kit => (kit.tradeId ?? OWN_SHELF.id) === id),
+  );
   const shelfId = shelves.find(({ id }) => id === wantedShelfId)?.id ?? null;
   const found = searchKits(kits, search, kitTrades);
   const groups = shelves
     .filter(({ id }) => shelfId === null || id === shelfId)
-    .map(shelf => ({ ...shelf, found: found.filter(({ kit }) => (kit.tradeId ?? OWN_SHELF.id) === shelf.id) }))
+    .map(shelf => ({
+      ...shelf,
+      found: found.filter(
+        ({ kit }) => (kit.tradeId ?? OWN_SHELF.id) === shelf.id,
+      ),
+    }))
     .filter(group => group.found.length > 0);
 
-  return { own, toPrice, search, setSearch, shelves, shelfId, setShelfId, groups };
+  return {
+    own,
+    toPrice,
+    search,
+    setSearch,
+    shelves,
+    shelfId,
+    setShelfId,
+    groups,
+  };
 }
 
 export type KitListModel = ReturnType<typeof useKitList>;

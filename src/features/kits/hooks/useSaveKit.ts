@@ -1,5 +1,10 @@
 import { useJob } from '../../../shared/ui/hooks/useJob';
-import { askFirst, parseName, showToast, useEntry } from '../../../shared/ui/kit';
+import {
+  askFirst,
+  parseName,
+  showToast,
+  useEntry,
+} from '../../../shared/ui/kit';
 import { newOwnKit } from '../domain/ownKits';
 import { tickable, withoutUnticked } from '../domain/ticking';
 import { useOwnKits } from './useOwnKits';
@@ -14,26 +19,36 @@ export function useSaveKit(onSaved: () => void) {
   const own = useOwnKits();
   const name = useEntry('', parseName);
   const choices = tickable(items);
-  const ticks = useTicks(choices, choices.length > SMALL_JOB ? choices.map(({ id }) => id) : []);
+  const ticks = useTicks(
+    choices,
+    choices.length > SMALL_JOB ? choices.map(({ id }) => id) : [],
+  );
 
   const save = async () => {
     const parsed = name.check();
     if (!parsed.ok || ticks.count === 0) {
       return;
     }
-    const namesake = own.all.find(kit => kit.name.toLowerCase() === parsed.value.toLowerCase());
+    const namesake = own.all.find(
+      kit => kit.name.toLowerCase() === parsed.value.toLowerCase(),
+    );
     if (
       namesake &&
       !(await askFirst({
         title: `Replace “${namesake.name}”?`,
-        message: 'You already have a kit with this name. Projects that used it stay as they are.',
+        message:
+          'You already have a kit with this name. Projects that used it stay as they are.',
         action: 'Replace',
         danger: true,
       }))
     ) {
       return;
     }
-    const kit = newOwnKit(project, parsed.value, withoutUnticked(items, ticks.unticked));
+    const kit = newOwnKit(
+      project,
+      parsed.value,
+      withoutUnticked(items, ticks.unticked),
+    );
     own.save({ ...kit, id: namesake?.id ?? kit.id });
     showToast(`Saved “${kit.name}” under My kits`);
     onSaved();

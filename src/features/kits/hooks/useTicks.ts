@@ -8,7 +8,10 @@ export interface Ticks {
 }
 
 /** Every item starts ticked but `usuallyOff`, and the user's own ticks overrule that. */
-export function useTicks(items: readonly { id: string }[], usuallyOff: readonly string[] = []): Ticks {
+export function useTicks(
+  items: readonly { id: string }[],
+  usuallyOff: readonly string[] = [],
+): Ticks {
   const [chosen, setChosen] = useState<Record<string, boolean>>({});
   const off = new Set(usuallyOff);
   const ids = items.map(({ id }) => id);
@@ -17,6 +20,7 @@ export function useTicks(items: readonly { id: string }[], usuallyOff: readonly 
     unticked,
     count: ids.length - unticked.size,
     set: (id, isTicked) => setChosen(now => ({ ...now, [id]: isTicked })),
-    setAll: isTicked => setChosen(Object.fromEntries(ids.map(id => [id, isTicked]))),
+    setAll: isTicked =>
+      setChosen(Object.fromEntries(ids.map(id => [id, isTicked]))),
   };
 }

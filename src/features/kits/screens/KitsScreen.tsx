@@ -21,13 +21,22 @@ export default function KitsScreen({ route, navigation }: ScreenProps<'Kits'>) {
   const [toMeasure, setToMeasure] = useState<LineItem | null>(null);
 
   const shown = list.groups.flatMap(group => group.found.map(({ kit }) => kit));
-  const kit = shown.find(({ id }) => id === openId) ?? (isWide ? shown.at(0) : undefined);
-  const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Project', { projectId, screen: 'Takeoff' }));
+  const kit =
+    shown.find(({ id }) => id === openId) ?? (isWide ? shown.at(0) : undefined);
+  const leave = () =>
+    navigation.canGoBack()
+      ? navigation.goBack()
+      : navigation.replace('Project', { projectId, screen: 'Takeoff' });
   const stopAsking = () => setAskingRate(false);
 
   return (
     <Page>
-      <TopBar title="Cost kits" subtitle={list.toPrice ? `Price “${list.toPrice.name}”` : projectName} width="table" onBack={leave} />
+      <TopBar
+        title="Cost kits"
+        subtitle={list.toPrice ? `Price “${list.toPrice.name}”` : projectName}
+        width="table"
+        onBack={leave}
+      />
       <Column width="table" className="flex-1">
         <KitFilters list={list} />
         <View className="flex-1 flex-row gap-4">
@@ -49,8 +58,17 @@ export default function KitsScreen({ route, navigation }: ScreenProps<'Kits'>) {
           )}
         </View>
       </Column>
-      {isAskingRate && <KitRateDialog onSaved={stopAsking} onCancel={stopAsking} />}
-      {toMeasure && <MeasureOffer item={toMeasure} sheetId={sheetId} onClose={() => setToMeasure(null)} onDone={leave} />}
+      {isAskingRate && (
+        <KitRateDialog onSaved={stopAsking} onCancel={stopAsking} />
+      )}
+      {toMeasure && (
+        <MeasureOffer
+          item={toMeasure}
+          sheetId={sheetId}
+          onClose={() => setToMeasure(null)}
+          onDone={leave}
+        />
+      )}
     </Page>
   );
 }
