@@ -105,7 +105,8 @@ class PlanIntake {
     );
   }
 
-  private async unlock(source: Source, attendant: Attendant): Promise<Source> {
+  /** Asks for a password until the file opens. Giving none rejects with `Cancelled`. */
+  async unlock(source: Source, attendant: Attendant): Promise<Source> {
     try {
       return await this.shelf.use(source, async () => source);
     } catch (error) {

@@ -58,6 +58,15 @@ export const markReference = (
   isReference: boolean,
 ): ChangeSet => changeSheets(job, ids, { needsMeasurement: !isReference });
 
+export const rememberPassword = (
+  job: JobView,
+  sourceFile: string,
+  password: string | null,
+): ChangeSet =>
+  job.sheets
+    .filter(sheet => sheet.sourceFile === sourceFile)
+    .map(sheet => updated('sheets', sheet, { password }));
+
 const inOrder = (sheets: readonly Sheet[], from = 0): ChangeSet =>
   sheets.flatMap((sheet, index) =>
     sheet.sortOrder === from + index
