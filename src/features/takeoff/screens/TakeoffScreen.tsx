@@ -1,9 +1,169 @@
-import { Page, TopBar } from '../../../shared/ui/kit';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Save from 'lucide-react-native/icons/save';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useJob } from '../../../shared/ui/hooks/useJob';
+import { ProjectTopBar } from '../../../shared/ui/job/ProjectTopBar';
+import {
+  Blank,
+  Button,
+  Card,
+  IconButton,
+  Menu,
+  Page,
+  Row,
+  ScrollBody,
+  type MenuEntry,
+} from '../../../shared/ui/kit';
+import { useRoutes } from '../../../shared/ui/routes';
+import { useIsWide } from '../../../shared/ui/theme';
+import { SaveKitDialog } from '../../kits';
+import { NewItemDialog, TypedCostDialog } from '../components/NewItemDialogs';
+import { TakeoffFilters } from '../components/TakeoffFilters';
+import { TakeoffRows } from '../components/TakeoffRows';
+import { useTakeoffList } from '../hooks/useTakeoffList';
 
 export default function TakeoffScreen() {
+  const isWide = useIsWide();
+  const routes = useRoutes();
+  const projectId = useJob(job => job.project.id);
+  const list = useTakeoffList();
+  const [dialog, open] = useState<'menu' | 'item' | 'cost' | 'kit' | null>(
+    null,
+  );
+
+  const close = () => open(null);
+  const adding = {
+    tradeId: list.tradeIds.length === 1 ? list.tradeIds[0] : undefined,
+    onClose: close,
+    onAdded() {
+      close();
+      list.showAll();
+    },
+  };
+  const kit = {
+    title: 'Add from cost kit',
+    icon: PackagePlus,
+    onPress: () => routes.navigate('Kits', { projectId }),
+  };
+  const kitButton = (
+    <Button label={kit.title} icon={kit.icon} onPress={kit.onPress} />
+  );
+  const typedWays: MenuEntry[] = [
+    {
+      title: 'Field measurements',
+      detail: 'Type tape readings, with no plan',
+      icon: PencilRuler,
+      onPress: () => routes.navigate('Field', { projectId }),
+    },
+    {
+      title: 'Quick budget',
+      detail: 'A rate or a lump sum for each trade',
+      icon: Calculator,
+      onPress: () => routes.navigate('Budget', { projectId }),
+    },
+    {
+      title: 'Unmeasured cost',
+      detail: 'A permit, a dumpster or supervision',
+      icon: Receipt,
+      onPress: () => open('cost'),
+    },
+  ];
+
   return (
-    <Page>
-      <TopBar title="Takeoff" />
+    <Page inTabs>
+      <ProjectTopBar>
+        {isWide ? (
+          <>
+            {kitButton}
+            <Button
+              label="New item"
+              icon={Plus}
+              look="primary"
+              onPress={() => open('item')}
+            />
+          </>
+        ) : (
+          <IconButton
+            label="New item"
+            icon={Plus}
+            onPress={() => open('item')}
+          />
+        )}
+        <IconButton
+          label="Takeoff menu"
+          icon={Ellipsis}
+          className="-mr-2"
+          onPress={() => open('menu')}
+        />
+      </ProjectTopBar>
+
+      {list.itemCount > 0 && <TakeoffFilters list={list} />}
+      {list.shownCount > 0 ? (
+        <TakeoffRows list={list}>{!isWide && kitButton}</TakeoffRows>
+      ) : list.itemCount > 0 ? (
+        <ScrollBody>
+          <Blank
+            icon={SearchX}
+            title="No items match"
+            message="Try fewer words, or another trade."
+          >
+            <Button label="Show all items" onPress={list.showAll} />
+          </Blank>
+        </ScrollBody>
+      ) : (
+        <ScrollBody>
+          <Blank
+            icon={ListChecks}
+            title="No items yet"
+            message="Add priced items from a cost kit, or measure on a sheet and price it here."
+          >
+            {!isWide && (
+              <Button
+                label={kit.title}
+                icon={kit.icon}
+                look="primary"
+                onPress={kit.onPress}
+              />
+            )}
+          </Blank>
+          <Card className="w-full max-w-md self-center py-1">
+            {typedWays.map(way => (
+              <Row key={way.title} {...way} />
+            ))}
+          </Card>
+        </ScrollBody>
+      )}
+
+      {dialog === 'menu' && (
+        <Menu
+          title="Takeoff"
+          onClose={close}
+          entries={[
+            !isWide && {
+              ...kit,
+              title: 'Cost kits',
+              detail: 'Priced items and assemblies',
+            },
+            ...typedWays,
+            list.itemCount > 0 && {
+              title: 'Save as a kit',
+              detail: 'Keep items for the next job',
+              icon: Save,
+              onPress: () => open('kit'),
+            },
+          ]}
+        />
+      )}
+      {dialog === 'item' && <NewItemDialog {...adding} />}
+      {dialog === 'cost' && <TypedCostDialog {...adding} />}
+      {dialog === 'kit' && <SaveKitDialog onClose={close} />}
     </Page>
   );
 }

@@ -38,6 +38,13 @@ export class Notation {
     return this.write(value, 2, 2, { style: 'currency', currency });
   }
 
+  /** $, to stand beside a field. */
+  currencySign(currency: string): string {
+    return this.write(0, 0, 0, { style: 'currency', currency })
+      .replace('0', '')
+      .trim();
+  }
+
   /** $0.145 */
   unitCost(value: number, currency: string): string {
     return this.write(value, 2, 6, { style: 'currency', currency });
