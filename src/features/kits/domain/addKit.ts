@@ -39,6 +39,16 @@ const carrying = (source: LineItem, leader: KitItem) =>
       source.tradeId === GENERAL_TRADE.id ? leader.tradeId : source.tradeId,
   });
 
+/** Two items of one name could not be told apart when choosing what to measure. */
+function unusedName(job: JobView, name: string): string {
+  const taken = new Set(job.items.map(item => item.name));
+  let unused = name;
+  for (let copy = 2; taken.has(unused); copy++) {
+    unused = `${name} ${copy}`;
+  }
+  return unused;
+}
+
 /** Copies a kit, already answered, priced and ticked, into the project. */
 export function addKit(
   job: JobView,
@@ -63,6 +73,7 @@ export function addKit(
     const item = newLineItem(job, template, {
       ...fields,
       id: ids[template.id],
+      name: isMeasuredByHand(template) ? unusedName(job, template.name) : template.name,
       kitItemId: template.id,
       sortOrder: job.nextItemOrder + index,
       follows: source

@@ -1,3 +1,4 @@
+import { parseRise, parseTally } from '../../../shared/domain/forms/slots';
 import { settle } from '../../../shared/domain/numbers/decimal';
 import type { Notation } from '../../../shared/domain/numbers/Notation';
 import { lengthParser } from '../../../shared/domain/numbers/parseLength';
@@ -95,22 +96,7 @@ const giving =
     return parsed.ok ? accepted(answerOf(parsed.value)) : parsed;
   };
 
-const upTo = (most: number) =>
-  where(
-    parseNumber,
-    value => value >= 0 && value <= most,
-    `Enter 0 to ${most}.`,
-  );
-
-const parseHowMany = where(
-  parseNumber,
-  value => Number.isInteger(value) && value >= 0,
-  'Enter a whole number, 0 or more.',
-);
-
-/** A roofer's "6/12" is a rise of 6, not a half. */
-const parseRise: Parser<number> = (text, mark) =>
-  upTo(48)(text.replace(/(\/|:|in)\s*12\s*$/, ''), mark);
+const parseAngle = where(parseNumber, angle => angle >= 0 && angle <= 75, 'Enter an angle from 0 to 75.');
 
 /** How a question is shown and read, starting from its usual answer. */
 export function fieldFor(
@@ -129,7 +115,7 @@ export function fieldFor(
           usualText,
           unit,
           parse: giving(
-            step === 'extra' ? parseHowMany : parseAboveZero,
+            step === 'extra' ? parseTally : parseAboveZero,
             value => ({ value, unit }),
           ),
         };
@@ -137,7 +123,7 @@ export function fieldFor(
   if (step !== 'pitch') {
     return {
       usualText,
-      parse: step === 'drops' ? parseHowMany : parseWholeNumber,
+      parse: step === 'drops' ? parseTally : parseWholeNumber,
     };
   }
   return system === 'imperial'
@@ -145,6 +131,6 @@ export function fieldFor(
     : {
         usualText: notation.editable(Math.atan(usual / 12) / DEGREE, 0, 2),
         unit: '°',
-        parse: giving(upTo(75), angle => settle(12 * Math.tan(angle * DEGREE))),
+        parse: giving(parseAngle, angle => settle(12 * Math.tan(angle * DEGREE))),
       };
 }

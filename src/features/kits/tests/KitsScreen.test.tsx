@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+import { aProject, squareJob } from '../../../../test/support/builders';
+import { enter, press, renderApp } from '../../../../test/support/renderApp';
+import { standInPorts } from '../../../../test/standins/standInPorts';
+import type { Project } from '../../../shared/domain/entities';
+import { newOwnKit } from '../domain/ownKits';
+
+function openPicker(fields?: Partial<Project>, ports = standInPorts()) {
+  const project = aProject(fields);
+  return renderApp({ ports, jobs: [{ project }], at: `/projects/${project.id}/kits` });
+}
+
+test('a bad answer adds nothing, and a bare thickness is in inches', async () => {
+  const { desk } = await openPicker();
+  await enter('Search kits', 'slab');
+  await press('4 in slab on grade');
+  await enter('Slab thickness', '-4');
+  await press('Add kit');
+  expect(screen.getByText('Enter a length greater than 0.')).toBeTruthy();
+  expect(desk.job.items).toEqual([]);
+
+  await enter('Slab thickness', '6');
+  await press('Compacted gravel base', 'checkbox');
+  await press('Add kit');
+  expect(await screen.findByRole('button', { name: 'Start measuring' })).toBeTruthy();
+  expect(desk.job.items).toHaveLength(5);
+  expect(desk.job.items[0].steps).toEqual([{ type: 'depth', depth: { value: 6, unit: 'in' } }]);
+});
+
+test('another currency asks once for a rate, and a second copy asks first', async () => {
+  const first = await openPicker({ currency: 'EUR', unitSystem: 'metric' });
+  await enter('Exchange rate', '0.9');
+  await press('Interior partition');
+  await press('Add kit');
+  await screen.findByText('Kit added');
+  expect(first.desk.job.items[1]).toMatchObject({ name: '38 × 89 mm studs', unitCost: 10.305 });
+
+  const { desk } = await first.restart(`/projects/${first.desk.projectId}/kits`);
+  await press('Interior partition');
+  await press('Add kit');
+  expect(screen.queryByLabelText('Exchange rate')).toBeNull();
+  expect(desk.job.items).toHaveLength(8);
+  await press('Add again');
+  await screen.findByText('Kit added');
+  expect(desk.job.items).toHaveLength(16);
+  expect(desk.job.items[8].name).toBe('Partition wall 2');
+});
+
+test('an own kit is edited, used in another currency and deleted', async () => {
+  const ports = standInPorts();
+  const { project, lineItems } = squareJob({ currency: 'GBP' });
+  await ports.records.put('kits', newOwnKit(project, 'Lino', lineItems));
+  const { desk } = await openPicker({}, ports);
+
+  await press('Lino');
+  await press('Edit kit');
+  await enter('Kit name', 'Sheet vinyl');
+  await enter('Unit cost of Flooring', '4');
+  await press('Save kit');
+  await screen.findByText('£4.00');
+  await press('Add kit');
+  await enter('Exchange rate', '1.25');
+  await press('Add kit');
+  await screen.findByText('Kit added');
+  expect(desk.job.items).toMatchObject([{ name: 'Flooring', unitCost: 5 }]);
+
+  await press('Close');
+  await press('Sheet vinyl');
+  await press('Edit kit');
+  await press('Delete kit');
+  await press('Delete');
+  await screen.findByText('Kit deleted');
+  expect(await ports.records.list('kits')).toEqual([]);
+  expect(desk.job.items).toHaveLength(1);
+});

@@ -1,0 +1,121 @@
+import fc from 'fast-check';
+import { anItem, aProject } from '../../../../test/support/builders';
+import type { LineItem } from '../../../shared/domain/entities';
+import { added } from '../../../shared/domain/job/changes';
+import { isUnpriced } from '../../../shared/domain/quantities/Line';
+import { addKit, isInJob } from '../domain/addKit';
+import { builtInKits } from '../domain/builtInKits';
+import { pricedFor } from '../domain/kitPrices';
+import { kitFromOwn, newOwnKit } from '../domain/ownKits';
+import { doubledItems } from '../domain/sources';
+import { tickable, withoutUnticked } from '../domain/ticking';
+import { emptyJob, kitCalled, kitJob, room, run, typeInto } from './kitJob';
+
+describe('unticking', () => {
+  test('a leader stays at no cost while its followers need it', () => {
+    const { item, line, measure } = kitJob('vinyl-plank', { without: ['plank'] });
+    measure('plank', room(12, 14));
+    expect(item('plank')).toMatchObject({ measureOnly: true, unitCost: null });
+    expect(line('base').measured).toBe(52);
+  });
+
+  test('a leader goes when its followers have others', () => {
+    const { item } = kitJob('house-wiring', { without: ['gfci'] });
+    expect(item('gfci')).toBeUndefined();
+    expect(item('boxes').follows).toHaveLength(2);
+  });
+
+  test('whatever is unticked, just the ticked are priced and no follower is stranded', () => {
+    const picks = fc.constantFrom(...builtInKits('imperial')).chain(kit => fc.tuple(fc.constant(kit), fc.subarray(tickable(kit.items))));
+    fc.assert(
+      fc.property(picks, ([kit, off]) => {
+        const items = withoutUnticked(kit.items, new Set(off.map(({ id }) => id)));
+        expect(items.filter(item => item.unitCost !== null).map(({ id }) => id)).toEqual(tickable(kit.items).filter(item => !off.includes(item)).map(({ id }) => id));
+        for (const item of items) {
+          const leaders = item.follows.filter(({ itemId }) => items.some(({ id }) => id === itemId));
+          expect(leaders).toEqual(item.follows);
+          expect(leaders.length > 0).toBe(kit.items.find(({ id }) => id === item.id)!.follows.length > 0);
+        }
+      }),
+    );
+  });
+});
+
+describe('what is already measured', () => {
+  function withArea(fields?: Partial<LineItem>) {
+    const job = emptyJob();
+    const area = anItem(job.project, { name: 'Area 1', ...fields });
+    job.apply([added('lineItems', area)]);
+    typeInto(job, area, room(12, 14));
+    return { job, area };
+  }
+
+  test.each([['vinyl-plank', 'plank'], ['drywall-room', 'room'], ['carpet', 'carpet']])('is priced by %s as if measured for it', (kitId, key) => {
+    const afresh = kitJob(kitId);
+    afresh.measure(key, room(12, 14));
+    const { job, area } = withArea();
+    const addition = addKit(job, kitCalled(kitId), { [`${kitId}.${key}`]: area });
+    job.apply(addition.changes);
+    expect(job.bid.total).toBe(afresh.job.bid.total);
+    expect(job.items.filter(isUnpriced)).toEqual([]);
+    expect(addition.toMeasure).toBeUndefined();
+  });
+
+  test('keeps its own price, and takes the kit into its alternate', () => {
+    const alternate = { id: 'porch', role: 'add' } as const;
+    const { job, area } = withArea({ unitCost: 2, alternate });
+    job.apply(addKit(job, kitCalled('paint-room'), { 'paint-room.room': area }).changes);
+    expect(job.item(area.id)).toEqual(area);
+    expect(job.items.map(item => item.alternate)).toEqual(Array(5).fill(alternate));
+  });
+
+  test('is not taped, painted or given a baseboard twice', () => {
+    const wall = kitJob('interior-partition');
+    const doubled = (kitId: string) => doubledItems(wall.job, kitCalled(kitId), { [`${kitId}.wall`]: wall.item('wall') });
+    expect(doubled('drywall-wall')).toEqual(['board', 'tape', 'compound', 'finish'].map(key => `drywall-wall.${key}`));
+    expect(doubled('paint-walls')).toEqual(['paint-walls.paint']);
+    const floor = kitJob('vinyl-plank');
+    expect(doubledItems(floor.job, kitCalled('carpet'), { 'carpet.carpet': floor.item('plank') })).toEqual(['carpet.base']);
+  });
+});
+
+describe('prices', () => {
+  const kit = kitCalled('interior-partition');
+
+  test('2.00 at a rate of 0.9 is 1.80, with parts or without', () => {
+    const parts = { material: 0.8, labourHours: 0.02, labourRate: 50, equipment: 0.2 };
+    const items = [parts, null].map(costParts => ({ ...kit.items[1], unitCost: 2, costParts }));
+    expect(pricedFor({ ...kit, items }, aProject({ currency: 'EUR' }), 0.9).items.map(item => item.unitCost)).toEqual([1.8, 1.8]);
+  });
+
+  test('the project’s labour rate replaces the kit’s, unconverted, in that trade only', () => {
+    const [, studs, , board] = pricedFor(kit, aProject({ currency: 'EUR', labourRates: { framing: 100 } }), 2).items;
+    expect(studs).toMatchObject({ unitCost: 20.5, costParts: { material: 8.5, labourRate: 100 }, isStartingPrice: true });
+    expect(board.costParts?.labourRate).toBe(120);
+  });
+});
+
+describe('a kit of the user’s own', () => {
+  const saved = kitJob('interior-partition');
+  saved.measure('wall', run(40));
+  saved.edit('paint', { tradeId: 'since-deleted' });
+  const own = newOwnKit(saved.job.project, 'My wall', saved.job.items);
+
+  test('gives the same packs and total in the other unit system', () => {
+    const job = emptyJob({ unitSystem: 'metric' });
+    const kit = kitFromOwn(own, 'metric', []);
+    const { changes, toMeasure } = addKit(job, kit);
+    expect(isInJob(job, kit)).toBe(false);
+    job.apply(changes);
+    typeInto(job, toMeasure!, run(40));
+    expect(isInJob(job, kit)).toBe(true);
+    expect(job.items.map(item => item.unit)).toEqual(['m²', 'EA', 'stick', 'sheet', 'm', 'kg', 'm²', 'gal']);
+    expect(job.bid.total).toBeCloseTo(saved.job.bid.total, 6);
+  });
+
+  test('asks for its sizes, and puts a deleted trade’s items under General', () => {
+    const kit = kitFromOwn(own, 'imperial', []);
+    expect(kit.questions.map(({ label }) => label)).toEqual(['Wall height', 'Spacing']);
+    expect(kit.items.at(-1)?.tradeId).toBe('general');
+  });
+});
