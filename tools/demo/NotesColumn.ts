@@ -11,7 +11,11 @@ export class NotesColumn {
 
   heading(words: string): void {
     this.y += 22;
-    this.pen.text(words, [LEFT, this.y], { size: 9, bold: true, align: 'left' });
+    this.pen.text(words, [LEFT, this.y], {
+      size: 9,
+      bold: true,
+      align: 'left',
+    });
     this.y += 8;
     this.pen.rule(LEFT, this.y, RIGHT, this.y, { weight: 1 });
   }
@@ -34,9 +38,14 @@ export class NotesColumn {
     const columns = [0, 26, 80, 150];
     this.heading(heading);
     [['MARK', 'SIZE', 'TYPE', 'QTY'], ...rows].forEach((row, i) => {
-      this.pen.box(LEFT, this.y, RIGHT, this.y + 14, { weight: 0.35, fill: i === 0 ? 0.9 : undefined });
+      this.pen.box(LEFT, this.y, RIGHT, this.y + 14, {
+        weight: 0.35,
+        fill: i === 0 ? 0.9 : undefined,
+      });
       columns.forEach((x, column) => {
-        this.pen.rule(LEFT + x, this.y, LEFT + x, this.y + 14, { weight: 0.35 });
+        this.pen.rule(LEFT + x, this.y, LEFT + x, this.y + 14, {
+          weight: 0.35,
+        });
         this.write(row[column], x + 3, 7);
       });
       this.y += 14;
@@ -45,7 +54,12 @@ export class NotesColumn {
 
   /** A row of a legend. */
   symbol(words: string, draw: (pen: Pen) => void): void {
-    draw(this.pen.through(([x, y]) => [LEFT + 16 + 1.5 * x, this.y + 15 + 1.5 * y]));
+    draw(
+      this.pen.through(([x, y]) => [
+        LEFT + 16 + 1.5 * x,
+        this.y + 15 + 1.5 * y,
+      ]),
+    );
     this.write(words, 46, 15);
     this.y += 23;
   }
@@ -59,6 +73,9 @@ export class NotesColumn {
   }
 
   private write(words: string, indent: number, down: number): void {
-    this.pen.text(words, [LEFT + indent, this.y + down], { size: 6.5, align: 'left' });
+    this.pen.text(words, [LEFT + indent, this.y + down], {
+      size: 6.5,
+      align: 'left',
+    });
   }
 }

@@ -1,4 +1,9 @@
-import { degrees, grayscale, type PDFFont, type PDFPage } from '@cantoo/pdf-lib';
+import {
+  degrees,
+  grayscale,
+  type PDFFont,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
 import type { Facing } from '../../src/features/demo/domain/house';
 import type { Spot } from '../../src/features/demo/domain/planSet';
 
@@ -23,7 +28,12 @@ export interface Paper {
   readonly bold: PDFFont;
 }
 
-const AHEAD: Record<Facing, Spot> = { north: [0, -1], east: [1, 0], south: [0, 1], west: [-1, 0] };
+const AHEAD: Record<Facing, Spot> = {
+  north: [0, -1],
+  east: [1, 0],
+  south: [0, 1],
+  west: [-1, 0],
+};
 
 /** Draws in its own coordinates, which `place` turns into points from the page's top left. */
 export class Pen {
@@ -40,7 +50,10 @@ export class Pen {
   /** For a symbol: the origin moves to `at`, and y runs the way it faces. */
   at([left, top]: Spot, faces: Facing = 'south'): Pen {
     const [dx, dy] = AHEAD[faces];
-    return this.through(([x, y]) => [left + x * dy + y * dx, top - x * dx + y * dy]);
+    return this.through(([x, y]) => [
+      left + x * dy + y * dx,
+      top - x * dx + y * dy,
+    ]);
   }
 
   /** For another trade's work, shown as a background. */
@@ -60,30 +73,65 @@ export class Pen {
     this.path(`M ${this.joined(spots)} Z`, stroke);
   }
 
-  box(left: number, top: number, right: number, bottom: number, stroke?: Stroke): void {
-    this.shape([[left, top], [right, top], [right, bottom], [left, bottom]], stroke);
+  box(
+    left: number,
+    top: number,
+    right: number,
+    bottom: number,
+    stroke?: Stroke,
+  ): void {
+    this.shape(
+      [
+        [left, top],
+        [right, top],
+        [right, bottom],
+        [left, bottom],
+      ],
+      stroke,
+    );
   }
 
   oval([x, y]: Spot, across: number, down = across, stroke?: Stroke): void {
-    const ends: Spot[] = [[x + across, y], [x, y + down], [x - across, y], [x, y - down]];
-    const curves = ends.map((from, i) => this.quarter([x, y], from, ends[(i + 1) % 4]));
+    const ends: Spot[] = [
+      [x + across, y],
+      [x, y + down],
+      [x - across, y],
+      [x, y - down],
+    ];
+    const curves = ends.map((from, i) =>
+      this.quarter([x, y], from, ends[(i + 1) % 4]),
+    );
     this.path(`M ${this.place(ends[0])} ${curves.join(' ')} Z`, stroke);
   }
 
   /** A quarter circle. */
   arc(centre: Spot, from: Spot, to: Spot, stroke?: Stroke): void {
-    this.path(`M ${this.place(from)} ${this.quarter(centre, from, to)}`, stroke);
+    this.path(
+      `M ${this.place(from)} ${this.quarter(centre, from, to)}`,
+      stroke,
+    );
   }
 
   /** A shallow curve, as wiring is drawn. */
   bow(from: Spot, to: Spot, stroke?: Stroke): void {
     const [dx, dy] = [to[0] - from[0], to[1] - from[1]];
-    const pull = (along: number) => this.place([from[0] + dx * along + dy / 7, from[1] + dy * along - dx / 7]);
-    this.path(`M ${this.place(from)} C ${pull(0.3)} ${pull(0.7)} ${this.place(to)}`, stroke);
+    const pull = (along: number) =>
+      this.place([
+        from[0] + dx * along + dy / 7,
+        from[1] + dy * along - dx / 7,
+      ]);
+    this.path(
+      `M ${this.place(from)} C ${pull(0.3)} ${pull(0.7)} ${this.place(to)}`,
+      stroke,
+    );
   }
 
   /** `spot` is level with the middle of the capitals. */
-  text(words: string, spot: Spot, { size = 7, bold, align = 'centre', upward }: Lettering = {}): void {
+  text(
+    words: string,
+    spot: Spot,
+    { size = 7, bold, align = 'centre', upward }: Lettering = {},
+  ): void {
     const { page } = this.paper;
     const font = bold ? this.paper.bold : this.paper.regular;
     const [x, y] = this.place(spot);
@@ -105,7 +153,10 @@ export class Pen {
 
   private quarter(centre: Spot, from: Spot, to: Spot): string {
     const handle = (end: Spot, other: Spot) =>
-      this.place([end[0] + 0.5523 * (other[0] - centre[0]), end[1] + 0.5523 * (other[1] - centre[1])]);
+      this.place([
+        end[0] + 0.5523 * (other[0] - centre[0]),
+        end[1] + 0.5523 * (other[1] - centre[1]),
+      ]);
     return `C ${handle(from, to)} ${handle(to, from)} ${this.place(to)}`;
   }
 
@@ -117,7 +168,9 @@ export class Pen {
       borderColor: grayscale(this.grey),
       borderWidth: weight,
       borderDashArray: dash,
-      ...(fill !== undefined && { color: grayscale(this.grey + fill * (1 - this.grey)) }),
+      ...(fill !== undefined && {
+        color: grayscale(this.grey + fill * (1 - this.grey)),
+      }),
     });
   }
 }

@@ -1,6 +1,11 @@
 import { PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 import { writeFile } from 'node:fs/promises';
-import { HOUSE_NAME, onPage, PAGE, PLAN_SET } from '../../src/features/demo/domain/planSet';
+import {
+  HOUSE_NAME,
+  onPage,
+  PAGE,
+  PLAN_SET,
+} from '../../src/features/demo/domain/planSet';
 import { electricalPlan } from './electricalPlan';
 import { floorPlan } from './floorPlan';
 import { foundationPlan } from './foundationPlan';
@@ -9,7 +14,12 @@ import { Pen } from './Pen';
 import { roofPlan } from './roofPlan';
 import { sheetFrame } from './sheetFrame';
 
-const PLANS = { floor: floorPlan, electrical: electricalPlan, foundation: foundationPlan, roof: roofPlan };
+const PLANS = {
+  floor: floorPlan,
+  electrical: electricalPlan,
+  foundation: foundationPlan,
+  roof: roofPlan,
+};
 
 async function drawDemo(): Promise<void> {
   // With no dates in it, the file changes only when the drawing does.
@@ -18,7 +28,11 @@ async function drawDemo(): Promise<void> {
   const regular = await document.embedFont(StandardFonts.Helvetica);
   const bold = await document.embedFont(StandardFonts.HelveticaBold);
   PLAN_SET.forEach(({ key }, index) => {
-    const pen = new Pen({ page: document.addPage([PAGE.width, PAGE.height]), regular, bold });
+    const pen = new Pen({
+      page: document.addPage([PAGE.width, PAGE.height]),
+      regular,
+      bold,
+    });
     sheetFrame(pen, index);
     PLANS[key](pen.through(onPage), new NotesColumn(pen));
   });

@@ -1,4 +1,12 @@
-import { BATH_FAN, GFCI_OUTLETS, MINI_SPLITS, OUTLETS, PANEL, SMOKE_ALARMS, SWITCH_LEGS } from '../../src/features/demo/domain/fittings';
+import {
+  BATH_FAN,
+  GFCI_OUTLETS,
+  MINI_SPLITS,
+  OUTLETS,
+  PANEL,
+  SMOKE_ALARMS,
+  SWITCH_LEGS,
+} from '../../src/features/demo/domain/fittings';
 import { overallDimensions } from './annotations';
 import { fixtures } from './fixtures';
 import { roomNames } from './floorPlan';
@@ -59,7 +67,9 @@ export function electricalPlan(pen: Pen, column: NotesColumn): void {
 
   for (const { at, type, lights } of SWITCH_LEGS) {
     lights.forEach((light, i) => pen.bow(lights[i - 1] ?? at, light, WIRE));
-    lights.forEach(light => (type === 'recessed' ? recessedLight : ceilingLight)(pen.at(light)));
+    lights.forEach(light =>
+      (type === 'recessed' ? recessedLight : ceilingLight)(pen.at(light)),
+    );
     wallSwitch(pen.at(at));
   }
   OUTLETS.forEach(({ at, faces }) => outlet(pen.at(at, faces)));

@@ -1,4 +1,14 @@
-import { DEPTH, ENTRY_DOORS, ROOM_DOORS, ROOMS, STOOP, WIDTH, WINDOWS, type Room, type WallOpening } from '../../src/features/demo/domain/house';
+import {
+  DEPTH,
+  ENTRY_DOORS,
+  ROOM_DOORS,
+  ROOMS,
+  STOOP,
+  WIDTH,
+  WINDOWS,
+  type Room,
+  type WallOpening,
+} from '../../src/features/demo/domain/house';
 import type { Spot } from '../../src/features/demo/domain/planSet';
 import { boxAround } from '../../src/shared/domain/geometry/points';
 import { dimensions, feetAndInches, overallDimensions } from './annotations';
@@ -8,12 +18,24 @@ import type { Pen } from './Pen';
 import { walls } from './walls';
 
 const NAME_SPOTS: Record<keyof typeof ROOMS, Spot> = {
-  kitchen: [88, 78], living: [108, 218], hall: [262, 156], utility: [244, 82], bath: [297, 82],
-  bedroom1: [384, 248], walkIn: [243, 268], bedroom2: [408, 82], closet: [436, 162],
+  kitchen: [88, 78],
+  living: [108, 218],
+  hall: [262, 156],
+  utility: [244, 82],
+  bath: [297, 82],
+  bedroom1: [384, 248],
+  walkIn: [243, 268],
+  bedroom2: [408, 82],
+  closet: [436, 162],
 };
 
 const TYPES: Readonly<Record<string, string>> = {
-  1: 'INSULATED ENTRY', 2: 'PANEL, PREHUNG', 3: 'PANEL, PREHUNG', A: 'DOUBLE HUNG', B: 'SLIDER, EGRESS', C: 'SLIDER',
+  1: 'INSULATED ENTRY',
+  2: 'PANEL, PREHUNG',
+  3: 'PANEL, PREHUNG',
+  A: 'DOUBLE HUNG',
+  B: 'SLIDER, EGRESS',
+  C: 'SLIDER',
 };
 
 export function roomNames(pen: Pen, withSizes: boolean): void {
@@ -21,7 +43,10 @@ export function roomNames(pen: Pen, withSizes: boolean): void {
     const label = pen.at(NAME_SPOTS[key]);
     const { width, height } = boxAround(ROOMS[key].spots);
     const isLarge = Math.min(width, height) > 100;
-    label.text(ROOMS[key].name.toUpperCase(), [0, 0], { size: isLarge ? 11 : 8, bold: true });
+    label.text(ROOMS[key].name.toUpperCase(), [0, 0], {
+      size: isLarge ? 11 : 8,
+      bold: true,
+    });
     if (withSizes && isLarge) {
       label.text(`${feetAndInches(width)} x ${feetAndInches(height)}`, [0, 9]);
     }
@@ -29,15 +54,22 @@ export function roomNames(pen: Pen, withSizes: boolean): void {
 }
 
 const scheduleOf = (openings: readonly WallOpening[]) =>
-  [...new Map(openings.map(each => [each.mark, each])).values()].map(({ mark, width, height }) => [
-    mark,
-    `${feetAndInches(width)} x ${feetAndInches(height)}`,
-    TYPES[mark],
-    String(openings.filter(each => each.mark === mark).length),
-  ]);
+  [...new Map(openings.map(each => [each.mark, each])).values()].map(
+    ({ mark, width, height }) => [
+      mark,
+      `${feetAndInches(width)} x ${feetAndInches(height)}`,
+      TYPES[mark],
+      String(openings.filter(each => each.mark === mark).length),
+    ],
+  );
 
 /** From corner to corner of an outside wall, by the middle of each opening in it. */
-function openingDimensions(pen: Pen, axis: 'x' | 'y', wall: number, level: number): void {
+function openingDimensions(
+  pen: Pen,
+  axis: 'x' | 'y',
+  wall: number,
+  level: number,
+): void {
   const [along, across] = axis === 'x' ? [0, 1] : [1, 0];
   const middles = [...ENTRY_DOORS, ...WINDOWS]
     .filter(({ at }) => Math.abs(at[across] - wall) < 6)
@@ -59,14 +91,35 @@ export function floorPlan(pen: Pen, column: NotesColumn): void {
   }
   for (const { at, faces, mark } of WINDOWS) {
     const tag = pen.at(at, faces).at([11, 11]);
-    tag.shape([0, 1, 2, 3, 4, 5].map((i): Spot => [5 * Math.cos((i * Math.PI) / 3), 5 * Math.sin((i * Math.PI) / 3)]));
+    tag.shape(
+      [0, 1, 2, 3, 4, 5].map((i): Spot => [
+        5 * Math.cos((i * Math.PI) / 3),
+        5 * Math.sin((i * Math.PI) / 3),
+      ]),
+    );
     tag.text(mark, [0, 0]);
   }
 
-  const westFaces = (...rooms: Room[]) => [0, ...rooms.map(({ spots }) => spots[0][0]), WIDTH];
+  const westFaces = (...rooms: Room[]) => [
+    0,
+    ...rooms.map(({ spots }) => spots[0][0]),
+    WIDTH,
+  ];
   overallDimensions(pen, -47);
-  dimensions(pen, 'x', 0, -34.5, westFaces(ROOMS.utility, ROOMS.bath, ROOMS.bedroom2));
-  dimensions(pen, 'x', DEPTH + 36, DEPTH + 65, westFaces(ROOMS.walkIn, ROOMS.bedroom1));
+  dimensions(
+    pen,
+    'x',
+    0,
+    -34.5,
+    westFaces(ROOMS.utility, ROOMS.bath, ROOMS.bedroom2),
+  );
+  dimensions(
+    pen,
+    'x',
+    DEPTH + 36,
+    DEPTH + 65,
+    westFaces(ROOMS.walkIn, ROOMS.bedroom1),
+  );
   openingDimensions(pen, 'x', 0, -22);
   openingDimensions(pen, 'y', 0, -22);
   openingDimensions(pen, 'y', WIDTH, WIDTH + 26);
@@ -82,5 +135,9 @@ export function floorPlan(pen: Pen, column: NotesColumn): void {
   ]);
   column.schedule('DOOR SCHEDULE', scheduleOf(doors));
   column.schedule('WINDOW SCHEDULE', scheduleOf(WINDOWS));
-  column.notes('FLOOR FINISHES', ['LIVING, KITCHEN AND HALL: VINYL PLANK.', 'BEDROOMS AND CLOSETS: CARPET ON PAD.', 'BATH AND UTILITY: PORCELAIN TILE.']);
+  column.notes('FLOOR FINISHES', [
+    'LIVING, KITCHEN AND HALL: VINYL PLANK.',
+    'BEDROOMS AND CLOSETS: CARPET ON PAD.',
+    'BATH AND UTILITY: PORCELAIN TILE.',
+  ]);
 }

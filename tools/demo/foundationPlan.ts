@@ -1,5 +1,12 @@
 import { FIXTURES } from '../../src/features/demo/domain/fittings';
-import { DEPTH, FOOTING_WIDTH, OUTER_WALL, outline, STOOP, WIDTH } from '../../src/features/demo/domain/house';
+import {
+  DEPTH,
+  FOOTING_WIDTH,
+  OUTER_WALL,
+  outline,
+  STOOP,
+  WIDTH,
+} from '../../src/features/demo/domain/house';
 import { callout, dimensions, overallDimensions } from './annotations';
 import type { NotesColumn } from './NotesColumn';
 import type { Pen } from './Pen';
@@ -9,7 +16,10 @@ const JOINT = { weight: 0.4, dash: [12, 3, 2, 3] };
 /** A foot from each corner, and no more than 6 ft apart. */
 function boltsAlong(length: number): number[] {
   const gaps = Math.ceil((length - 24) / 72);
-  return Array.from({ length: gaps + 1 }, (_, i) => 12 + (i * (length - 24)) / gaps);
+  return Array.from(
+    { length: gaps + 1 },
+    (_, i) => 12 + (i * (length - 24)) / gaps,
+  );
 }
 
 function footingSection(pen: Pen): void {
@@ -40,16 +50,27 @@ export function foundationPlan(pen: Pen, column: NotesColumn): void {
   pen.rule(0, DEPTH / 2, WIDTH, DEPTH / 2, JOINT);
 
   const bolt = (key: Pen) => key.oval([0, 0], 1, 1, { fill: 0 });
-  const stub = (key: Pen) => [3, 1.6].forEach(radius => key.oval([0, 0], radius));
+  const stub = (key: Pen) =>
+    [3, 1.6].forEach(radius => key.oval([0, 0], radius));
   const sill = OUTER_WALL / 2;
-  boltsAlong(WIDTH).forEach(x => [sill, DEPTH - sill].forEach(y => bolt(pen.at([x, y]))));
-  boltsAlong(DEPTH).forEach(y => [sill, WIDTH - sill].forEach(x => bolt(pen.at([x, y]))));
+  boltsAlong(WIDTH).forEach(x =>
+    [sill, DEPTH - sill].forEach(y => bolt(pen.at([x, y]))),
+  );
+  boltsAlong(DEPTH).forEach(y =>
+    [sill, WIDTH - sill].forEach(x => bolt(pen.at([x, y]))),
+  );
   Object.values(FIXTURES).forEach(at => stub(pen.at(at)));
 
   pen.text('4" CONCRETE SLAB', [240, 204], { size: 11, bold: true });
   pen.text('6x6 WIRE MESH, ON 10 MIL VAPOUR BARRIER', [240, 214]);
   pen.text('AND 4" COMPACTED GRAVEL', [240, 221]);
-  callout(pen, [16, 250], [44, 232], '16" WIDE x 12" DEEP', 'CONTINUOUS FOOTING');
+  callout(
+    pen,
+    [16, 250],
+    [44, 232],
+    '16" WIDE x 12" DEEP',
+    'CONTINUOUS FOOTING',
+  );
   callout(pen, [366, 156], [384, 134], 'SAWN CONTROL JOINT');
   callout(pen, [328, 57], [356, 72], 'PLUMBING STUB-UP, TYP.');
   callout(pen, [208, 328], [236, 336], 'STOOP BY OTHERS');

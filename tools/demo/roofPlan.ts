@@ -1,4 +1,14 @@
-import { DEPTH, EAVES, HIPS, outline, RIDGE, ROOF_RISE, VENT_PIPES, WIDTH, type Facing } from '../../src/features/demo/domain/house';
+import {
+  DEPTH,
+  EAVES,
+  HIPS,
+  outline,
+  RIDGE,
+  ROOF_RISE,
+  VENT_PIPES,
+  WIDTH,
+  type Facing,
+} from '../../src/features/demo/domain/house';
 import type { Spot } from '../../src/features/demo/domain/planSet';
 import { arrow, callout, dimensions } from './annotations';
 import type { NotesColumn } from './NotesColumn';
@@ -24,7 +34,9 @@ export function roofPlan(pen: Pen, column: NotesColumn): void {
   pen.shape(EAVES, { weight: 1.5, fill: 0.96 });
   pen.shape(outline(), WALL_BELOW);
   [RIDGE, ...HIPS].forEach(line => pen.line(line, { weight: 1.1 }));
-  pen.box(ridgeStart + 6, middle - 4, ridgeEnd - 6, middle + 4, { weight: 0.4 });
+  pen.box(ridgeStart + 6, middle - 4, ridgeEnd - 6, middle + 4, {
+    weight: 0.4,
+  });
   VENT_PIPES.forEach(at => ventPipe(pen.at(at)));
   for (const faces of Object.keys(SLOPES) as Facing[]) {
     const slope = pen.at(SLOPES[faces], faces);

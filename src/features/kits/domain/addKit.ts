@@ -73,7 +73,9 @@ export function addKit(
     const item = newLineItem(job, template, {
       ...fields,
       id: ids[template.id],
-      name: isMeasuredByHand(template) ? unusedName(job, template.name) : template.name,
+      name: isMeasuredByHand(template)
+        ? unusedName(job, template.name)
+        : template.name,
       kitItemId: template.id,
       sortOrder: job.nextItemOrder + index,
       follows: source

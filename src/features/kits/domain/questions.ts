@@ -96,7 +96,11 @@ const giving =
     return parsed.ok ? accepted(answerOf(parsed.value)) : parsed;
   };
 
-const parseAngle = where(parseNumber, angle => angle >= 0 && angle <= 75, 'Enter an angle from 0 to 75.');
+const parseAngle = where(
+  parseNumber,
+  angle => angle >= 0 && angle <= 75,
+  'Enter an angle from 0 to 75.',
+);
 
 /** How a question is shown and read, starting from its usual answer. */
 export function fieldFor(
@@ -131,6 +135,8 @@ export function fieldFor(
     : {
         usualText: notation.editable(Math.atan(usual / 12) / DEGREE, 0, 2),
         unit: '°',
-        parse: giving(parseAngle, angle => settle(12 * Math.tan(angle * DEGREE))),
+        parse: giving(parseAngle, angle =>
+          settle(12 * Math.tan(angle * DEGREE)),
+        ),
       };
 }

@@ -94,7 +94,7 @@ export function useKitEditor(kit: OwnKit, onClose: () => void) {
       })
     ) {
       own.remove(kit);
-showToast('Kit deleted');
+      showToast('Kit deleted');
       onClose();
     }
   };

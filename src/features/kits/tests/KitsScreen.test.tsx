@@ -7,7 +7,11 @@ import { newOwnKit } from '../domain/ownKits';
 
 function openPicker(fields?: Partial<Project>, ports = standInPorts()) {
   const project = aProject(fields);
-  return renderApp({ ports, jobs: [{ project }], at: `/projects/${project.id}/kits` });
+  return renderApp({
+    ports,
+    jobs: [{ project }],
+    at: `/projects/${project.id}/kits`,
+  });
 }
 
 test('a bad answer adds nothing, and a bare thickness is in inches', async () => {
@@ -22,9 +26,13 @@ test('a bad answer adds nothing, and a bare thickness is in inches', async () =>
   await enter('Slab thickness', '6');
   await press('Compacted gravel base', 'checkbox');
   await press('Add kit');
-  expect(await screen.findByRole('button', { name: 'Start measuring' })).toBeTruthy();
+  expect(
+    await screen.findByRole('button', { name: 'Start measuring' }),
+  ).toBeTruthy();
   expect(desk.job.items).toHaveLength(5);
-  expect(desk.job.items[0].steps).toEqual([{ type: 'depth', depth: { value: 6, unit: 'in' } }]);
+  expect(desk.job.items[0].steps).toEqual([
+    { type: 'depth', depth: { value: 6, unit: 'in' } },
+  ]);
 });
 
 test('another currency asks once for a rate, and a second copy asks first', async () => {
@@ -33,9 +41,14 @@ test('another currency asks once for a rate, and a second copy asks first', asyn
   await press('Interior partition');
   await press('Add kit');
   await screen.findByText('Kit added');
-  expect(first.desk.job.items[1]).toMatchObject({ name: '38 × 89 mm studs', unitCost: 10.305 });
+  expect(first.desk.job.items[1]).toMatchObject({
+    name: '38 × 89 mm studs',
+    unitCost: 10.305,
+  });
 
-  const { desk } = await first.restart(`/projects/${first.desk.projectId}/kits`);
+  const { desk } = await first.restart(
+    `/projects/${first.desk.projectId}/kits`,
+  );
   await press('Interior partition');
   await press('Add kit');
   expect(screen.queryByLabelText('Exchange rate')).toBeNull();

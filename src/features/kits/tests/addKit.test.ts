@@ -13,7 +13,9 @@ import { emptyJob, kitCalled, kitJob, room, run, typeInto } from './kitJob';
 
 describe('unticking', () => {
   test('a leader stays at no cost while its followers need it', () => {
-    const { item, line, measure } = kitJob('vinyl-plank', { without: ['plank'] });
+    const { item, line, measure } = kitJob('vinyl-plank', {
+      without: ['plank'],
+    });
     measure('plank', room(12, 14));
     expect(item('plank')).toMatchObject({ measureOnly: true, unitCost: null });
     expect(line('base').measured).toBe(52);
@@ -26,15 +28,32 @@ describe('unticking', () => {
   });
 
   test('whatever is unticked, just the ticked are priced and no follower is stranded', () => {
-    const picks = fc.constantFrom(...builtInKits('imperial')).chain(kit => fc.tuple(fc.constant(kit), fc.subarray(tickable(kit.items))));
+    const picks = fc
+      .constantFrom(...builtInKits('imperial'))
+      .chain(kit =>
+        fc.tuple(fc.constant(kit), fc.subarray(tickable(kit.items))),
+      );
     fc.assert(
       fc.property(picks, ([kit, off]) => {
-        const items = withoutUnticked(kit.items, new Set(off.map(({ id }) => id)));
-        expect(items.filter(item => item.unitCost !== null).map(({ id }) => id)).toEqual(tickable(kit.items).filter(item => !off.includes(item)).map(({ id }) => id));
+        const items = withoutUnticked(
+          kit.items,
+          new Set(off.map(({ id }) => id)),
+        );
+        expect(
+          items.filter(item => item.unitCost !== null).map(({ id }) => id),
+        ).toEqual(
+          tickable(kit.items)
+            .filter(item => !off.includes(item))
+            .map(({ id }) => id),
+        );
         for (const item of items) {
-          const leaders = item.follows.filter(({ itemId }) => items.some(({ id }) => id === itemId));
+          const leaders = item.follows.filter(({ itemId }) =>
+            items.some(({ id }) => id === itemId),
+          );
           expect(leaders).toEqual(item.follows);
-          expect(leaders.length > 0).toBe(kit.items.find(({ id }) => id === item.id)!.follows.length > 0);
+          expect(leaders.length > 0).toBe(
+            kit.items.find(({ id }) => id === item.id)!.follows.length > 0,
+          );
         }
       }),
     );
@@ -50,11 +69,17 @@ describe('what is already measured', () => {
     return { job, area };
   }
 
-  test.each([['vinyl-plank', 'plank'], ['drywall-room', 'room'], ['carpet', 'carpet']])('is priced by %s as if measured for it', (kitId, key) => {
+  test.each([
+    ['vinyl-plank', 'plank'],
+    ['drywall-room', 'room'],
+    ['carpet', 'carpet'],
+  ])('is priced by %s as if measured for it', (kitId, key) => {
     const afresh = kitJob(kitId);
     afresh.measure(key, room(12, 14));
     const { job, area } = withArea();
-    const addition = addKit(job, kitCalled(kitId), { [`${kitId}.${key}`]: area });
+    const addition = addKit(job, kitCalled(kitId), {
+      [`${kitId}.${key}`]: area,
+    });
     job.apply(addition.changes);
     expect(job.bid.total).toBe(afresh.job.bid.total);
     expect(job.items.filter(isUnpriced)).toEqual([]);
@@ -64,18 +89,31 @@ describe('what is already measured', () => {
   test('keeps its own price, and takes the kit into its alternate', () => {
     const alternate = { id: 'porch', role: 'add' } as const;
     const { job, area } = withArea({ unitCost: 2, alternate });
-    job.apply(addKit(job, kitCalled('paint-room'), { 'paint-room.room': area }).changes);
+    job.apply(
+      addKit(job, kitCalled('paint-room'), { 'paint-room.room': area }).changes,
+    );
     expect(job.item(area.id)).toEqual(area);
-    expect(job.items.map(item => item.alternate)).toEqual(Array(5).fill(alternate));
+    expect(job.items.map(item => item.alternate)).toEqual(
+      Array(5).fill(alternate),
+    );
   });
 
   test('is not taped, painted or given a baseboard twice', () => {
     const wall = kitJob('interior-partition');
-    const doubled = (kitId: string) => doubledItems(wall.job, kitCalled(kitId), { [`${kitId}.wall`]: wall.item('wall') });
-    expect(doubled('drywall-wall')).toEqual(['board', 'tape', 'compound', 'finish'].map(key => `drywall-wall.${key}`));
+    const doubled = (kitId: string) =>
+      doubledItems(wall.job, kitCalled(kitId), {
+        [`${kitId}.wall`]: wall.item('wall'),
+      });
+    expect(doubled('drywall-wall')).toEqual(
+      ['board', 'tape', 'compound', 'finish'].map(key => `drywall-wall.${key}`),
+    );
     expect(doubled('paint-walls')).toEqual(['paint-walls.paint']);
     const floor = kitJob('vinyl-plank');
-    expect(doubledItems(floor.job, kitCalled('carpet'), { 'carpet.carpet': floor.item('plank') })).toEqual(['carpet.base']);
+    expect(
+      doubledItems(floor.job, kitCalled('carpet'), {
+        'carpet.carpet': floor.item('plank'),
+      }),
+    ).toEqual(['carpet.base']);
   });
 });
 
@@ -83,14 +121,37 @@ describe('prices', () => {
   const kit = kitCalled('interior-partition');
 
   test('2.00 at a rate of 0.9 is 1.80, with parts or without', () => {
-    const parts = { material: 0.8, labourHours: 0.02, labourRate: 50, equipment: 0.2 };
-    const items = [parts, null].map(costParts => ({ ...kit.items[1], unitCost: 2, costParts }));
-    expect(pricedFor({ ...kit, items }, aProject({ currency: 'EUR' }), 0.9).items.map(item => item.unitCost)).toEqual([1.8, 1.8]);
+    const parts = {
+      material: 0.8,
+      labourHours: 0.02,
+      labourRate: 50,
+      equipment: 0.2,
+    };
+    const items = [parts, null].map(costParts => ({
+      ...kit.items[1],
+      unitCost: 2,
+      costParts,
+    }));
+    expect(
+      pricedFor(
+        { ...kit, items },
+        aProject({ currency: 'EUR' }),
+        0.9,
+      ).items.map(item => item.unitCost),
+    ).toEqual([1.8, 1.8]);
   });
 
   test('the project’s labour rate replaces the kit’s, unconverted, in that trade only', () => {
-    const [, studs, , board] = pricedFor(kit, aProject({ currency: 'EUR', labourRates: { framing: 100 } }), 2).items;
-    expect(studs).toMatchObject({ unitCost: 20.5, costParts: { material: 8.5, labourRate: 100 }, isStartingPrice: true });
+    const [, studs, , board] = pricedFor(
+      kit,
+      aProject({ currency: 'EUR', labourRates: { framing: 100 } }),
+      2,
+    ).items;
+    expect(studs).toMatchObject({
+      unitCost: 20.5,
+      costParts: { material: 8.5, labourRate: 100 },
+      isStartingPrice: true,
+    });
     expect(board.costParts?.labourRate).toBe(120);
   });
 });
@@ -109,13 +170,25 @@ describe('a kit of the user’s own', () => {
     job.apply(changes);
     typeInto(job, toMeasure!, run(40));
     expect(isInJob(job, kit)).toBe(true);
-    expect(job.items.map(item => item.unit)).toEqual(['m²', 'EA', 'stick', 'sheet', 'm', 'kg', 'm²', 'gal']);
+    expect(job.items.map(item => item.unit)).toEqual([
+      'm²',
+      'EA',
+      'stick',
+      'sheet',
+      'm',
+      'kg',
+      'm²',
+      'gal',
+    ]);
     expect(job.bid.total).toBeCloseTo(saved.job.bid.total, 6);
   });
 
   test('asks for its sizes, and puts a deleted trade’s items under General', () => {
     const kit = kitFromOwn(own, 'imperial', []);
-    expect(kit.questions.map(({ label }) => label)).toEqual(['Wall height', 'Spacing']);
+    expect(kit.questions.map(({ label }) => label)).toEqual([
+      'Wall height',
+      'Spacing',
+    ]);
     expect(kit.items.at(-1)?.tradeId).toBe('general');
   });
 });

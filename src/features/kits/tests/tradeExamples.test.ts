@@ -1,12 +1,21 @@
 import type { Opening } from '../../../shared/domain/entities';
 import { ft, kitJob, room, run, tally } from './kitJob';
 
-const doors = (count: number): Opening => ({ type: 'door', count, width: ft(3), height: ft(7) });
-const NO_EXTRAS = { 'Extra studs for corners and openings': { value: 0, unit: 'EA' } };
+const doors = (count: number): Opening => ({
+  type: 'door',
+  count,
+  width: ft(3),
+  height: ft(7),
+});
+const NO_EXTRAS = {
+  'Extra studs for corners and openings': { value: 0, unit: 'EA' },
+};
 
 describe('framing', () => {
   test.each([16, 16.01])('a wall of %d ft has 13 studs', length => {
-    const { measure, line } = kitJob('interior-partition', { answers: NO_EXTRAS });
+    const { measure, line } = kitJob('interior-partition', {
+      answers: NO_EXTRAS,
+    });
     measure('wall', run(length));
     expect(line('studs').measured).toBe(13);
   });
@@ -14,7 +23,9 @@ describe('framing', () => {
   test('a 40 × 8 ft wall takes 48 studs, 9 plates and 11 sheets', () => {
     const { measure, line } = kitJob('exterior-wall');
     measure('wall', run(40));
-    expect(['studs', 'plates', 'sheathing'].map(key => line(key).quantity)).toEqual([48, 9, 11]);
+    expect(
+      ['studs', 'plates', 'sheathing'].map(key => line(key).quantity),
+    ).toEqual([48, 9, 11]);
   });
 });
 
@@ -27,10 +38,16 @@ describe('drywall', () => {
   });
 
   test('a 12 × 14 × 9 ft room is 636 SF and 15 long sheets', () => {
-    const { measure, line } = kitJob('drywall-room', { answers: { 'Wall height': ft(9) } });
+    const { measure, line } = kitJob('drywall-room', {
+      answers: { 'Wall height': ft(9) },
+    });
     measure('room', room(12, 14));
-    expect([line('finish').measured, line('board').quantity]).toEqual([636, 15]);
-    expect([line('tape').measured, line('compound').measured]).toEqual([235.32, 82.68]);
+    expect([line('finish').measured, line('board').quantity]).toEqual([
+      636, 15,
+    ]);
+    expect([line('tape').measured, line('compound').measured]).toEqual([
+      235.32, 82.68,
+    ]);
   });
 });
 
@@ -56,23 +73,48 @@ describe('flooring', () => {
 });
 
 describe('paint', () => {
-  test.each([[1, 2], [2, 3]])('64 LF × 8 ft less 42 SF, in %d coats, takes %d gallons', (Coats, gallons) => {
-    const { measure, line } = kitJob('paint-walls', { answers: { Coats } });
-    measure('wall', run(64), { openings: [doors(2)] });
-    expect([line('wall').measured, line('paint').quantity]).toEqual([470, gallons]);
-  });
+  test.each([
+    [1, 2],
+    [2, 3],
+  ])(
+    '64 LF × 8 ft less 42 SF, in %d coats, takes %d gallons',
+    (Coats, gallons) => {
+      const { measure, line } = kitJob('paint-walls', { answers: { Coats } });
+      measure('wall', run(64), { openings: [doors(2)] });
+      expect([line('wall').measured, line('paint').quantity]).toEqual([
+        470,
+        gallons,
+      ]);
+    },
+  );
 
   test('468 SF less 51, in two coats, takes 3 gallons', () => {
-    const { measure, line } = kitJob('paint-room', { answers: { 'Wall height': ft(9) } });
-    measure('room', room(12, 14), { openings: [doors(1), { type: 'window', count: 2, width: ft(3), height: ft(5) }] });
+    const { measure, line } = kitJob('paint-room', {
+      answers: { 'Wall height': ft(9) },
+    });
+    measure('room', room(12, 14), {
+      openings: [
+        doors(1),
+        { type: 'window', count: 2, width: ft(3), height: ft(5) },
+      ],
+    });
     expect(line('walls').measured).toBeCloseTo((417 * 2) / 350, 6);
     expect(line('walls').quantity).toBe(3);
   });
 });
 
 describe('roofing', () => {
-  test.each([[4, 1.054], [6, 1.118], [8, 1.202], [9, 1.25], [12, 1.414], [0, 1]])('a pitch of %d in 12 has a factor of %d', (rise, factor) => {
-    const { measure, line } = kitJob('shingle-roof', { answers: { 'Roof pitch': rise } });
+  test.each([
+    [4, 1.054],
+    [6, 1.118],
+    [8, 1.202],
+    [9, 1.25],
+    [12, 1.414],
+    [0, 1],
+  ])('a pitch of %d in 12 has a factor of %d', (rise, factor) => {
+    const { measure, line } = kitJob('shingle-roof', {
+      answers: { 'Roof pitch': rise },
+    });
     measure('roof', room(10, 10));
     expect(line('underlay').measured).toBeCloseTo(factor, 3);
   });
@@ -94,11 +136,15 @@ describe('concrete', () => {
     measure('concrete', room(20, 30));
     expect(line('concrete').measured).toBeCloseTo(7.41);
     expect(line('concrete').quantity).toBeCloseTo(7.78);
-    expect(['mesh', 'barrier', 'forms'].map(key => line(key).measured)).toEqual([600, 600, 100]);
+    expect(['mesh', 'barrier', 'forms'].map(key => line(key).measured)).toEqual(
+      [600, 600, 100],
+    );
   });
 
   test('400 SF × 4 in is 4.94 CY, whatever the depth of gravel', () => {
-    const { measure, line } = kitJob('slab-on-grade', { answers: { 'Gravel depth': { value: 6, unit: 'in' } } });
+    const { measure, line } = kitJob('slab-on-grade', {
+      answers: { 'Gravel depth': { value: 6, unit: 'in' } },
+    });
     measure('concrete', room(20, 20));
     expect(line('concrete').measured).toBeCloseTo(4.94);
     expect(line('gravel').measured).toBeCloseTo(7.41);
@@ -107,9 +153,13 @@ describe('concrete', () => {
 
 describe('electrical', () => {
   test('100 LF with 6 drops takes 16 sticks and 518.10 LF of wire', () => {
-    const { measure, line } = kitJob('conduit-run', { answers: { 'Drops on each run': 6 } });
+    const { measure, line } = kitJob('conduit-run', {
+      answers: { 'Drops on each run': 6 },
+    });
     measure('run', run(100));
-    expect(['run', 'conduit', 'wire'].map(key => line(key).quantity)).toEqual([151, 16, 518.1]);
+    expect(['run', 'conduit', 'wire'].map(key => line(key).quantity)).toEqual([
+      151, 16, 518.1,
+    ]);
   });
 
   test('40 LF of cable with 10 ft of drops and 10% slack is 55 LF', () => {
@@ -127,19 +177,29 @@ describe('electrical', () => {
 });
 
 describe('plumbing', () => {
-  test.each([['water-supply', 'hangers', 11], ['underground-drain', 'trench', 13.33]])('%s: 60 LF with 3 risers takes 8 sticks, and the %s go by the plan length', (kitId, key, quantity) => {
-    const { measure, line } = kitJob(kitId, { answers: { 'Risers on each run': 3 } });
-    measure('run', run(60));
-    expect([line('run').quantity, line('pipe').quantity]).toEqual([69, 8]);
-    expect(line(key).quantity).toBeCloseTo(quantity);
-  });
+  test.each([
+    ['water-supply', 'hangers', 11],
+    ['underground-drain', 'trench', 13.33],
+  ])(
+    '%s: 60 LF with 3 risers takes 8 sticks, and the %s go by the plan length',
+    (kitId, key, quantity) => {
+      const { measure, line } = kitJob(kitId, {
+        answers: { 'Risers on each run': 3 },
+      });
+      measure('run', run(60));
+      expect([line('run').quantity, line('pipe').quantity]).toEqual([69, 8]);
+      expect(line(key).quantity).toBeCloseTo(quantity);
+    },
+  );
 });
 
 describe('HVAC', () => {
   test('50 LF of 24 × 12 in duct is 300 SF and 398.82 lb', () => {
     const { measure, line } = kitJob('trunk-duct');
     measure('duct', run(50));
-    expect([line('duct').quantity, line('metal').quantity]).toEqual([300, 398.82]);
+    expect([line('duct').quantity, line('metal').quantity]).toEqual([
+      300, 398.82,
+    ]);
   });
 
   test('flex follows the diffusers', () => {
@@ -150,6 +210,10 @@ describe('HVAC', () => {
 });
 
 test('general conditions arrive with their quantities', () => {
-  const { line } = kitJob('general-conditions', { answers: { 'Weeks on site': 6 } });
-  expect([line('supervision').quantity, line('permit').extended]).toEqual([6, 1200]);
+  const { line } = kitJob('general-conditions', {
+    answers: { 'Weeks on site': 6 },
+  });
+  expect([line('supervision').quantity, line('permit').extended]).toEqual([
+    6, 1200,
+  ]);
 });
