@@ -8,7 +8,7 @@ import { TakeoffScreen } from '../../features/takeoff';
 import type { ProjectTabs } from '../../shared/ui/routes';
 import { useIsWide } from '../../shared/ui/theme';
 import { ProjectTabBar } from './ProjectTabBar';
-import { gated } from './ScreenGate';
+import { tabLayout } from './ScreenGate';
 
 const Tabs = createBottomTabNavigator<ProjectTabs>();
 
@@ -18,7 +18,7 @@ export function ProjectScreen() {
   return (
     <Tabs.Navigator
       tabBar={tabBar}
-      screenLayout={gated}
+      screenLayout={tabLayout}
       backBehavior="history"
       screenOptions={{
         headerShown: false,

@@ -6,6 +6,7 @@ import {
   useSyncExternalStore,
   type PropsWithChildren,
 } from 'react';
+import { ArrivingFiles } from '../../features/projects';
 import { OpenJobContext, useDesk } from '../../shared/ui/hooks/useJob';
 import { InViewContext } from '../../shared/ui/hooks/useServices';
 import { UndoKeys } from '../../shared/ui/job/UndoKeys';
@@ -62,27 +63,35 @@ function ProjectGate({
   );
 }
 
-/** Wraps every screen: opens its project first, and lets it rest while another covers it. */
-function ScreenGate({
-  projectId,
-  children,
-}: PropsWithChildren<{ projectId?: string }>) {
+/** Lets a screen rest while another covers it, and waits for its code to load. */
+function Resting({ children }: PropsWithChildren) {
   return (
     <InViewContext value={useIsFocused()}>
-      <Suspense fallback={WAITING}>
+      <Suspense fallback={WAITING}>{children}</Suspense>
+    </InViewContext>
+  );
+}
+
+export const tabLayout = ({ children }: PropsWithChildren) => (
+  <Resting>{children}</Resting>
+);
+
+/** Wraps every screen of the stack: opens its project first, and takes the files that arrive on it. */
+export function screenLayout({
+  route,
+  children,
+}: PropsWithChildren<{ route: { params?: { projectId?: string } } }>) {
+  const projectId = route.params?.projectId ?? null;
+  return (
+    <>
+      <Resting>
         {projectId ? (
           <ProjectGate projectId={projectId}>{children}</ProjectGate>
         ) : (
           children
         )}
-      </Suspense>
-    </InViewContext>
+      </Resting>
+      <ArrivingFiles projectId={projectId} />
+    </>
   );
 }
-
-export const gated = ({
-  route,
-  children,
-}: PropsWithChildren<{ route: { params?: { projectId?: string } } }>) => (
-  <ScreenGate projectId={route.params?.projectId}>{children}</ScreenGate>
-);

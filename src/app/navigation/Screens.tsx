@@ -5,7 +5,7 @@ import { BudgetScreen, FieldScreen } from '../../features/field';
 import { KitsScreen } from '../../features/kits';
 import { ViewerScreen } from '../../features/measuring';
 import { PriceBookScreen, PriceImportScreen } from '../../features/prices';
-import { StartScreen } from '../../features/projects';
+import { DetailsScreen, StartScreen } from '../../features/projects';
 import { ProposalScreen } from '../../features/reports';
 import {
   AboutScreen,
@@ -18,7 +18,7 @@ import type { Routes } from '../../shared/ui/routes';
 import { usePalette } from '../../shared/ui/theme';
 import { addressesUnder } from './addresses';
 import { ProjectScreen } from './ProjectScreen';
-import { gated } from './ScreenGate';
+import { screenLayout } from './ScreenGate';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -42,7 +42,7 @@ export function Screens({ basePath }: { basePath?: string }) {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenLayout={gated}
+        screenLayout={screenLayout}
         screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="Start" component={StartScreen} />
@@ -58,6 +58,7 @@ export function Screens({ basePath }: { basePath?: string }) {
           component={RevisionScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="Details" component={DetailsScreen} />
         <Stack.Screen name="Item" component={ItemScreen} />
         <Stack.Screen name="Kits" component={KitsScreen} />
         <Stack.Screen name="Field" component={FieldScreen} />

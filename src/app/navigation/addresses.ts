@@ -16,6 +16,7 @@ const config: LinkingOptions<Routes>['config'] = {
     Project: tabs,
     Viewer: 'projects/:projectId/sheets/:sheetId',
     Revision: 'projects/:projectId/sheets/:sheetId/revision',
+    Details: 'projects/:projectId/details',
     Item: 'projects/:projectId/items/:itemId',
     Kits: 'projects/:projectId/kits',
     Field: 'projects/:projectId/field',

@@ -1,3 +1,5 @@
 import { lazy } from 'react';
 
-export const StartScreen = lazy(() => import('./screens/StartScreen'));
+export { ArrivingFiles } from './components/ArrivingFiles';
+export { StartScreen } from './screens/StartScreen';
+export const DetailsScreen = lazy(() => import('./screens/DetailsScreen'));

@@ -26,6 +26,7 @@ export type Routes = {
   };
   /** Lines a revised drawing up with the one it replaces, and compares the two. */
   Revision: { projectId: string; sheetId: string };
+  Details: { projectId: string };
   Item: { projectId: string; itemId: string };
   /** `sheetId` is the sheet to measure on afterwards, and `itemId` a measured item to price from a kit. */
   Kits: { projectId: string; sheetId?: string; itemId?: string };

@@ -33,7 +33,11 @@ export function newProject(
     kitRate: null,
     total: 0,
     sheetCount: 0,
-    labourRates: settings.labourRates,
+    // The usual rates are in the usual currency, and mean nothing in another.
+    labourRates:
+      (fields.currency ?? settings.currency) === settings.currency
+        ? settings.labourRates
+        : {},
     tax: null,
     alternates: [],
     proposal: {},

@@ -42,7 +42,7 @@ export function BidTotalText() {
 /** The head of the Sheets, Takeoff and Bid tabs. Its children are the tab's own actions. */
 export function ProjectTopBar({ children }: PropsWithChildren) {
   const routes = useRoutes();
-  const name = useJob(job => job.project.name);
+  const [projectId, name] = useJob(({ project }) => [project.id, project.name]);
   const subtitle = (
     <>
       Bid total <BidTotalText />
@@ -53,6 +53,10 @@ export function ProjectTopBar({ children }: PropsWithChildren) {
       title={name}
       subtitle={subtitle}
       width="table"
+      titleAction={{
+        label: 'Project details',
+        onPress: () => routes.navigate('Details', { projectId }),
+      }}
       onBack={() => routes.popTo('Start')}
     >
       <UndoRedo compact={!useIsWide()} />

@@ -30,10 +30,10 @@ export function Menu({
   return (
     <Dialog title={title} onClose={onClose} content="rows">
       {entries.map(
-        entry =>
+        (entry, index) =>
           entry && (
             <Row
-              key={entry.title}
+              key={index}
               {...entry}
               trailing={null}
               onPress={() => {

@@ -5,9 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../routes';
 import { useIsWide } from '../theme';
 import { IconButton } from './Button';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const WIDTHS = { form: 'max-w-3xl', table: 'max-w-[1280px]', full: '' };
+const WIDTHS = {
+  form: 'max-w-3xl',
+  pair: 'max-w-5xl',
+  table: 'max-w-[1280px]',
+  full: '',
+};
 
 export type PageWidth = keyof typeof WIDTHS;
 
@@ -54,6 +60,8 @@ export interface TopBarProps extends PropsWithChildren {
   subtitle?: ReactNode;
   width?: PageWidth;
   onBack?(): void;
+  /** What a tap on the title does. */
+  titleAction?: { readonly label: string; onPress(): void };
 }
 
 /** Back, the title, then its children as actions. */
@@ -62,9 +70,22 @@ export function TopBar({
   subtitle,
   width,
   onBack,
+  titleAction,
   children,
 }: TopBarProps) {
   const goBack = useGoBack();
+  const words = (
+    <>
+      <Text variant="heading" role="heading" numberOfLines={1}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" tone="soft" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
   return (
     <Column
       width={width}
@@ -76,16 +97,18 @@ export function TopBar({
         className="-ml-3"
         onPress={onBack ?? goBack}
       />
-      <View className="flex-1 pr-1">
-        <Text variant="heading" role="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="soft" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      {titleAction ? (
+        <Tappable
+          aria-label={titleAction.label}
+          accessibilityHint={title}
+          onPress={titleAction.onPress}
+          className="min-h-11 flex-1 justify-center pr-1"
+        >
+          {words}
+        </Tappable>
+      ) : (
+        <View className="flex-1 pr-1">{words}</View>
+      )}
       {children}
     </Column>
   );
