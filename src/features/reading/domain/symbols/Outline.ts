@@ -1,0 +1,26 @@
+import { COS, SIN, TURN, type Edge } from './EdgeMap';
+
+/** A convex shape, as how far it reaches from the origin in each of sixteen directions. */
+export type Outline = readonly number[];
+
+const SIDES = 16;
+const STEP = TURN / SIDES;
+
+export const outlineOf = (edges: readonly Edge[]): Outline =>
+  Array.from({ length: SIDES }, (_, side) =>
+    edges.reduce(
+      (most, { x, y }) =>
+        Math.max(most, x * COS[side * STEP] + y * SIN[side * STEP]),
+      -Infinity,
+    ),
+  );
+
+/** How far a point lies outside; negative inside. */
+export function beyond(outline: Outline, x: number, y: number): number {
+  let most = -Infinity;
+  for (let side = 0; side < SIDES; side++) {
+    const past = x * COS[side * STEP] + y * SIN[side * STEP] - outline[side];
+    most = past > most ? past : most;
+  }
+  return most;
+}
