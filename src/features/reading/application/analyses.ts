@@ -1,2 +1,6 @@
+import { findSymbols } from '../domain/symbols/findSymbols';
+import { judgeSightings } from '../domain/symbols/judge';
+import { learnSymbol } from '../domain/symbols/learnSymbol';
+
 /** Everything that can run in the background. Each takes one plain value and gives one, as both cross to a worker. */
-export const ANALYSES = {};
+export const ANALYSES = { learnSymbol, findSymbols, judgeSightings };

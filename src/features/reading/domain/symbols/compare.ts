@@ -1,5 +1,6 @@
 import { centreOf, median } from '../Lettering';
 import type { Work } from '../Work';
+import { clustersOf } from './clusters';
 import {
   COS,
   edgeNear,
@@ -16,26 +17,66 @@ import { isPassing } from './passingLines';
 import { posed, reversed, type Pose } from './Pose';
 import { settle, shareFound } from './settle';
 
-/** The band round a symbol in which stray ink still counts against it, as a share of its size. */
-const FRINGE = 0.15;
+/** The band round a symbol in which stray ink is still looked at, as a share of its size. */
+const FRINGE = 0.2;
+/** Fewer edges than this together are grain, or the corner where two strokes cross. */
+const SMALLEST_MARK = 8;
 
-/** What each kind of difference weighs, beside a stroke that is plainly missing or added. */
-const WEIGHT = { covered: 0.25, fringe: 0.25, tag: 0.6 };
+/** What each kind of difference weighs, beside a stroke that is plainly missing. */
+const WEIGHT = {
+  /** A stroke hidden under a wall or another line. */
+  covered: 0.25,
+  /** A mark wholly inside the symbol, which is how draughtsmen tell one device from another. */
+  mark: 2.5,
+  /** Words or linework that run over it from outside. */
+  overprint: 0.25,
+  /** Ink that only stands close by. */
+  neighbour: 0.1,
+  /** Other letters in the same body. */
+  otherTag: 0.6,
+};
 
-/** The share of the tag that is there, whether it turned with the body or stayed readable. */
-function tagFound(map: EdgeMap, { tag }: Pattern, pose: Pose): number {
+/** Where the tag fits best, whether it turned with the body or stayed readable, and how much of it is there. */
+function placeTag(map: EdgeMap, tag: readonly Edge[], body: Pose) {
+  let best = { pose: body, share: shareFound(map, posed(tag, body)) };
   const [x, y] = centreOf(boxOf(tag));
-  const centred = posed(tag, { x: -x, y: -y, angle: 0, mirrored: false });
-  const [middle] = posed([{ x, y, facing: 0, strength: 0 }], pose);
-  let best = shareFound(map, posed(tag, pose));
-  for (let turns = 0; turns < 4 && best < 0.9; turns++) {
-    const angle = (turns * Math.PI) / 2;
-    const start = { x: middle.x, y: middle.y, angle, mirrored: false };
-    const placed = posed(centred, settle(map, centred, start));
-    best = Math.max(best, shareFound(map, placed));
+  const middle = [{ x, y, facing: 0, strength: 0 }];
+  const [wanted] = posed(middle, body);
+  for (let turns = 0; turns < 4 && best.share < 0.9; turns++) {
+    const turn = { x: 0, y: 0, angle: (turns * Math.PI) / 2, mirrored: false };
+    const [turned] = posed(middle, turn);
+    const start = { ...turn, x: wanted.x - turned.x, y: wanted.y - turned.y };
+    const pose = settle(map, tag, start);
+    const share = shareFound(map, posed(tag, pose));
+    best = share > best.share ? { pose, share } : best;
   }
   return best;
 }
+
+/** How far a point of the sheet lies outside the posed symbol. */
+function outsideOf({ outline }: Pattern, pose: Pose) {
+  const back = reversed(pose);
+  const [cos, sin] = [Math.cos(back.angle), Math.sin(back.angle)];
+  const flip = pose.mirrored ? -1 : 1;
+  return (x: number, y: number) =>
+    beyond(
+      outline,
+      back.x + flip * x * cos - y * sin,
+      back.y + flip * x * sin + y * cos,
+    );
+}
+
+/** Those of the sheet's edges that the sample, in this pose, does not have. */
+function unlike({ sample }: Pattern, edges: readonly Edge[], pose: Pose) {
+  const own = posed(edges, reversed(pose));
+  return edges.filter(
+    (_, i) =>
+      !edgeNear(sample.map, sample.x + own[i].x, sample.y + own[i].y, own[i].facing),
+  );
+}
+
+const touches = (edge: Edge, others: readonly Edge[]) =>
+  others.some(e => Math.abs(e.x - edge.x) + Math.abs(e.y - edge.y) < 4);
 
 /**
  * How unlike the symbol a place is: strokes that it lacks and strokes that it adds, as a share of
@@ -46,72 +87,62 @@ export function* compare(
   pattern: Pattern,
   pose: Pose,
 ): Work<number> {
-  const { size, outline, sample, tag } = pattern;
-  const back = reversed(pose);
-  const [cos, sin] = [Math.cos(back.angle), Math.sin(back.angle)];
-  const flip = pose.mirrored ? -1 : 1;
-  const outside = (x: number, y: number) =>
-    beyond(
-      outline,
-      back.x + flip * x * cos - y * sin,
-      back.y + flip * x * sin + y * cos,
-    );
-
+  const { size, tag } = pattern;
+  const outside = outsideOf(pattern, pose);
   const body = posed(pattern.body, pose);
   const strengths = body.map(e => edgeNear(map, e.x, e.y, e.facing));
   const gain = median(strengths.map((found, i) => found / body[i].strength));
   const isThere = (edge: Edge, i: number) =>
     strengths[i] > 0.3 * gain * edge.strength;
-  const found = body.filter(isThere);
   const bold = median(strengths);
-  const halfTone = median(found.map(e => map.tone[pixelAt(map, e.x, e.y)]));
+  const halfTone = median(
+    body.filter(isThere).map(e => map.tone[pixelAt(map, e.x, e.y)]),
+  );
+  yield;
+  const tagged = tag.length > 0 ? placeTag(map, tag, pose) : { pose, share: 1 };
   yield;
 
-  const tagBox = boxOf(tag);
-  const [tagX, tagY] = centreOf(tagBox);
-  const tagReach = Math.max(tagBox.width, tagBox.height) / 2 + 2;
   const reach = pattern.radius + FRINGE * size;
   const passing: Edge[] = [];
-  let added = 0;
-  let addedToTag = 0;
+  const stray: Edge[] = [];
   for (let y = Math.ceil(pose.y - reach); y <= pose.y + reach; y++) {
     const row = edgesInRow(map, y, pose.x - reach, pose.x + reach).filter(
       edge => edge.strength > 0.5 * bold,
     );
-    posed(row, back).forEach((own, i) => {
-      if (edgeNear(sample.map, sample.x + own.x, sample.y + own.y, own.facing)) {
-        return;
+    for (const edge of unlike(pattern, unlike(pattern, row, pose), tagged.pose)) {
+      if (outside(edge.x, edge.y) < FRINGE * size) {
+        (isPassing(map, edge, size, outside) ? passing : stray).push(edge);
       }
-      const out = beyond(outline, own.x, own.y);
-      if (out > FRINGE * size) {
-        return;
-      }
-      if (isPassing(map, row[i], size, outside)) {
-        passing.push(row[i]);
-      } else if (
-        Math.abs(own.x - tagX) < tagReach &&
-        Math.abs(own.y - tagY) < tagReach
-      ) {
-        addedToTag++;
-      } else {
-        added += out > -1.5 ? WEIGHT.fringe : 1;
-      }
-    });
+    }
+    yield;
+  }
+
+  const covering = [...passing];
+  let added = 0;
+  for (const cluster of yield* clustersOf(stray, 4.5)) {
+    const outs = cluster.map(({ x, y }) => outside(x, y));
+    const inner = cluster.filter((e, i) => outs[i] < -1 && !touches(e, passing));
+    const isMark =
+      inner.length >= SMALLEST_MARK && Math.max(...outs) < (FRINGE * size) / 2;
+    const markWeight = tagged.share < 0.85 ? WEIGHT.otherTag : WEIGHT.mark;
+    added +=
+      inner.length * (isMark ? markWeight : WEIGHT.overprint) +
+      (cluster.length - inner.length) * WEIGHT.neighbour;
+    covering.push(...(Math.max(...outs) > (FRINGE * size) / 2 ? cluster : []));
     yield;
   }
 
   const isInk = ({ x, y, facing }: Edge) =>
     map.tone[pixelAt(map, x + COS[facing], y + SIN[facing])] < halfTone;
   const isCovered = (edge: Edge) =>
-    passing.some(e => Math.abs(e.x - edge.x) + Math.abs(e.y - edge.y) < 4) ||
-    (outside(edge.x, edge.y) > -2 && isInk(edge));
+    touches(edge, passing) ||
+    (isInk(edge) && (outside(edge.x, edge.y) > -2 || touches(edge, covering)));
   const lacking = body
     .filter((edge, i) => !isThere(edge, i))
-    .reduce((sum, edge) => sum + (isCovered(edge) ? WEIGHT.covered : 1), 0);
-  yield;
-
-  const tagLacks = tag.length > 0 ? 1 - tagFound(map, pattern, pose) : 0;
-  const inTag = WEIGHT.tag * tagLacks * (tag.length + addedToTag);
+    .reduce(
+      (sum, edge) => sum + (isCovered(edge) ? WEIGHT.covered : 1),
+      WEIGHT.otherTag * (1 - tagged.share) * tag.length,
+    );
   yield;
 
   // A grid or a hatch holds every small square and triangle, made of lines that run on past it.
@@ -121,9 +152,8 @@ export function* compare(
       .map(e => ({ ...e, strength: edgeNear(map, e.x, e.y, e.facing) }))
       .filter(e => e.strength > 0 && isPassing(map, e, size, outside)).length /
     few.length;
-  if (globalThis.DEBUG) globalThis.DEBUG(pose, {lacking: lacking/(body.length+tag.length), added: added/(body.length+tag.length), inTag: inTag/(body.length+tag.length), borrowed, gain});
   return (
-    (lacking + added + inTag) / (body.length + tag.length) +
+    (lacking + added) / (body.length + tag.length) +
     Math.max(0, borrowed - 0.45)
   );
 }

@@ -87,7 +87,6 @@ export function* findSymbols(given: {
       yield;
       if (fits[0].share >= LEAST_FOUND) {
         const difference = yield* compare(map, pattern, fits[0].pose);
-        if (globalThis.DEBUG2) globalThis.DEBUG2(onSheet(fits[0].pose));
         if (difference < MOST_DIFFERENT) {
           sightings.push({ centre: onSheet(fits[0].pose), difference });
         }

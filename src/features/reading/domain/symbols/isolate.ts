@@ -5,6 +5,7 @@ import {
 } from '../../../../shared/domain/geometry/points';
 import { centreOf, spaceBetween } from '../Lettering';
 import type { Work } from '../Work';
+import { clustersOf } from './clusters';
 import { COS, edgesInRow, SIN, type Edge, type EdgeMap } from './EdgeMap';
 import { beyond, outlineOf } from './Outline';
 import { isPassing } from './passingLines';
@@ -34,33 +35,6 @@ function areJoined(a: Edge, b: Edge): boolean {
     : apart < THICKEST_STROKE && aToB < -0.7 && bToA < -0.7;
 }
 
-/** Takes edges in order from the top. */
-function* piecesOf(edges: readonly Edge[]): Work<Edge[][]> {
-  const leader = edges.map((_, i) => i);
-  const find = (start: number) => {
-    let i = start;
-    while (leader[i] !== i) {
-      i = leader[i] = leader[leader[i]];
-    }
-    return i;
-  };
-  for (let i = 0; i < edges.length; i++) {
-    const { x, y } = edges[i];
-    for (let j = i - 1; j >= 0 && y - edges[j].y < THICKEST_STROKE; j--) {
-      if (
-        Math.abs(x - edges[j].x) < THICKEST_STROKE &&
-        areJoined(edges[i], edges[j])
-      ) {
-        leader[find(i)] = find(j);
-      }
-    }
-    yield;
-  }
-  const pieces = edges.map((): Edge[] => []);
-  edges.forEach((edge, i) => pieces[find(i)].push(edge));
-  return pieces.filter(piece => piece.length > 2);
-}
-
 /** Picks out what the user meant by a box, leaving the walls, wires and labels that it also caught. */
 export function* isolate(map: EdgeMap, box: Box): Work<Isolated | null> {
   const size = sizeOf(box);
@@ -84,7 +58,7 @@ export function* isolate(map: EdgeMap, box: Box): Work<Isolated | null> {
   const isBoxed = ({ x, y }: Edge) => outside(x, y) < 2;
   const strengths = own.filter(isBoxed).map(edge => edge.strength);
   const bold = strengths.sort((a, b) => b - a)[Math.floor(strengths.length / 4)];
-  const pieces = (yield* piecesOf(own.filter(e => e.strength > 0.3 * bold)))
+  const pieces = (yield* clustersOf(own.filter(e => e.strength > 0.3 * bold), THICKEST_STROKE, areJoined))
     .map(whole => ({ whole, edges: whole.filter(isBoxed) }))
     .filter(({ edges }) => edges.length > 2)
     .map(({ whole, edges }) => {
