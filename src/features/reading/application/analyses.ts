@@ -1,6 +1,16 @@
+import { measureDimension } from '../domain/scale/measureDimension';
+import { offerScales } from '../domain/scale/offerScales';
+import { readScaleText } from '../domain/scale/readScaleText';
 import { findSymbols } from '../domain/symbols/findSymbols';
 import { judgeSightings } from '../domain/symbols/judge';
 import { learnSymbol } from '../domain/symbols/learnSymbol';
 
 /** Everything that can run in the background. Each takes one plain value and gives one, as both cross to a worker. */
-export const ANALYSES = { learnSymbol, findSymbols, judgeSightings };
+export const ANALYSES = {
+  readScaleText,
+  measureDimension,
+  offerScales,
+  learnSymbol,
+  findSymbols,
+  judgeSightings,
+};

@@ -1,19 +1,12 @@
-import type { PlanDocument } from '../../../../shared/application/ports/PlanRenderer';
-import type { Drawing } from '../../../../shared/domain/entities';
 import type { Box } from '../../../../shared/domain/geometry/points';
 import { letteringOf } from '../../domain/Lettering';
 import type { Sighting } from '../../domain/symbols/findSymbols';
 import type { Match } from '../../domain/symbols/judge';
 import type { Pattern } from '../../domain/symbols/learnSymbol';
 import { sizeOf } from '../../domain/symbols/size';
-import type { BackgroundWork, WorkOptions } from '../BackgroundWork';
+import type { WorkOptions } from '../BackgroundWork';
+import type { OpenSheet } from '../OpenSheet';
 import { readGrey } from '../readGrey';
-
-export interface OpenSheet {
-  readonly work: BackgroundWork;
-  readonly document: PlanDocument;
-  readonly sheet: Drawing;
-}
 
 /** A symbol is drawn about this many pixels across, if the sheet then stays within MOST_PIXELS. */
 const SYMBOL_PIXELS = 36;
@@ -47,16 +40,24 @@ export async function learnSample(
 ): Promise<Pattern | null> {
   const { widthPx, heightPx } = open.sheet;
   const zoomFor = (symbol: Box, pixels: number) =>
-    Math.min(pixels / sizeOf(symbol), Math.sqrt(MOST_PIXELS / widthPx / heightPx));
+    Math.min(
+      pixels / sizeOf(symbol),
+      Math.sqrt(MOST_PIXELS / widthPx / heightPx),
+    );
   // The first look only finds how much of the box is symbol.
-  const rough = await learnAt(open, box, zoomFor(box, 1.5 * SYMBOL_PIXELS), signal);
+  const rough = await learnAt(
+    open,
+    box,
+    zoomFor(box, 1.5 * SYMBOL_PIXELS),
+    signal,
+  );
   if (!rough) {
     return null;
   }
   const zoom = Math.min(zoomFor(rough.box, SYMBOL_PIXELS), 2 * rough.zoom);
   return zoom === rough.zoom
     ? rough
-    : (await learnAt(open, box, zoom, signal)) ?? rough;
+    : ((await learnAt(open, box, zoom, signal)) ?? rough);
 }
 
 /** Goes over the sheet a few tiles at a time, so that its pixels are never all held at once. */
@@ -76,11 +77,18 @@ async function sweep(
   const takeTiles = async () => {
     while (started < columns * rows) {
       const tile = started++;
-      const [x, y] = [(tile % columns) * width, Math.floor(tile / columns) * height];
+      const [x, y] = [
+        (tile % columns) * width,
+        Math.floor(tile / columns) * height,
+      ];
       const within = { x, y, width, height };
       const around = grown(within, margin / zoom);
       const patch = await readGrey(document, sheet, around, zoom, signal);
-      found[tile] = await work.run('findSymbols', { patch, within, patterns }, { signal });
+      found[tile] = await work.run(
+        'findSymbols',
+        { patch, within, patterns },
+        { signal },
+      );
       done++;
       onProgress?.(done / (columns * rows));
     }
@@ -96,7 +104,10 @@ export async function searchSheet(
 ): Promise<Match[]> {
   const { work, document, sheet } = open;
   const sightings = await sweep(open, [pattern], pattern.zoom, options);
-  const lettering = letteringOf(await document.readText(sheet.pageIndex), sheet);
+  const lettering = letteringOf(
+    await document.readText(sheet.pageIndex),
+    sheet,
+  );
   return work.run(
     'judgeSightings',
     { sightings, symbol: pattern.box, lettering },

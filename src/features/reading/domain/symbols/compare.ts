@@ -71,7 +71,12 @@ function unlike({ sample }: Pattern, edges: readonly Edge[], pose: Pose) {
   const own = posed(edges, reversed(pose));
   return edges.filter(
     (_, i) =>
-      !edgeNear(sample.map, sample.x + own[i].x, sample.y + own[i].y, own[i].facing),
+      !edgeNear(
+        sample.map,
+        sample.x + own[i].x,
+        sample.y + own[i].y,
+        own[i].facing,
+      ),
   );
 }
 
@@ -109,7 +114,11 @@ export function* compare(
     const row = edgesInRow(map, y, pose.x - reach, pose.x + reach).filter(
       edge => edge.strength > 0.5 * bold,
     );
-    for (const edge of unlike(pattern, unlike(pattern, row, pose), tagged.pose)) {
+    for (const edge of unlike(
+      pattern,
+      unlike(pattern, row, pose),
+      tagged.pose,
+    )) {
       if (outside(edge.x, edge.y) < FRINGE * size) {
         (isPassing(map, edge, size, outside) ? passing : stray).push(edge);
       }
@@ -121,7 +130,9 @@ export function* compare(
   let added = 0;
   for (const cluster of yield* clustersOf(stray, 4.5)) {
     const outs = cluster.map(({ x, y }) => outside(x, y));
-    const inner = cluster.filter((e, i) => outs[i] < -1 && !touches(e, passing));
+    const inner = cluster.filter(
+      (e, i) => outs[i] < -1 && !touches(e, passing),
+    );
     const isMark =
       inner.length >= SMALLEST_MARK && Math.max(...outs) < (FRINGE * size) / 2;
     const markWeight = tagged.share < 0.85 ? WEIGHT.otherTag : WEIGHT.mark;

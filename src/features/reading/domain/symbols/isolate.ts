@@ -57,8 +57,14 @@ export function* isolate(map: EdgeMap, box: Box): Work<Isolated | null> {
   }
   const isBoxed = ({ x, y }: Edge) => outside(x, y) < 2;
   const strengths = own.filter(isBoxed).map(edge => edge.strength);
-  const bold = strengths.sort((a, b) => b - a)[Math.floor(strengths.length / 4)];
-  const pieces = (yield* clustersOf(own.filter(e => e.strength > 0.3 * bold), THICKEST_STROKE, areJoined))
+  const bold = strengths.sort((a, b) => b - a)[
+    Math.floor(strengths.length / 4)
+  ];
+  const pieces = (yield* clustersOf(
+    own.filter(e => e.strength > 0.3 * bold),
+    THICKEST_STROKE,
+    areJoined,
+  ))
     .map(whole => ({ whole, edges: whole.filter(isBoxed) }))
     .filter(({ edges }) => edges.length > 2)
     .map(({ whole, edges }) => {
@@ -72,7 +78,7 @@ export function* isolate(map: EdgeMap, box: Box): Work<Isolated | null> {
   yield;
 
   const kept = pieces.splice(0, 1);
-  for (let grew = kept.length > 0; grew; ) {
+  for (let grew = kept.length > 0; grew;) {
     const edges = kept.flatMap(piece => piece.edges);
     const place = boxOf(edges);
     const next = pieces.findIndex(piece => {

@@ -70,7 +70,8 @@ export function* judgeSightings(given: {
     good[Math.floor(good.length / 3)]?.difference ?? 0,
   );
   const descriptions = given.lettering.filter(
-    ({ text, upright }) => !upright && text.length > 5 && /\p{L}{4}/u.test(text),
+    ({ text, upright }) =>
+      !upright && text.length > 5 && /\p{L}{4}/u.test(text),
   );
   const matches: Match[] = [];
   for (const { centre, difference } of kept) {

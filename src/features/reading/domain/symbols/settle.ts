@@ -34,7 +34,11 @@ function pullOn(map: EdgeMap, { x, y, facing }: Edge): number {
 }
 
 /** Shifts and turns a pose by least squares, until its edges lie on those of the sheet. */
-export function settle(map: EdgeMap, edges: readonly Edge[], start: Pose): Pose {
+export function settle(
+  map: EdgeMap,
+  edges: readonly Edge[],
+  start: Pose,
+): Pose {
   const pose = { ...start };
   for (let round = 0; round < ROUNDS; round++) {
     const push = { x: 0, y: 0, turn: 0 };

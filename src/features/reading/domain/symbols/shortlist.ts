@@ -159,7 +159,8 @@ function sieve(
         fours ^= toFours;
       }
       for (let left = ~out; left !== 0; left &= left - 1) {
-        const place = ((word % across) - 1) * 32 + 31 - Math.clz32(left & -left);
+        const place =
+          ((word % across) - 1) * 32 + 31 - Math.clz32(left & -left);
         lookCloser(2 * place, 2 * Math.floor(word / across));
       }
     }
