@@ -1,6 +1,7 @@
 import type { AppPorts } from '../src/app/bootstrap/AppPorts';
 import { workerArchiver } from '../src/features/backup/infrastructure/archives/browser/workerArchiver';
 import { WorkerPool } from '../src/features/reading/infrastructure/background/browser/WorkerPool';
+import { WorkerPrinter } from '../src/features/reports/infrastructure/printing/browser/WorkerPrinter';
 import { browserAssets } from '../src/shared/infrastructure/assets/browser/browserAssets';
 import { BrowserFiles } from '../src/shared/infrastructure/files/browser/BrowserFiles';
 import { droppedFiles } from '../src/shared/infrastructure/incoming/browser/droppedFiles';
@@ -16,7 +17,7 @@ const files = new BrowserFiles();
 const incomingFiles = droppedFiles();
 
 export async function openBrowserPorts(): Promise<AppPorts> {
-  const ports: Partial<AppPorts> = {
+  return {
     records: await openBrowserRecords('database'),
     smallValues: storedValues(),
     files,
@@ -24,11 +25,11 @@ export async function openBrowserPorts(): Promise<AppPorts> {
     renderer: new WorkerPlanRenderer(files),
     pickers: browserPickers,
     incomingFiles,
+    printer: new WorkerPrinter(files, browserAssets),
     sharer: downloads,
     archiver: workerArchiver,
     region: deviceRegion(),
     keys: new WindowKeysAndWheel(),
     background: new WorkerPool(),
   };
-  return ports as AppPorts;
 }

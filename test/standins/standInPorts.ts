@@ -8,6 +8,7 @@ import { MemoryFiles } from './MemoryFiles';
 import { MemoryRecords } from './MemoryRecords';
 import { MemoryValues } from './MemoryValues';
 import { NodePlanRenderer } from './NodePlanRenderer';
+import { RecordingPrinter } from './RecordingPrinter';
 import { RecordingSharer } from './RecordingSharer';
 import { ScriptedKeysAndWheel } from './ScriptedKeysAndWheel';
 import { ScriptedPickers } from './ScriptedPickers';
@@ -22,7 +23,7 @@ const UNITED_STATES: DeviceRegion = {
 /** A whole device in memory. */
 export function standInPorts(region = UNITED_STATES) {
   const files = new MemoryFiles();
-  const ports = {
+  return {
     records: new MemoryRecords(),
     smallValues: new MemoryValues(),
     files,
@@ -30,13 +31,13 @@ export function standInPorts(region = UNITED_STATES) {
     renderer: new NodePlanRenderer(files),
     pickers: new ScriptedPickers(),
     incomingFiles: new Arrivals('another app'),
+    printer: new RecordingPrinter(files),
     sharer: new RecordingSharer(files),
     archiver: new MemoryArchiver(files),
     region,
     keys: new ScriptedKeysAndWheel(),
     background: slicedWork,
-  };
-  return ports as typeof ports & AppPorts;
+  } satisfies AppPorts;
 }
 
 export type StandInPorts = ReturnType<typeof standInPorts>;

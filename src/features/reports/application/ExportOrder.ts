@@ -11,6 +11,8 @@ export interface ExportOrder {
   readonly scratch: string;
   readonly signal: AbortSignal;
   listWarnings(): Promise<readonly string[]>;
-  /** Shows how far the work has come, lets the screen draw, and rejects if it has been cancelled. */
+  /** Shows how far the work has come. */
+  show(fraction: number): void;
+  /** Does that, lets the screen draw, and rejects if it has been cancelled. */
   reach(fraction: number): Promise<void>;
 }

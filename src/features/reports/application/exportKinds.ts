@@ -1,4 +1,5 @@
 import { FILE_STORE } from '../../../shared/application/ports/FileStore';
+import type { Flow } from '../domain/print/flow';
 import type { ExportOrder } from './ExportOrder';
 
 export interface ExportKind {
@@ -13,6 +14,9 @@ export interface ExportKind {
 const writeText = ({ services, path }: ExportOrder, text: string) =>
   services.get(FILE_STORE).writeText(path, text);
 
+const print = async (order: ExportOrder, flow: Flow) =>
+  (await import('./printFlow')).printFlow(order, flow);
+
 /** Each loads its code, and so its libraries, only when it is asked for. */
 export const EXPORTS = {
   csv: {
@@ -24,5 +28,20 @@ export const EXPORTS = {
         order,
         (await import('../domain/itemsCsv')).itemsCsv(order.estimate),
       ),
+  },
+  bidReport: {
+    noun: 'bid report',
+    ending: ' - bid report.pdf',
+    mimeType: 'application/pdf',
+    async write(order) {
+      const { bidReport } = await import('../domain/report/bidReport');
+      await print(order, bidReport(order.estimate, await order.listWarnings()));
+    },
+  },
+  markedUpPlan: {
+    noun: 'marked-up plan',
+    ending: ' - marked-up plan.pdf',
+    mimeType: 'application/pdf',
+    write: async order => (await import('./plan/writePlan')).writePlan(order),
   },
 } satisfies Record<string, ExportKind>;

@@ -41,6 +41,7 @@ export async function makeExport(
   // Start-up empties both folders, so a failure to tidy must not hide how the export went.
   const tidy = (left: string) => files.remove(left).catch(() => undefined);
   const breathe = breathing(request.signal);
+  const show = (fraction: number) => onProgress(Math.min(fraction, 0.99));
   try {
     await kind.write({
       ...request,
@@ -48,8 +49,9 @@ export async function makeExport(
       services,
       path,
       scratch,
+      show,
       reach(fraction) {
-        onProgress(Math.min(fraction, 0.99));
+        show(fraction);
         return breathe();
       },
     });

@@ -1,10 +1,12 @@
 import type {
+  LineItem,
   Measurement,
   Project,
   Settings,
   Sheet,
   Trade,
 } from '../../../shared/domain/entities';
+import { followsText } from '../../../shared/domain/job/followers';
 import type { JobView } from '../../../shared/domain/job/Job';
 import type { Notation } from '../../../shared/domain/numbers/Notation';
 import type { BidBuild } from '../../../shared/domain/pricing/bidBuild';
@@ -28,10 +30,15 @@ export interface Estimate extends Office {
   /** By sheet id. */
   readonly drawn: ReadonlyMap<string, readonly Measurement[]>;
   money(amount: number): string;
+  /** "from Vinyl plank perimeter", or empty. */
+  followsOf(item: LineItem): string;
 }
 
 export function estimateOf(job: JobView, office: Office): Estimate {
   const { project, sheets, lines, bid } = job;
+  const follows = new Map(
+    job.items.map(item => [item.id, followsText(job, item)]),
+  );
   return {
     ...office,
     project,
@@ -40,6 +47,7 @@ export function estimateOf(job: JobView, office: Office): Estimate {
     bid,
     taxable: job.costs.taxable,
     drawn: new Map(sheets.map(({ id }) => [id, job.measurementsOn(id)])),
+    followsOf: item => follows.get(item.id) ?? '',
     money: amount => office.notation.money(amount, project.currency),
   };
 }

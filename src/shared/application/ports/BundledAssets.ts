@@ -2,7 +2,7 @@ import { token } from '../token';
 
 /** Paths under `assets/`. */
 export type AssetName =
-  'demo/demo-house.pdf' | 'fonts/Inter-Regular.ttf' | 'fonts/Inter-Bold.ttf';
+  'demo/demo-house.pdf' | 'print/Inter-Regular.ttf' | 'print/Inter-Bold.ttf';
 
 /** Files that ship with the app. */
 export interface BundledAssets {

@@ -1,7 +1,7 @@
 import type { BundledAssets } from '../../../application/ports/BundledAssets';
 
 const addresses = import.meta.glob<string>(
-  ['./demo/*.pdf', './fonts/Inter-{Regular,Bold}.ttf'],
+  ['./demo/*.pdf', './print/Inter-{Regular,Bold}.ttf'],
   {
     base: '/assets',
     query: '?url',

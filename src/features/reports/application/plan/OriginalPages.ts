@@ -1,0 +1,103 @@
+import {
+  ParseSpeeds,
+  PDFArray,
+  PDFDict,
+  PDFDocument,
+  PDFName,
+  PDFObjectCopier,
+  PDFPage,
+} from '@cantoo/pdf-lib';
+import type { Drawing } from '../../../../shared/domain/entities';
+import { quarterTurns, shownBox } from './pageSpace';
+
+const { of: name } = PDFName;
+
+/** They would bring other pages along, or cut the legend off when it is printed. */
+const LEFT_BEHIND = [
+  'B',
+  'AA',
+  'Thumb',
+  'PieceInfo',
+  'StructParents',
+  'BleedBox',
+  'TrimBox',
+  'ArtBox',
+];
+
+/** Copies pages of one plan file into the marked-up plan as they are, with nothing decoded or drawn again. */
+export class OriginalPages {
+  private readonly copier: PDFObjectCopier;
+
+  private constructor(
+    private readonly source: PDFDocument,
+    private readonly into: PDFDocument,
+  ) {
+    this.copier = PDFObjectCopier.for(source.context, into.context);
+    this.keepLayers();
+  }
+
+  static async open(
+    bytes: Uint8Array,
+    password: string | null,
+    into: PDFDocument,
+  ): Promise<OriginalPages> {
+    const source = await PDFDocument.load(bytes, {
+      // A file that is only locked for editing opens with the empty password.
+      password: password ?? '',
+      parseSpeed: ParseSpeeds.Fast,
+      updateMetadata: false,
+    });
+    return new OriginalPages(source, into);
+  }
+
+  /** Null if the page is not the shape that was measured, as markup would then land elsewhere. */
+  add({ pageIndex, widthPx, heightPx }: Drawing): PDFPage | null {
+    const original = this.source.getPage(pageIndex);
+    const { width, height } = shownBox(original);
+    const shape = quarterTurns(original) % 2 ? height / width : width / height;
+    if (!(Math.abs(shape / (widthPx / heightPx) - 1) < 0.005)) {
+      return null;
+    }
+    LEFT_BEHIND.forEach(key => original.node.delete(name(key)));
+    const notes = original.node.Annots();
+    for (let at = (notes?.size() ?? 0) - 1; at >= 0; at--) {
+      if (
+        notes?.lookupMaybe(at, PDFDict)?.get(name('Subtype')) === name('Link')
+      ) {
+        notes.remove(at);
+      }
+    }
+    const leaf = this.copier.copy(original.node);
+    return this.into.addPage(
+      PDFPage.of(leaf, this.into.context.register(leaf), this.into),
+    );
+  }
+
+  /** Without the file's list of layers, those that the architect turned off would show. */
+  private keepLayers(): void {
+    const layersOf = ({ catalog }: PDFDocument) => {
+      const layers = catalog.lookupMaybe(name('OCProperties'), PDFDict);
+      const list = (within: PDFDict | undefined, key: string) =>
+        within?.lookupMaybe(name(key), PDFArray)?.asArray() ?? [];
+      const [all, view] = [
+        list(layers, 'OCGs'),
+        layers?.lookupMaybe(name('D'), PDFDict),
+      ];
+      const off =
+        view?.get(name('BaseState')) === name('OFF')
+          ? all.filter(layer => !list(view, 'ON').includes(layer))
+          : list(view, 'OFF');
+      return { all, off };
+    };
+    const [kept, more] = [layersOf(this.into), layersOf(this.source)];
+    if (more.all.length > 0) {
+      this.into.catalog.set(
+        name('OCProperties'),
+        this.into.context.obj({
+          OCGs: [...kept.all, ...more.all.map(this.copier.copy)],
+          D: { OFF: [...kept.off, ...more.off.map(this.copier.copy)] },
+        }),
+      );
+    }
+  }
+}

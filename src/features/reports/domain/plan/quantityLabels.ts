@@ -1,0 +1,106 @@
+import {
+  transformPoint,
+  type Box,
+} from '../../../../shared/domain/geometry/points';
+import {
+  areaAnchor,
+  placeLabels,
+  runAnchor,
+} from '../../../../shared/domain/markup/labels';
+import { labelColour } from '../../../../shared/domain/markup/looks';
+import { cornersOf, shapePath } from '../../../../shared/domain/markup/paths';
+import type { Notation } from '../../../../shared/domain/numbers/Notation';
+import { fromBase } from '../../../../shared/domain/units/units';
+import { clipped, LINE_BOX, textAt, widthOf } from '../print/lettering';
+import { INKS, type Lettering, type Mark } from '../print/marks';
+import type { PlanFrame } from './planFrame';
+import type { SheetTakeoff } from './sheetTakeoff';
+
+const QUANTITY = { size: 7, bold: true };
+const NAME = { size: 5.5 };
+const PAD = 2;
+
+/** More than this would hide the drawing, so on a crowded sheet the largest shapes get them. */
+const MOST_LABELS = 400;
+
+function wantedLabels(
+  { items, cutOuts }: SheetTakeoff,
+  frame: PlanFrame,
+  notation: Notation,
+) {
+  return items
+    .filter(({ line }) => line.item.kind !== 'count')
+    .flatMap(({ line, look, pieces }) =>
+      pieces.map(({ measurement, size }) => ({
+        line,
+        look,
+        measurement,
+        size,
+        // An area ranks as the wall around it would.
+        rank: measurement.kind === 'area' ? 4 * Math.sqrt(size) : size,
+      })),
+    )
+    .filter(({ size }) => size > 0)
+    .sort((a, b) => b.rank - a.rank)
+    .slice(0, MOST_LABELS)
+    .map(({ line, look, measurement, size }) => {
+      const { unit } = line.source;
+      const name = measurement.name || (look.sharesColour && line.item.name);
+      const repeats =
+        measurement.repeats > 1 ? ` × ${measurement.repeats}` : '';
+      const lines: [string, Lettering][] = [
+        [notation.quantity(fromBase(size, unit), unit) + repeats, QUANTITY],
+      ];
+      if (name) {
+        lines.unshift([clipped(name, 84, NAME)[0], NAME]);
+      }
+      const anchor =
+        measurement.kind === 'area'
+          ? areaAnchor(measurement, cutOuts.get(measurement.id))
+          : runAnchor(measurement);
+      return {
+        lines,
+        colour: labelColour(look.colour),
+        anchor: transformPoint(frame.fromSheet, anchor),
+        width: Math.max(...lines.map(each => widthOf(...each))) + 3 * PAD,
+        height: lines.reduce(
+          (all, [, letters]) => all + letters.size * LINE_BOX,
+          1.5 * PAD,
+        ),
+      };
+    });
+}
+
+/** A label for each run and area, and the boxes that they take. */
+export function quantityLabels(
+  takeoff: SheetTakeoff,
+  frame: PlanFrame,
+  notation: Notation,
+): { marks: Mark[]; boxes: Box[] } {
+  const labels = placeLabels(wantedLabels(takeoff, frame, notation), {
+    ...frame,
+    x: 0,
+    y: 0,
+  });
+  const tags = new Map<string, string>();
+  const words = labels.flatMap(({ box, lines, colour }) => {
+    const tag = shapePath({ points: cornersOf(box), closed: true, arcs: [] });
+    tags.set(colour, (tags.get(colour) ?? '') + tag);
+    return lines.map(([text, letters], index) =>
+      textAt(
+        text,
+        box.x + (box.width - widthOf(text, letters)) / 2,
+        box.y + 0.75 * PAD + index * NAME.size * LINE_BOX,
+        { ...letters, colour },
+      ),
+    );
+  });
+  const frames = [...tags].map(([stroke, d]): Mark => ({
+    type: 'path',
+    d,
+    fill: INKS.paper,
+    stroke,
+    strokeWidth: 0.6,
+  }));
+  return { marks: [...frames, ...words], boxes: labels.map(({ box }) => box) };
+}
