@@ -4,14 +4,13 @@ import { View } from 'react-native';
 import { removeItems } from '../../../shared/domain/job/removals';
 import type { Line } from '../../../shared/domain/quantities/Line';
 import { useDesk, useEdit, useJob } from '../../../shared/ui/hooks/useJob';
-import { BidTotalText, UndoRedo } from '../../../shared/ui/job/ProjectTopBar';
+import { JobTopBar } from '../../../shared/ui/job/JobTopBar';
 import {
   askFirst,
   Blank,
   Button,
   Page,
   ScrollBody,
-  TopBar,
 } from '../../../shared/ui/kit';
 import { useGoBack, type ScreenProps } from '../../../shared/ui/routes';
 import { useIsWide } from '../../../shared/ui/theme';
@@ -78,17 +77,10 @@ export default function ItemScreen({ route }: ScreenProps<'Item'>) {
   const line = useJob(job => job.line(route.params.itemId));
   return (
     <Page>
-      <TopBar
+      <JobTopBar
         title={line?.item.name ?? 'Line item'}
-        subtitle={
-          <>
-            Bid total <BidTotalText />
-          </>
-        }
         width={isWide ? 'table' : 'form'}
-      >
-        <UndoRedo />
-      </TopBar>
+      />
       {line ? (
         <Editor key={line.item.id} line={line} />
       ) : (

@@ -1,0 +1,74 @@
+import type {
+  Kind,
+  LineItem,
+  Measurement,
+  TapeReading,
+} from '../../../shared/domain/entities';
+import type { JobView } from '../../../shared/domain/job/Job';
+import { unitOf, type Amount } from '../../../shared/domain/units/units';
+
+export type ReadingMode = 'room' | Kind;
+
+/** What the user typed for one measurement. */
+export interface Reading {
+  readonly name: string;
+  readonly location: string;
+  readonly typed: TapeReading;
+  /** Only a whole room has one. */
+  readonly height: Amount | null;
+  readonly openEdges: readonly number[];
+}
+
+export const kindFor = (mode: ReadingMode): Kind =>
+  mode === 'room' ? 'area' : mode;
+
+export const modeOf = ({ kind, overrides }: Measurement): ReadingMode =>
+  kind === 'area' && overrides.height ? 'room' : kind;
+
+/** The typed measurements, newest first, without those that stand behind a budget, a lump sum or a length of time. */
+export function readingsOf(job: JobView): Measurement[] {
+  return job
+    .measurementsOn(null)
+    .filter(({ lineItemId }) => {
+      const item = job.item(lineItemId);
+      return (
+        item &&
+        !item.isBudget &&
+        (item.kind !== 'count' ||
+          item.steps.length > 0 ||
+          unitOf(item.unit).whole)
+      );
+    })
+    .reverse();
+}
+
+/** The items that a reading can go on. */
+export const itemsFor = (job: JobView, mode: ReadingMode): LineItem[] =>
+  job.items.filter(
+    ({ kind, follows, isBudget }) =>
+      kind === kindFor(mode) && follows.length === 0 && !isBudget,
+  );
+
+/** The items that the readings give a quantity to, followers included. */
+export function itemsRead(job: JobView): string[] {
+  const readings = new Set(readingsOf(job));
+  return job.lines
+    .filter(({ source }) =>
+      source.pieces.some(piece => readings.has(piece.measurement)),
+    )
+    .map(line => line.item.id);
+}
+
+const STEMS = { room: 'Floor', area: 'Area', length: 'Length', count: 'Count' };
+
+/** "Floor", "Floor 2", "Length 1": the name of an item that the user leaves unnamed. */
+export function spareName(job: JobView, mode: ReadingMode): string {
+  const taken = new Set(job.items.map(({ name }) => name));
+  for (let n = 1; ; n++) {
+    const name =
+      mode === 'room' && n === 1 ? STEMS.room : `${STEMS[mode]} ${n}`;
+    if (!taken.has(name)) {
+      return name;
+    }
+  }
+}

@@ -1,0 +1,16 @@
+import { TopBar, type TopBarProps } from '../kit/Page';
+import { BidTotalText, UndoRedo } from './ProjectTopBar';
+
+/** The head of a screen that edits the open project: the running total, Undo and Redo. */
+export function JobTopBar(props: Pick<TopBarProps, 'title' | 'width'>) {
+  const subtitle = (
+    <>
+      Bid total <BidTotalText />
+    </>
+  );
+  return (
+    <TopBar {...props} subtitle={subtitle}>
+      <UndoRedo />
+    </TopBar>
+  );
+}
