@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise */
 import type { GreyImage } from '../../../../shared/domain/page';
 import type { Work } from '../Work';
 

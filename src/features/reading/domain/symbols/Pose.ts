@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise */
 import { TURN, type Edge } from './EdgeMap';
 
 /** How a symbol is put on the sheet: mirrored or not, then turned, then moved. */

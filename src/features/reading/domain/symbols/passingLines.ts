@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise */
 import { COS, SIN, TURN, type Edge, type EdgeMap } from './EdgeMap';
 
 /** Where two strokes cross, the edge of each is lost for about this many pixels. */

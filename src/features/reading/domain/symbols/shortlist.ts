@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise */
 import type { Work } from '../Work';
 import { SWAY, TURN, type Edge, type EdgeMap } from './EdgeMap';
 import type { Pattern } from './learnSymbol';
