@@ -47,7 +47,8 @@ export const builtInKits = (system: UnitSystem): Kit[] =>
     questions: kit.questions.map(question => ({
       ...question,
       choices: question.choices?.map(
-        choice => (system === 'metric' && choice.metric) || choice,
+        ({ metric, ...imperial }) =>
+          (system === 'metric' && metric) || imperial,
       ),
     })),
   }));
