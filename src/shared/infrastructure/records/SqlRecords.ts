@@ -97,16 +97,23 @@ class SqlRecords implements RecordStore {
   /** An upsert, since INSERT OR REPLACE deletes the old row from under its children. */
   private putting(table: Table, records: readonly object[]): Statement {
     const columns = Object.entries(getTableColumns(table));
-    const forEachField = <T>(valueOf: (field: string) => T) =>
-      Object.fromEntries(columns.map(([field]) => [field, valueOf(field)]));
+    const placeholders = columns.map(([field]) => [
+      field,
+      sql.placeholder(field),
+    ]);
+    // Setting the id, even to itself, would have SQLite search every table of children.
+    const newValues = columns
+      .filter(([field]) => field !== 'id')
+      .map(([field]) => [
+        field,
+        sql`excluded.${sql.identifier(toSnakeCase(field))}`,
+      ]);
     const query = this.db
       .insert(table)
-      .values(forEachField(field => sql.placeholder(field)))
+      .values(Object.fromEntries(placeholders))
       .onConflictDoUpdate({
         target: table.id,
-        set: forEachField(
-          field => sql`excluded.${sql.identifier(toSnakeCase(field))}`,
-        ),
+        set: Object.fromEntries(newValues),
       });
     return {
       sql: query.toSQL().sql,

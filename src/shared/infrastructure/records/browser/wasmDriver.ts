@@ -1,13 +1,20 @@
 import startSqlite from '@sqlite.org/sqlite-wasm';
 import { StorageFullError } from '../../../domain/errors';
+import { holdLock } from '../../workers/browser/holdLock';
 import type { SqlDriver, SqlValue } from '../SqlDriver';
 
 /** SQLite on the browser's private files. It works only in a worker, and in one worker at a time. */
 export async function openWasmDriver(folder: string): Promise<SqlDriver> {
-  const { capi, installOpfsSAHPoolVfs, SQLite3Error } = await startSqlite();
+  // After a reload, the last page's worker can outlive it for a moment, with the files still open.
+  const [{ capi, installOpfsSAHPoolVfs, SQLite3Error }] = await Promise.all([
+    startSqlite(),
+    holdLock(folder),
+  ]);
   const pool = await installOpfsSAHPoolVfs({
     directory: folder,
     initialCapacity: 4,
+    // Without this, a failure to open deletes the database.
+    preserveOnInitFailure: true,
   });
   const db = new pool.OpfsSAHPoolDb('/tallyrod.db');
 
@@ -27,7 +34,7 @@ export async function openWasmDriver(folder: string): Promise<SqlDriver> {
   // The write-ahead log needs the exclusive lock here, and makes a write several times faster.
   await guarded(() =>
     db.exec(
-      'PRAGMA locking_mode = exclusive; PRAGMA journal_mode = wal; PRAGMA temp_store = memory',
+      'PRAGMA locking_mode = exclusive; PRAGMA journal_mode = wal; PRAGMA journal_size_limit = 4194304; PRAGMA temp_store = memory',
     ),
   );
 

@@ -1,0 +1,4 @@
+import { openBrowserPorts } from './ports';
+import { startInBrowser } from './startInBrowser';
+
+startInBrowser(openBrowserPorts);
