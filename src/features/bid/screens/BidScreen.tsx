@@ -8,6 +8,7 @@ import { ExportMenu, ExportProgress } from '../../reports';
 import { BidBuildCard } from '../components/BidBuildCard';
 import { BidCheck } from '../components/BidCheck';
 import { FinalTotal } from '../components/FinalTotal';
+import { MoreOfTheBid } from '../components/MoreOfTheBid';
 import { useBidExports } from '../hooks/useBidExports';
 
 export default function BidScreen() {
@@ -34,6 +35,7 @@ export default function BidScreen() {
           </View>
           <View className={half}>
             <BidCheck />
+            <MoreOfTheBid />
           </View>
         </View>
       </ScrollBody>

@@ -3,45 +3,67 @@ import type { Flow } from '../domain/print/flow';
 import type { ExportOrder } from './ExportOrder';
 
 export interface ExportKind {
-  /** As in "Making the bid report". */
+  /** It follows the project's name in the file's, and "Making the" on the screen. */
   readonly noun: string;
-  /** What follows the project's name in the file's. */
-  readonly ending: string;
-  readonly mimeType: string;
+  readonly format: keyof typeof MIME_TYPES;
   write(order: ExportOrder): Promise<void>;
 }
 
-const writeText = ({ services, path }: ExportOrder, text: string) =>
-  services.get(FILE_STORE).writeText(path, text);
+export const MIME_TYPES = {
+  csv: 'text/csv',
+  pdf: 'application/pdf',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
 
-const print = async (order: ExportOrder, flow: Flow) =>
-  (await import('./printFlow')).printFlow(order, flow);
+const csv = (
+  noun: string,
+  textFor: (order: ExportOrder) => Promise<string>,
+): ExportKind => ({
+  noun,
+  format: 'csv',
+  write: async order =>
+    order.services.get(FILE_STORE).writeText(order.path, await textFor(order)),
+});
+
+const printed = (
+  noun: string,
+  flowFor: (order: ExportOrder) => Promise<Flow>,
+): ExportKind => ({
+  noun,
+  format: 'pdf',
+  write: async order =>
+    (await import('./printFlow')).printFlow(order, await flowFor(order)),
+});
 
 /** Each loads its code, and so its libraries, only when it is asked for. */
 export const EXPORTS = {
-  csv: {
-    noun: 'CSV',
-    ending: ' - takeoff.csv',
-    mimeType: 'text/csv',
-    write: async order =>
-      writeText(
-        order,
-        (await import('../domain/itemsCsv')).itemsCsv(order.estimate),
-      ),
-  },
-  bidReport: {
-    noun: 'bid report',
-    ending: ' - bid report.pdf',
-    mimeType: 'application/pdf',
-    async write(order) {
-      const { bidReport } = await import('../domain/report/bidReport');
-      await print(order, bidReport(order.estimate, await order.listWarnings()));
-    },
-  },
+  csv: csv('takeoff', async ({ estimate }) =>
+    (await import('../domain/itemsCsv')).itemsCsv(estimate),
+  ),
+  bidReport: printed('bid report', async ({ estimate, listWarnings }) =>
+    (await import('../domain/report/bidReport')).bidReport(
+      estimate,
+      await listWarnings(),
+    ),
+  ),
+  proposal: printed('proposal', async ({ estimate }) =>
+    (await import('../domain/proposal/proposal')).proposal(estimate),
+  ),
+  buyList: printed('buy list', async ({ estimate }) =>
+    (await import('../domain/buying/buyList')).buyList(estimate),
+  ),
+  buyListCsv: csv('buy list', async ({ estimate }) =>
+    (await import('../domain/buying/buyListCsv')).buyListCsv(estimate),
+  ),
   markedUpPlan: {
     noun: 'marked-up plan',
-    ending: ' - marked-up plan.pdf',
-    mimeType: 'application/pdf',
+    format: 'pdf',
     write: async order => (await import('./plan/writePlan')).writePlan(order),
+  },
+  workbook: {
+    noun: 'workbook',
+    format: 'xlsx',
+    write: async order =>
+      (await import('./writeWorkbook')).writeWorkbook(order),
   },
 } satisfies Record<string, ExportKind>;

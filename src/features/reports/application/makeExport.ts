@@ -14,7 +14,7 @@ import { newId } from '../../../shared/domain/entities';
 import { stopIfCancelled } from '../../../shared/domain/errors';
 import { safeFileName } from '../../../shared/domain/words';
 import { estimateOf } from '../domain/Estimate';
-import type { ExportKind } from './exportKinds';
+import { MIME_TYPES, type ExportKind } from './exportKinds';
 import type { ExportOrder } from './ExportOrder';
 
 interface Request extends Pick<ExportOrder, 'signal' | 'listWarnings'> {
@@ -37,7 +37,7 @@ export async function makeExport(
   });
   const folder = `${EXPORTS_FOLDER}/${newId()}`;
   const scratch = `${SCRATCH_FOLDER}/${newId()}`;
-  const path = `${folder}/${safeFileName(estimate.project.name, kind.ending)}`;
+  const path = `${folder}/${safeFileName(estimate.project.name, ` - ${kind.noun}.${kind.format}`)}`;
   // Start-up empties both folders, so a failure to tidy must not hide how the export went.
   const tidy = (left: string) => files.remove(left).catch(() => undefined);
   const breathe = breathing(request.signal);
@@ -57,7 +57,7 @@ export async function makeExport(
     });
     stopIfCancelled(request.signal);
     onProgress(1);
-    await services.get(SHARER).share(path, kind.mimeType);
+    await services.get(SHARER).share(path, MIME_TYPES[kind.format]);
   } catch (error) {
     await tidy(folder);
     throw error;

@@ -90,10 +90,9 @@ export function figureAt(
 ): TextMark {
   const width = widthOf(text, look);
   const size = look.size * Math.min(1, room / width);
-  return textAt(
-    text,
+  const [x, top] = [
     right - Math.min(width, room),
     y + (look.size - size) * BASELINE,
-    { ...look, size },
-  );
+  ];
+  return { ...textAt(text, x, top, look), size, isFigure: true };
 }

@@ -33,6 +33,8 @@ export interface TextMark extends Lettering {
   readonly text: string;
   readonly x: number;
   readonly y: number;
+  /** It was placed by its right end. */
+  readonly isFigure?: boolean;
 }
 
 export interface BoxMark extends Box {

@@ -1,0 +1,38 @@
+import writeXlsxFile, {
+  type Row,
+} from 'write-excel-file/universal-single-thread';
+import { FILE_STORE } from '../../../shared/application/ports/FileStore';
+import { itemsTab } from '../domain/workbook/itemsTab';
+import { measurementsTab } from '../domain/workbook/measurementsTab';
+import { summaryTab } from '../domain/workbook/summaryTab';
+import type { ExportOrder } from './ExportOrder';
+
+export async function writeWorkbook({
+  estimate,
+  services,
+  path,
+  reach,
+}: ExportOrder): Promise<void> {
+  const sheets = [];
+  for (const tabOf of [summaryTab, itemsTab, measurementsTab]) {
+    const { name, headings, frozenRows, rows } = tabOf(estimate);
+    const data: Row[] = [];
+    for (const row of rows) {
+      if (data.push(row) % 50 === 0) {
+        await reach(0.2 * sheets.length);
+      }
+    }
+    sheets.push({
+      sheet: name,
+      data,
+      columns: headings.map(([, width]) => ({ width })),
+      stickyRowsCount: frozenRows,
+    });
+  }
+  await reach(0.6);
+  const bytes = await writeXlsxFile(sheets, {
+    fontFamily: 'Calibri',
+    fontSize: 11,
+  }).toArrayBuffer();
+  await services.get(FILE_STORE).write(path, new Uint8Array(bytes));
+}
