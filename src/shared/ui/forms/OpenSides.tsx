@@ -18,7 +18,7 @@ export function OpenSides({
         {SIDES.map((side, edge) => (
           <Chip
             key={side}
-            label={side}
+            label={side.split(' ')[0]}
             aria-label={`No wall on ${side.toLowerCase()}`}
             selected={value.includes(edge)}
             onPress={() =>

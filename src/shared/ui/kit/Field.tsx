@@ -1,5 +1,12 @@
-import { useState, type PropsWithChildren, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type Ref,
+} from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../theme';
 import { Icon, type Glyph } from './Icon';
 import { Text, typeface } from './Text';
@@ -62,8 +69,19 @@ export function Field({
   dense,
   onFocus,
   onBlur,
+  autoFocus,
+  selectTextOnFocus,
+  ref,
   ...input
 }: FieldProps) {
+  const box = useRef<TextInput & { select?(): void }>(null);
+  useImperativeHandle(ref, () => box.current!, []);
+  // On desktop a menu that closes as this field's dialog opens hands the focus back to its own button.
+  useEffect(() => {
+    if (autoFocus && Platform.OS === 'web') {
+      box.current?.focus();
+    }
+  }, [autoFocus]);
   const [hasFocus, setFocus] = useState(false);
   const palette = usePalette();
   const border = problem
@@ -79,7 +97,11 @@ export function Field({
         {icon && <Icon glyph={icon} tone="soft" size={18} />}
         {prefix ? <Text tone="soft">{prefix}</Text> : null}
         <TextInput
+          ref={box}
+          autoFocus={autoFocus && Platform.OS !== 'web'}
           aria-label={label}
+          // react-native-web selects in a timer, which can come after a quick first key: 96 became 6.
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
           placeholderTextColor={palette.soft}
           maxFontSizeMultiplier={2}
           disableFullscreenUI
@@ -88,6 +110,9 @@ export function Field({
           style={alignRight ? typeface.figures : typeface.words}
           onFocus={event => {
             setFocus(true);
+            if (selectTextOnFocus) {
+              box.current?.select?.();
+            }
             onFocus?.(event);
           }}
           onBlur={event => {
