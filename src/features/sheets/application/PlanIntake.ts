@@ -69,11 +69,11 @@ class PlanIntake {
     });
     try {
       refuseIfHuge(file.size);
-      attendant.report(`Copying ${file.name}`, 0.1);
+      attendant.report('Copying the file', 0.1);
       await files.keep(file, copy);
       refuseIfHuge(file.size ?? (await files.size(copy)));
       stopIfCancelled(attendant.signal);
-      attendant.report(`Opening ${file.name}`, 0.6);
+      attendant.report('Opening the file', 0.6);
 
       const start = String.fromCharCode(
         ...(await files.read(copy, { offset: 0, length: 1024 })),

@@ -46,7 +46,12 @@ export async function importPlans(
   try {
     for (const [index, file] of files.entries()) {
       const report = (label: string, fraction: number) =>
-        attendant.report(label, (index + fraction) / files.length);
+        attendant.report(
+          files.length > 1
+            ? `${label} (${index + 1} of ${files.length})`
+            : label,
+          (index + fraction) / files.length,
+        );
       try {
         taken.push(
           await intake.takeIn(

@@ -1,8 +1,4 @@
 import { useState } from 'react';
-import {
-  parseWholeNumber,
-  where,
-} from '../../../shared/domain/numbers/parseNumber';
 import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { afterClosing } from '../../../shared/ui/kit';
 import { useRoutes } from '../../../shared/ui/routes';
@@ -13,6 +9,7 @@ import {
   renameSheet,
   repeatSheet,
 } from '../application/sheetEdits';
+import { parsePlaceAmong } from '../domain/parsePlace';
 import { useDeleteSheets } from './useDeleteSheets';
 import { useReplaceDrawing } from './useReplaceDrawing';
 
@@ -41,11 +38,7 @@ export function useSheetOptions(sheetId: string, onClose: () => void) {
     count,
     showing,
     dialogs: replacing.dialogs,
-    parsePosition: where(
-      parseWholeNumber,
-      place => place <= count,
-      `Enter a number from 1 to ${count}.`,
-    ),
+    parsePosition: parsePlaceAmong(count),
     setName: (name: string) =>
       edit('Rename sheet', job => renameSheet(job, sheetId, name)),
     setRepeats: (repeats: number) =>

@@ -1,3 +1,4 @@
+import { bmpHeader } from '../../../domain/bmp';
 import type { GreyImage, TextRun } from '../../../domain/page';
 import type { Cut, Pause } from '../pdfium/drawPage';
 
@@ -12,6 +13,11 @@ export interface OpenPlan {
   readText(page: number): TextRun[];
   close(): void;
 }
+
+export const bmpOf = (rows: Uint8Array, { width, height }: Cut): Blob =>
+  new Blob([bmpHeader(width, height), rows as Uint8Array<ArrayBuffer>], {
+    type: 'image/bmp',
+  });
 
 /** Kept off the graphics card, since every pixel drawn on it is read back. */
 export function paperOf({

@@ -3,10 +3,10 @@ import {
   OversizedImageError,
   UnreadablePlanError,
 } from '../../../application/ports/PlanRenderer';
+import { bmpStride } from '../../../domain/bmp';
 import { LIMITS } from '../../../domain/limits';
 import type { Cut } from '../pdfium/drawPage';
-import { bmpOf } from './bmp';
-import { paperOf, type OpenPlan } from './OpenPlan';
+import { bmpOf, paperOf, type OpenPlan } from './OpenPlan';
 
 /** A JPEG's size comes after its previews and colour profile. */
 const HEADER_BYTES = 8_000_000;
@@ -46,7 +46,7 @@ export async function openPhoto(file: Blob): Promise<OpenPlan> {
     async drawBmp(_, cut) {
       const { width, height } = cut;
       const colours = coloursOf(cut);
-      const stride = Math.ceil((width * 3) / 4) * 4;
+      const stride = bmpStride(width * 3);
       const bytes = new Uint8Array(stride * height);
       for (let y = 0, from = 0; y < height; y++) {
         for (let x = 0, to = y * stride; x < width; x++, from += 4) {
@@ -55,7 +55,7 @@ export async function openPhoto(file: Blob): Promise<OpenPlan> {
           bytes[to++] = colours[from];
         }
       }
-      return bmpOf({ bytes, stride }, cut);
+      return bmpOf(bytes, cut);
     },
     async readPixels(_, cut) {
       const { width, height } = cut;

@@ -1,4 +1,5 @@
 import type { RegionRequest } from '../../../application/ports/PlanRenderer';
+import { bmpStride } from '../../../domain/bmp';
 import {
   allocate,
   floatsAt,
@@ -37,7 +38,7 @@ export async function drawPage<T>(
 ): Promise<T> {
   const { width, height, region } = cut;
   const { code, bytesPerPixel } = FORMATS[format];
-  const stride = Math.ceil((width * bytesPerPixel) / 4) * 4;
+  const stride = bmpStride(width * bytesPerPixel);
   const start = allocate(api, stride * height);
   const end = start + stride * height;
   const bitmap = api.FPDFBitmap_CreateEx(width, height, code, start, stride);

@@ -1,0 +1,116 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Image } from 'react-native-svg';
+import type { Measurement, Sheet } from '../../../shared/domain/entities';
+import type { Transform } from '../../../shared/domain/geometry/points';
+import {
+  BoardLayer,
+  boxInView,
+  OnSheet,
+  type BoardView,
+} from '../../../shared/ui/board';
+import { Dot, Note, Text } from '../../../shared/ui/kit';
+import type { Comparison, DrawingPair } from '../application/compareDrawings';
+import { CHANGE_COLOURS } from '../domain/twoColours';
+import { useComparison } from '../hooks/useComparison';
+import { OUTLINE_COLOUR, Outlines, RevisionBoard } from './RevisionBoard';
+import { RevisionLayout } from './RevisionLayout';
+
+/** A revision keeps most of its lines, where a shifted sheet keeps little but its border. */
+const LINED_UP = 0.65;
+
+const LEGEND = [
+  ['Removed', CHANGE_COLOURS.removed],
+  ['Added', CHANGE_COLOURS.added],
+  ['Same', CHANGE_COLOURS.same],
+  ['Measured', OUTLINE_COLOUR],
+];
+
+interface Props extends PropsWithChildren, Pick<Sheet, 'turn'> {
+  pair: DrawingPair;
+  measurements: readonly Measurement[];
+  movedBy?: Transform;
+  actions?: ReactNode;
+}
+
+/** Old and new in two colours, under the sheet's measurements. */
+export function ChangesView({
+  pair,
+  turn,
+  measurements,
+  movedBy,
+  actions,
+  children,
+}: Props) {
+  const { after } = pair;
+  const { picture, hasFailed } = useComparison(pair, {
+    x: 0,
+    y: 0,
+    width: after.widthPx,
+    height: after.heightPx,
+  });
+  const board = (
+    <RevisionBoard key={after.pageIndex} drawing={after} turn={turn}>
+      {(view, isLoupe) => (
+        <>
+          {picture && !isLoupe && (
+            <Changes pair={pair} whole={picture} view={view} />
+          )}
+          <Outlines view={view} measurements={measurements} movedBy={movedBy} />
+        </>
+      )}
+    </RevisionBoard>
+  );
+  const isApart = !!picture && picture.agreement < LINED_UP;
+  const verdict = hasFailed
+    ? "The two drawings can't be compared. Check that the measurements sit on their walls."
+    : !picture
+      ? 'Comparing the two drawings, to show what the revision has changed.'
+      : isApart
+        ? 'The drawings do not line up. The plan has moved, or this is another sheet.'
+        : 'The drawings line up. Check any measurement near red or blue.';
+  return (
+    <RevisionLayout board={board} actions={actions}>
+      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+        {LEGEND.map(([label, colour]) => (
+          <View key={label} className="flex-row items-center gap-1.5">
+            <Dot colour={colour} />
+            <Text>{label}</Text>
+          </View>
+        ))}
+      </View>
+      <Note message={verdict} warning={hasFailed || isApart} />
+      {children}
+    </RevisionLayout>
+  );
+}
+
+function Changes({
+  pair,
+  whole,
+  view,
+}: {
+  pair: DrawingPair;
+  whole: Comparison;
+  view: BoardView;
+}) {
+  const { picture: close } = useComparison(pair, boxInView(view));
+  return (
+    <BoardLayer view={view}>
+      <OnSheet view={view}>
+        <Image
+          href={{ uri: whole.uri }}
+          preserveAspectRatio="none"
+          {...whole.box}
+        />
+        {close && (
+          <Image
+            href={{ uri: close.uri }}
+            preserveAspectRatio="none"
+            {...close.box}
+          />
+        )}
+      </OnSheet>
+    </BoardLayer>
+  );
+}

@@ -1,0 +1,69 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { Sheet } from '../../../shared/domain/entities';
+import type { Transform } from '../../../shared/domain/geometry/points';
+import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
+import { useService } from '../../../shared/ui/hooks/useServices';
+import { useGoBack } from '../../../shared/ui/routes';
+import type { DrawingPair } from '../application/compareDrawings';
+import { replaceDrawing } from '../application/replaceDrawing';
+import { REVISIONS, type Proposal } from '../application/Revisions';
+import { SHEET_FINISHER } from '../application/SheetFinisher';
+import { pageOnPage } from '../domain/alignment';
+import { useLiningUp } from './useLiningUp';
+
+/** A proposed replacement, from the choice of page to the edit. Leaving without it changes nothing. */
+export function useReplacement(sheet: Sheet, proposal: Proposal) {
+  const edit = useEdit();
+  const goBack = useGoBack();
+  const revisions = useService(REVISIONS);
+  const finisher = useService(SHEET_FINISHER);
+  const now = {
+    before: sheet,
+    measurements: useJob(job => job.measurementsOn(sheet.id)),
+  };
+  // As they were on arrival, so that the screen holds still while it slides away after the edit.
+  const [{ before, measurements }] = useState(now);
+  const [{ page, aligned }, choose] = useState<{
+    page: number;
+    aligned?: Transform;
+  }>({ page: proposal.likeliest });
+  const pair = useMemo<DrawingPair>(() => {
+    const after = proposal.pages[page];
+    return { before, after, toNew: aligned ?? pageOnPage(before, after) };
+  }, [aligned, before, page, proposal]);
+  const liningUp = useLiningUp(pair, toNew => choose({ page, aligned: toNew }));
+
+  useEffect(
+    () => () => revisions.settle(proposal, 'declined'),
+    [proposal, revisions],
+  );
+
+  return {
+    pair,
+    measurements,
+    liningUp,
+    page,
+    turnTo: (next: number) => choose({ page: next }),
+    accept() {
+      const replacement = {
+        ...proposal,
+        drawing: pair.after,
+        toNew: pair.toNew,
+      };
+      // A second press would move the measurements twice.
+      const isOpen = revisions.proposalFor(sheet.id) === proposal;
+      if (
+        isOpen &&
+        edit(
+          'Replace drawing',
+          job => replaceDrawing(job, replacement),
+          `Replaced the drawing of ${sheet.name}`,
+        )
+      ) {
+        revisions.settle(proposal, 'accepted');
+        finisher.resume();
+        goBack();
+      }
+    },
+  };
+}
