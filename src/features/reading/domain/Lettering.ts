@@ -45,6 +45,11 @@ export const centreOf = (box: Box): SheetPoint => [
   box.y + box.height / 2,
 ];
 
+export const cornersOf = ({ x, y, width, height }: Box): SheetPoint[] => [
+  [x, y],
+  [x + width, y + height],
+];
+
 /** The clear space between two boxes, across and down; negative where they overlap. */
 export const gapsBetween = (a: Box, b: Box): [x: number, y: number] => [
   Math.max(a.x, b.x) - Math.min(a.x + a.width, b.x + b.width),

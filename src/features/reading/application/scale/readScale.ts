@@ -11,6 +11,8 @@ const MOST_NOTES = 24;
 const MOST_TRIED = 60;
 /** Measuring stops once this many dimensions have shown both of their ends. */
 const ENOUGH = 24;
+/** A page that is very slow to draw gets fewer of its dimensions measured. */
+const PATIENCE_MS = 6000;
 /** Text is drawn about this high, at which its ticks and arrows show too. */
 const LETTER_PIXELS = 14;
 
@@ -42,6 +44,7 @@ export async function readScale(
   }
 
   const measured: Measured[] = [];
+  const until = Date.now() + PATIENCE_MS;
   let ticked = 0;
   for (const printed of said.lengths.slice(0, MOST_TRIED)) {
     const strip = stripFor(printed, Math.max(sheet.widthPx, sheet.heightPx));
@@ -53,7 +56,9 @@ export async function readScale(
       { signal },
     );
     measured.push({ printed, spans });
-    if (spans.some(span => span.hasEnds) && ++ticked === ENOUGH) {
+    ticked += Number(spans.some(span => span.hasEnds));
+    const isOverdue = Date.now() > until && measured.length >= ENOUGH / 2;
+    if (ticked === ENOUGH || isOverdue) {
       break;
     }
   }

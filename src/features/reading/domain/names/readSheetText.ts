@@ -1,6 +1,7 @@
+import { boxAround, type Box } from '../../../../shared/domain/geometry/points';
 import type { TextRun } from '../../../../shared/domain/page';
 import {
-  centreOf,
+  cornersOf,
   letteringOf,
   median,
   type Lettering,
@@ -22,10 +23,14 @@ interface SheetText {
 const MARGIN = 0.3;
 const LONGEST_SEARCH_TEXT = 20_000;
 
-function isInMargin({ box }: Lettering, sheet: SheetSize): boolean {
-  const [x, y] = centreOf(box);
-  const [across, down] = [x / sheet.widthPx, y / sheet.heightPx];
-  return Math.min(across, 1 - across, down, 1 - down) < MARGIN;
+/** The page, less the blank edges of a sheet that was printed to fit other paper. */
+function frameOf(all: readonly Lettering[], sheet: SheetSize): Box {
+  const [x, y] = [0.15 * sheet.widthPx, 0.15 * sheet.heightPx];
+  return boxAround([
+    [x, y],
+    [sheet.widthPx - x, sheet.heightPx - y],
+    ...all.flatMap(({ box }) => cornersOf(box)),
+  ]);
 }
 
 /** Takes runs as the renderer gives them, in fractions of the page. */
@@ -42,8 +47,13 @@ export function readSheetText(
     .slice(0, LONGEST_SEARCH_TEXT);
 
   const bodySize = median(lettering.map(({ size }) => size));
-  const entries = readEntries(lettering.filter(run => isInMargin(run, sheet)));
-  const number = findSheetNumber(entries, bodySize, sheet);
+  const frame = frameOf(lettering, sheet);
+  const entries = readEntries(
+    lettering.filter(({ box }) =>
+      placeIn(frame, box).some(at => Math.min(at, 1 - at) < MARGIN),
+    ),
+  );
+  const number = findSheetNumber(entries, bodySize, frame);
   if (!number) {
     return { number: null, name: null, searchText };
   }

@@ -1,4 +1,5 @@
-import { centreOf, type SheetSize } from '../Lettering';
+import type { Box } from '../../../../shared/domain/geometry/points';
+import { centreOf } from '../Lettering';
 import type { Entry } from './captions';
 
 /** A discipline's letters and a number: A-101, S2.1, AF101, A1-101, A-100-B. */
@@ -9,8 +10,14 @@ const DATE = /^(?:\d\d?[-./]\w{1,3}[-./]\d{2,4}|\d{4}[-./]\d\d[-./]\d\d)$/;
 const REVISION = /^(?:rev|ver|issue)/i;
 const PAPER_SIZE = /^A[0-4]$/;
 
-const CAPTION_WEIGHT = { number: 5, page: 2.5, title: -2, other: -6 };
+const CAPTION_WEIGHT = { number: 5, page: 2.5, title: -2, rival: -5, other: -1.5 };
 const ENOUGH = 4.5;
+
+/** Where a box's middle is, in fractions of a frame. */
+export function placeIn(frame: Box, box: Box): number[] {
+  const [x, y] = centreOf(box);
+  return [(x - frame.x) / frame.width, (y - frame.y) / frame.height];
+}
 
 /** Takes "3" from "3 of 12", and closes up "A - 101". */
 const codeIn = (text: string) =>
@@ -39,14 +46,13 @@ function shapeWeight(code: string, isCaptioned: boolean): number {
 export function findSheetNumber(
   entries: readonly Entry[],
   bodySize: number,
-  { widthPx, heightPx }: SheetSize,
+  frame: Box,,
 ): Entry | null {
   let best: Entry | null = null;
   let bestScore = ENOUGH;
   for (const entry of entries) {
     const text = codeIn(entry.text);
-    const [x, y] = centreOf(entry.box);
-    const [right, bottom] = [1 - x / widthPx, 1 - y / heightPx];
+    const [right, bottom] = placeIn(frame, entry.box).map(at => 1 - at);
     const toAnyCorner = Math.hypot(
       Math.min(right, 1 - right),
       Math.min(bottom, 1 - bottom),

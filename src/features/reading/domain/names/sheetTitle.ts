@@ -6,7 +6,8 @@ const MOST_LINES = 4;
 const LONGEST = 100;
 /** As a share of the sheet's diagonal. */
 const FURTHEST_FROM_NUMBER = 0.35;
-const ENOUGH = 1.5;
+const CAPTION_WEIGHT = { title: 4, page: 3, number: 0, rival: -3, other: -3 };
+const ENOUGH = 1.2;
 
 function isNextLine(above: Entry, below: Entry): boolean {
   const [a, b] = [asRead(above), asRead(below)];
@@ -51,21 +52,24 @@ export function findSheetTitle(
       entry.box !== number.box &&
       away(entry) < FURTHEST_FROM_NUMBER &&
       entry.size > 0.7 * bodySize &&
-      /\p{L}{3}/u.test(entry.text),
+      /\p{L}{3}|^\p{L}$/u.test(entry.text),
   );
   let best: string | null = null;
   let bestScore = ENOUGH;
   for (const lines of paragraphsOf(nearby)) {
     const text = lines.map(line => line.text).join(' ');
     const [{ caption, size }] = lines;
-    if (lines.length > MOST_LINES || text.length > LONGEST) {
+    if (
+      lines.length > MOST_LINES ||
+      text.length > LONGEST ||
+      !/\p{L}{3}/u.test(lines[0].text)
+    ) {
       continue;
     }
     const score =
-      (caption === 'title' ? 4 : 0) -
-      (caption === 'other' ? 3 : 0) -
+      (caption ? CAPTION_WEIGHT[caption] : 0) -
       (isSmallPrint(text) || text.endsWith(':') ? 5 : 0) +
-      (namesADrawing(text) ? 3 : 0) +
+      (namesADrawing(text) ? 3 : -text.length / 40) +
       1.5 * Math.min(1.2, Math.log2(size / bodySize)) -
       12 * Math.min(...lines.map(away)) +
       0.5;

@@ -1,5 +1,5 @@
-/** What a title block's caption says its cell holds. */
-export type Caption = 'number' | 'page' | 'title' | 'other';
+/** What a title block's caption says its cell holds. A `rival` is a code that could be taken for the sheet's number. */
+export type Caption = 'number' | 'page' | 'title' | 'rival' | 'other';
 
 const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join('|')})`;
 
@@ -22,16 +22,22 @@ const TITLE = anyOf(`
   conteudo oggetto наименование
 `);
 const NAME = anyOf('name naam nom nombre nazwa description');
-const OTHER = anyOf(`
+const RIVAL = anyOf(`
   proje[ck]t proj projet proyecto projeto progetto job contract commission
   werk order auftrags? affaire dossier obra file bestand building bldg site
   asset facility revision revisie rev wijziging index indice version versie
-  issued? date datum fecha data scale schaal massstab maßstab echelle escala
-  scala size format formaat formato paper papier drawn checked approved
-  designed get gec getekend gezeichnet client owner opdrachtgever bauherr
-  phase fase status phone tel fax license permit location address architect
-  engineer consultants? изм дата масштаб формат
+  size format formaat formato paper papier license permit изм формат
 `);
+const OTHER = anyOf(`
+  issued? date datum fecha data scale schaal massstab maßstab echelle escala
+  scala drawn checked approved designed get gec getekend gezeichnet client
+  owner opdrachtgever bauherr phase fase status phone tel fax location address
+  architect engineer consultants? дата масштаб
+`);
+const captionFor = (word: string) =>
+  new RegExp(
+    `^(?:${SHEET}|${DRAWING})?${word}(?:${NUMBER}|${TITLE}|${NAME}|${OTHER}|by)?$`,
+  );
 
 const CAPTIONS: readonly (readonly [Caption, RegExp])[] = [
   [
@@ -47,12 +53,8 @@ const CAPTIONS: readonly (readonly [Caption, RegExp])[] = [
       `^(?:(?:${DRAWING}|${SHEET})(?:${TITLE}|${NAME})|${TITLE}|(?:${TITLE}|${NAME})(?:d[eoaiu]l?)?(?:${DRAWING}|${SHEET}))$`,
     ),
   ],
-  [
-    'other',
-    new RegExp(
-      `^(?:${SHEET}|${DRAWING})?${OTHER}{1,2}(?:${NUMBER}|${TITLE}|${NAME}|by)?$`,
-    ),
-  ],
+  ['rival', captionFor(RIVAL)],
+  ['other', captionFor(OTHER)],
 ];
 
 const unaccented = (text: string) =>
@@ -92,7 +94,7 @@ const NOT_A_TITLE = new RegExp(
   `\\b${anyOf(`
     key.?plan not.for do.not copyright reserved shall these this www scale
     architects? engineers? inc llc ltd gmbh suite street avenue plan.north
-    plan.check plan.review
+    plan.check plan.review tel fax phone
   `)}\\b|[@©\\\\]|\\.(?:dwg|rvt|pdf|com)\\b`,
 );
 

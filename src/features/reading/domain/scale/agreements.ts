@@ -14,6 +14,8 @@ export interface Witness extends Span, Reading {
   readonly printed: PrintedLength;
   readonly pixels: number;
   readonly ratio: number;
+  /** By what share the span may have been mismeasured. */
+  readonly error: number;
 }
 
 /** Dimensions that give one scale, longest first. */
@@ -22,9 +24,9 @@ export interface Agreement {
   readonly witnesses: readonly Witness[];
 }
 
-/** In sheet pixels. */
-const SHORTEST_SPAN = 60;
-const SLACK_PX = 1.2;
+/** In letter heights, so that a reduced print is judged as its original would be. */
+const SHORTEST_SPAN = 4;
+const SLACK = 0.08;
 /** Dimensions are printed rounded. */
 const ROUNDING = 0.002;
 
@@ -54,23 +56,24 @@ export function* findAgreements(
         printed.readings.map(reading => {
           const pixels = distance(...span.line);
           const ratio = reading.metres / pixels / PAPER_METRES_PER_PX;
-          return { ...span, ...reading, printed, pixels, ratio };
+          const error = Math.max(0.5, SLACK * printed.size) / pixels;
+          return { ...span, ...reading, printed, pixels, ratio, error };
         }),
       ),
     )
-    .filter(({ pixels, ratio }) => pixels > SHORTEST_SPAN && ratio > 0.9)
+    .filter(({ error, ratio }) => error < SLACK / SHORTEST_SPAN && ratio > 0.9)
     .sort((a, b) => b.pixels - a.pixels);
   const agreements: Agreement[] = [];
   while (open.length > 0) {
     let best: Witness[] = [];
     for (const { ratio } of open) {
       const agreeing = open
-        .filter(
-          w => Math.abs(w.ratio / ratio - 1) < ROUNDING + SLACK_PX / w.pixels,
-        )
+        .filter(w => Math.abs(w.ratio / ratio - 1) < ROUNDING + w.error)
+        .sort((a, b) => Number(b.hasEnds) - Number(a.hasEnds))
         .filter(
           (w, i, all) => all.findIndex(o => o.printed === w.printed) === i,
-        );
+        )
+        .sort((a, b) => b.pixels - a.pixels);
       best = weightOf(agreeing) > weightOf(best) ? agreeing : best;
       yield;
     }

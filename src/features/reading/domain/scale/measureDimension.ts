@@ -24,7 +24,7 @@ interface Strip {
 /** A dimension's line lies within this many letter heights of its text. */
 const FURTHEST_LINE = 1.4;
 const FAINTEST_LINE = 35;
-const MOST_SPANS = 3;
+const MOST_SPANS = 4;
 
 /** The part of the sheet to read for a dimension: right across it, since its length is not yet known. */
 export function stripFor(
@@ -96,24 +96,23 @@ function trace(
 function pairUp(marks: readonly Mark[], middle: number, size: number) {
   const before = marks.filter(({ at }) => at < middle - size).reverse();
   const after = marks.filter(({ at }) => at > middle + size);
-  const pairs: [Mark, Mark][] = [];
-  for (const first of before) {
-    const offCentre = ({ at }: Mark) => Math.abs((first.at + at) / 2 - middle);
-    const [second] = after
-      .filter(mark => offCentre(mark) < 0.4 * size)
-      .sort(
-        (a, b) =>
-          Number(b.isEnd) - Number(a.isEnd) || offCentre(a) - offCentre(b),
-      );
-    if (second?.isEnd && first.isEnd) {
-      return [...pairs.slice(0, MOST_SPANS - 1), [first, second]];
-    }
-    if (second) {
-      pairs.push([first, second]);
-    }
+  const centred = before.flatMap(first =>
+    after
+      .filter(({ at }) => Math.abs((first.at + at) / 2 - middle) < 0.4 * size)
+      .map(second => [first, second]),
+  );
+  const [ticked] = centred.filter(pair => pair.every(mark => mark.isEnd));
+  if (ticked) {
+    // Going on past its own ticks would take three equal bays for one. A wall beside a dot may have been taken for it, though.
+    return centred
+      .filter(([{ at }]) => Math.abs(at - ticked[0].at) < size)
+      .slice(0, MOST_SPANS);
   }
   const ends = [before, after].flatMap(side => side.find(m => m.isEnd) ?? []);
-  return [...(ends.length === 2 ? [ends] : []), ...pairs].slice(0, MOST_SPANS);
+  return [...(ends.length === 2 ? [ends] : []), ...centred].slice(
+    0,
+    MOST_SPANS,
+  );
 }
 
 /** Finds the line under, over or on both sides of a printed length, and the stretches of it that could be meant. */
@@ -151,6 +150,7 @@ export function* measureDimension(given: {
   ];
   const far = FURTHEST_LINE * size;
   const spans: Span[] = [];
+  const traced: number[] = [];
   for (const [tried, places] of [
     [range(bottom - 1, bottom + far), under],
     [range(top - far, top + 1).reverse(), under],
@@ -158,6 +158,10 @@ export function* measureDimension(given: {
     [range(top - size / 2, bottom + size / 2), flanks],
   ]) {
     for (const { row, inkUnder } of firstLine(strip, tried, places)) {
+      if (traced.some(other => Math.abs(other - row) < 2)) {
+        continue;
+      }
+      traced.push(row);
       const rows = new Int16Array(length).fill(row);
       const first = Math.max(0, places[0]);
       const last = Math.min(length - 1, places[places.length - 1]);
@@ -169,7 +173,7 @@ export function* measureDimension(given: {
         from,
         to,
         size,
-      ).filter(({ at }) => at < left - size || at > right + size);
+      ).filter(({ at }) => at < left - size / 3 || at > right + size / 3);
       for (const [a, b] of pairUp(marks, (left + right) / 2, size)) {
         spans.push({
           line: [

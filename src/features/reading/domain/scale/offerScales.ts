@@ -9,7 +9,7 @@ import {
   unitOf,
   type TapeUnit,
 } from '../../../../shared/domain/units/units';
-import { median, type SheetSize } from '../Lettering';
+import type { SheetSize } from '../Lettering';
 import type { Work } from '../Work';
 import {
   differentLengths,
@@ -17,8 +17,9 @@ import {
   type Agreement,
   type Measured,
 } from './agreements';
-import { mismatch, PAPER_METRES_PER_PX } from './paper';
+import { mismatch, PAPER_METRES_PER_PX, WRONG } from './paper';
 import type { StatedScale } from './scaleNotes';
+import { settleUnit } from './settleUnit';
 
 export interface ScaleOffer {
   /** As a drawing would print it. */
@@ -44,10 +45,9 @@ type Ratio = Pick<StatedScale, 'ratio' | 'unit'>;
 
 /** Dimensions this near a stated or standard scale are that scale. */
 const SAME = 0.004;
-/** A note this far from the dimensions is wrong. */
-const WRONG = 0.01;
-/** In sheet pixels: over a shorter line, one pixel is too large a share to call a scale checked. */
-const LONG_ENOUGH = 150;
+
+/** Dimensions check a scale only if together they are long enough to fix it this closely. */
+const PRECISION = 0.006;
 /** A view smaller than this share of the sheet is a detail, and not what the sheet is for. */
 const DETAIL = 0.3;
 
@@ -80,33 +80,7 @@ const offerOf = (scale: Ratio, source: ScaleOffer['source']): ScaleOffer => ({
   guessedUnit: null,
 });
 
-/** Bare numbers agree as well in one unit as in another. A stated scale settles which, or else their size. */
-function readingsOf({ ratio, witnesses }: Agreement, stated: readonly Ratio[]) {
-  const [{ printed, metres }] = witnesses;
-  const all = printed.readings
-    .map(({ unit, metres: other }) => ({ unit, times: other / metres }))
-    .filter(({ times }) =>
-      witnesses.every(w =>
-        w.printed.readings.some(
-          r => mismatch(r.metres, w.metres * times) < SAME,
-        ),
-      ),
-    )
-    .map(({ unit, times }) => ({ unit, times, ratio: ratio * times }));
-  const near = (within: number) =>
-    all.filter(one => stated.some(s => mismatch(s.ratio, one.ratio) < within));
-  const usual = median(witnesses.map(w => w.metres));
-  const isBuilding = ({ times }: { times: number }) =>
-    usual * times > 0.05 && usual * times < 15;
-  // A print may be reduced, but hardly to less than a third.
-  return (
-    [near(WRONG), near(Math.log(3)), all.filter(isBuilding)].find(
-      some => some.length > 0,
-    ) ?? all.slice(0, 1)
-  );
-}
-
-/** Enough to be no accident. A stated scale needs less, and so does the first of a sheet. */
+/** Enough to be no accident. A stated scale needs less, and so does one that most dimensions give. */
 function isSound(
   { witnesses }: Agreement,
   isStated: boolean,
@@ -117,8 +91,12 @@ function isSound(
     differentLengths(ticked),
     Math.floor(differentLengths(witnesses) / 2),
   );
-  const needed = (shareOfSheet > 0.5 ? 2 : 4) / (isStated ? 2 : 1);
-  return witnesses[0].pixels > LONG_ENOUGH && support >= needed;
+  const needed = Math.max(
+    (shareOfSheet > 0.5 ? 2 : 4) / (isStated ? 2 : 1),
+    witnesses.every(w => w.printed.isBare) ? 2 : 1,
+  );
+  const error = 1 / Math.hypot(...witnesses.map(w => 1 / w.error));
+  return error < PRECISION && support >= needed;
 }
 
 /** Weighs what a sheet states against what its dimensions measure. */
@@ -135,7 +113,7 @@ export function* offerScales(given: {
 
   const proven = agreements.flatMap(agreement => {
     const { witnesses } = agreement;
-    const readings = readingsOf(agreement, stated);
+    const readings = settleUnit(agreement, agreements, stated);
     const view = boxAround(witnesses.flatMap(({ line }) => line));
     return readings.flatMap(({ ratio, unit: printedUnit }) => {
       const unit: Ratio['unit'] =

@@ -1,5 +1,10 @@
 import { lengthParser } from '../../../../shared/domain/numbers/parseLength';
-import { toBase, type TapeUnit } from '../../../../shared/domain/units/units';
+import {
+  toBase,
+  unitOf,
+  type TapeUnit,
+  type UnitSystem,
+} from '../../../../shared/domain/units/units';
 import { centreOf, type Lettering, type SheetSize } from '../Lettering';
 
 /** One thing that a printed number could mean. */
@@ -18,25 +23,48 @@ const REMARK =
   /^(?:±|\+\/-|\() ?| ?(?:±|\+\/-|\)|\(?(?:typ|clr|clear|v\.?i\.?f|r\.?o|m\.?o|o\.?a|overall)\.?\)?)$/gi;
 const WITH_UNIT = /^\d[\d ./,'-]*(?:['"]|mm|cm|m|ft)$/;
 
+const SIGNS_OF: Record<UnitSystem, RegExp> = {
+  imperial: /\d ?(?:'|SF\b|ft\b|feet)/i,
+  metric: /\d ?(?:mm|cm|m[2²]?)(?!\w)|\b1 ?: ?\d+[05]$|\d,\d\d\b/,
+};
+
+/** The system that the sheet's other words are in, or both where they don't say. */
+function systemsOf(all: readonly Lettering[]): UnitSystem[] {
+  const systems = ['imperial', 'metric'] as const;
+  const signs = systems.map(
+    system => all.filter(({ text }) => SIGNS_OF[system].test(text)).length,
+  );
+  return systems.filter((_, i) => 3 * signs[i] >= Math.max(...signs));
+}
+
 function bareUnits(text: string): TapeUnit[] {
-  if (/^[1-9]\d{1,5}$/.test(text)) {
+  if (/^[1-9]\d{2,4}$/.test(text)) {
     return ['mm', 'cm'];
   }
   // 46.040 is the same length as metres and as millimetres with a mark at the thousands.
-  if (/^\d{1,3}[.,]\d{2,3}$/.test(text)) {
+  if (/^\d{1,3}[.,]\d{3}$/.test(text)) {
     return ['m'];
   }
-  if (/^\d{1,3} \d{3}$/.test(text)) {
+  if (/^\d{1,3}[.,]\d\d$/.test(text)) {
+    return ['m', 'ft'];
+  }
+  if (/^\d\d? \d{3}$/.test(text)) {
     return ['mm'];
   }
-  return /^\d{1,4}[.,]\d$/.test(text) ? ['m', 'cm', 'mm'] : [];
+  return /^\d{1,4}[.,]\d$/.test(text) ? ['m', 'cm', 'mm', 'ft'] : [];
 }
 
-function readLength(run: Lettering): PrintedLength {
+function readLength(
+  run: Lettering,
+  systems: readonly UnitSystem[],
+): PrintedLength {
   const text = run.text.replace(REMARK, '');
   const isBare = !WITH_UNIT.test(text);
   const mark = text.includes(',') === text.endsWith('mm') ? '.' : ',';
-  const readings = (isBare ? bareUnits(text) : ['m' as const]).flatMap(unit => {
+  const units = bareUnits(text).filter(unit =>
+    systems.some(system => system === unitOf(unit).system),
+  );
+  const readings = (isBare ? units : ['m' as const]).flatMap(unit => {
     const length = lengthParser(unit)(text, mark);
     return length.ok
       ? { metres: toBase(length.value), unit: length.value.unit }
@@ -55,9 +83,10 @@ export function findPrintedLengths(
   all: readonly Lettering[],
   { widthPx, heightPx }: SheetSize,
 ): PrintedLength[] {
+  const systems = systemsOf(all);
   const lengths = all
-    .filter(({ text }) => text.length > 2 && text.length < 24)
-    .map(readLength)
+    .filter(({ text }) => /^\W{0,4}\d.{2,22}$/.test(text))
+    .map(run => readLength(run, systems))
     .filter(({ readings }) => readings.length > 0);
   // Beside feet and inches, bare numbers are rooms and doors.
   const isImperial = lengths.filter(({ text }) => /'.*"/.test(text)).length > 3;

@@ -3,7 +3,7 @@ import {
   distance,
   type Box,
 } from '../../../../shared/domain/geometry/points';
-import { centreOf, spaceBetween } from '../Lettering';
+import { centreOf, cornersOf, spaceBetween } from '../Lettering';
 import type { Work } from '../Work';
 import { clustersOf } from './clusters';
 import { COS, edgesInRow, SIN, type Edge, type EdgeMap } from './EdgeMap';
@@ -99,12 +99,6 @@ export function* isolate(map: EdgeMap, box: Box): Work<Isolated | null> {
   }
   return kept.length > 0 ? splitTag(kept.map(piece => piece.edges)) : null;
 }
-
-const cornersOf = ({ x, y, width, height }: Box) =>
-  [
-    [x, y],
-    [x + width, y + height],
-  ] as const;
 
 function splitTag(pieces: readonly Edge[][]): Isolated {
   const all = pieces.flat();
