@@ -38,8 +38,9 @@ const takenOut = ({ measurement, markers }: Reached) =>
     ? updated('measurements', measurement, { points: measurement.points.filter((_, i) => !markers.has(i)) })
     : removed('measurements', measurement);
 
-/** The selected shapes on their own, as the clipboard holds them. */
-export const copyParts = (job: JobView, parts: readonly Part[]): Measurement[] => reachedBy(job, parts).map(chosenOf);
+/** The selected shapes on their own, as the clipboard holds them. Any that are `moving` stand for the stored ones. */
+export const copyParts = (job: JobView, parts: readonly Part[], moving?: ReadonlyMap<string, Measurement>): Measurement[] =>
+  reachedBy(job, parts).map(({ measurement, markers }) => chosenOf({ measurement: moving?.get(measurement.id) ?? measurement, markers }));
 
 export const removeParts = (job: JobView, parts: readonly Part[]): ChangeSet => reachedBy(job, parts).map(takenOut);
 

@@ -39,3 +39,11 @@ export function freshItemName(job: JobView, kind: Kind): string {
   }
   return `${KIND_NAMES[kind]} ${number}`;
 }
+
+/** The item to draw for, to give this one its quantity: itself, or the leader at the head of its assembly. */
+export function leaderToMeasure(job: JobView, item: LineItem): LineItem {
+  const chain = new Set([item]);
+  // A Set's loop also visits what is added during it.
+  chain.forEach(({ follows }) => chain.add(job.item(follows.at(0)?.itemId ?? '') ?? item));
+  return [...chain].at(-1) ?? item;
+}

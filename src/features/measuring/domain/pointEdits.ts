@@ -88,6 +88,15 @@ export interface Vertex {
 export const isLooseEnd = ({ measurement: { kind, closed, points }, index }: Vertex): boolean =>
   kind === 'length' && !closed && (index === 0 || index === points.length - 1);
 
+/** The ends that a run's end can be connected to: any other run's, or its own far end if that makes a loop. */
+export const looseEndsFor = (end: Vertex, near: readonly { measurement: Measurement }[]): Vertex[] =>
+  near
+    .flatMap(({ measurement }) => [0, measurement.points.length - 1].map(index => ({ measurement, index })))
+    .filter(isLooseEnd)
+    .filter(({ measurement, index }) => measurement.id !== end.measurement.id || (index !== end.index && measurement.points.length > 2));
+
+export const isStraightEdge = (shape: Shape, edge: number): boolean => !edgesOf(shape)[edge].bend;
+
 /** One run through both, with a new edge between the two ends unless they are the same point. */
 export function joined(one: Vertex, other: Vertex): Shape {
   const head = one.index === 0 ? backwards(one.measurement) : one.measurement;

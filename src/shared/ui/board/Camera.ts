@@ -17,7 +17,10 @@ import {
 } from './view';
 
 const MOST_ZOOM = 16;
+const CLOSE_LOOK = 1.5;
 const GUTTER = 12;
+
+const middleOfBox = ({ x, y, width, height }: Box) => [x + width / 2, y + height / 2] as const;
 
 export interface CameraSetting extends Pick<Drawing, 'widthPx' | 'heightPx'> {
   readonly turn: Frame['turn'];
@@ -32,6 +35,7 @@ export interface CameraSetting extends Pick<Drawing, 'widthPx' | 'heightPx'> {
 export class Camera extends Watched {
   /** Null until the board is laid out. */
   view: BoardView | null = null;
+  private toShow: Box | null = null;
   private resting: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -62,6 +66,11 @@ export class Camera extends Watched {
         turn: setting.turn,
       };
       this.reach.set(this.reachIn(frame));
+      if (this.toShow) {
+        const zoom = Math.min(CLOSE_LOOK, 0.6 * this.framing(frame, this.toShow).zoom);
+        this.outlook = { centre: middleOfBox(this.toShow), zoom };
+        this.toShow = null;
+      }
       this.draw(
         this.outlook
           ? lookingAt(frame, this.outlook)
@@ -75,16 +84,15 @@ export class Camera extends Watched {
     this.layOut(this.view);
   };
 
-  /** Centres a box of the sheet, with room around it. */
+  /** Centres a box of the sheet, with room around it, as soon as the board is laid out. */
   show(box: Box): void {
-    const zoom = this.view
-      ? Math.min(1.5, 0.6 * this.framing(this.view, box).zoom)
-      : 1;
-    this.outlook = {
-      centre: [box.x + box.width / 2, box.y + box.height / 2],
-      zoom,
-    };
+    this.toShow = box;
     this.layOut(this.view);
+  }
+
+  slideBy(slide: ScreenPoint): void {
+    this.move({ x: 0, y: 0 }, slide, 1);
+    this.settle();
   }
 
   zoomBy(magnify: number): void {
@@ -159,7 +167,7 @@ export class Camera extends Watched {
     );
     return lookingAt(
       frame,
-      { centre: [box.x + box.width / 2, box.y + box.height / 2], zoom },
+      { centre: middleOfBox(box), zoom },
       { x: frame.width / 2, y: room / 2 },
     );
   }

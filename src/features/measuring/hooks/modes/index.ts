@@ -1,0 +1,27 @@
+import Circle from 'lucide-react-native/icons/circle';
+import Square from 'lucide-react-native/icons/square';
+import type { Action, Face } from '../Face';
+import type { Tool } from '../useChoices';
+import { useCalibrating } from './useCalibrating';
+import { useCounting } from './useCounting';
+import { useSelecting } from './useSelecting';
+import { useTracing } from './useTracing';
+
+/** A way of using a tool, offered as a chip while that tool is in hand. */
+export interface Mode extends Pick<Action, 'label' | 'icon' | 'key'> {
+  useFace(): Face;
+}
+
+const figures = (kind: 'length' | 'area'): Mode[] => [
+  { label: 'Rectangle', icon: Square, key: 'r', useFace: () => useTracing({ kind, figure: 'rectangle' }) },
+  { label: 'Circle', icon: Circle, key: 'o', useFace: () => useTracing({ kind, figure: 'circle' }) },
+];
+
+/** Each tool's usual face, and its other modes. */
+export const TOOL_MODES: Record<Tool, { useFace(): Face; readonly modes: readonly Mode[] }> = {
+  select: { useFace: useSelecting, modes: [] },
+  calibrate: { useFace: useCalibrating, modes: [] },
+  length: { useFace: () => useTracing({ kind: 'length', figure: 'points' }), modes: figures('length') },
+  area: { useFace: () => useTracing({ kind: 'area', figure: 'points' }), modes: figures('area') },
+  count: { useFace: useCounting, modes: [] },
+};
