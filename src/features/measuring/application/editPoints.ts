@@ -1,7 +1,11 @@
 import type { Measurement } from '../../../shared/domain/entities';
 import { Refusal } from '../../../shared/domain/errors';
 import { edgesOf } from '../../../shared/domain/geometry/shape';
-import { removed, updated, type ChangeSet } from '../../../shared/domain/job/changes';
+import {
+  removed,
+  updated,
+  type ChangeSet,
+} from '../../../shared/domain/job/changes';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { removeMeasurements } from '../../../shared/domain/job/removals';
 import { metresPerPx } from '../../../shared/domain/quantities/measure';
@@ -22,7 +26,9 @@ export function reshape(job: JobView, edited: Measurement): ChangeSet {
     throw new Refusal(CROSSES_ITSELF);
   }
   const { points, arcs, openEdges, doorways } = edited;
-  return [updated('measurements', stored, { points, arcs, openEdges, doorways })];
+  return [
+    updated('measurements', stored, { points, arcs, openEdges, doorways }),
+  ];
 }
 
 /** Joins two runs into the first. The two ends of one run close it into a loop. */
@@ -31,14 +37,29 @@ export function connectRuns(kept: Vertex, other: Vertex): ChangeSet {
     return [updated('measurements', kept.measurement, { closed: true })];
   }
   if (kept.measurement.repeats !== other.measurement.repeats) {
-    throw new Refusal('These runs repeat a different number of times, so they cannot be connected.');
+    throw new Refusal(
+      'These runs repeat a different number of times, so they cannot be connected.',
+    );
   }
-  const openings = [...kept.measurement.openings, ...other.measurement.openings];
-  return [updated('measurements', kept.measurement, { ...joined(kept, other), openings }), removed('measurements', other.measurement)];
+  const openings = [
+    ...kept.measurement.openings,
+    ...other.measurement.openings,
+  ];
+  return [
+    updated('measurements', kept.measurement, {
+      ...joined(kept, other),
+      openings,
+    }),
+    removed('measurements', other.measurement),
+  ];
 }
 
 /** Marks an edge as having no wall, or a wall again, along with the edge of any finish that meets it there. */
-export function toggleWall(job: JobView, area: Measurement, edge: number): ChangeSet {
+export function toggleWall(
+  job: JobView,
+  area: Measurement,
+  edge: number,
+): ChangeSet {
   const isOpen = !area.openEdges.includes(edge);
   const { from, to, bend } = edgesOf(area)[edge];
   const scale = metresPerPx(job.sheet(area.sheetId ?? ''));
@@ -46,9 +67,17 @@ export function toggleWall(job: JobView, area: Measurement, edge: number): Chang
   return [
     updated('measurements', area, withEdgeOpen(area, edge, isOpen)),
     ...others
-      .filter(other => other.kind === 'area' && !other.cutsOutOf && other.id !== area.id)
+      .filter(
+        other =>
+          other.kind === 'area' && !other.cutsOutOf && other.id !== area.id,
+      )
       .flatMap(other => {
-        const marked = withStretchOpen(other, [from, to], isOpen, MEETING_GAP / scale);
+        const marked = withStretchOpen(
+          other,
+          [from, to],
+          isOpen,
+          MEETING_GAP / scale,
+        );
         return marked === other ? [] : updated('measurements', other, marked);
       }),
   ];

@@ -13,7 +13,11 @@ export function Chips({ hasIcons }: { hasIcons?: boolean }) {
   const chipsOf = useChips();
   const chipsNow = () => chipsOf(faces.getState());
   // A face is new at every move of the pointer, and its chips seldom are.
-  useFace(face => chipsOf(face).map(({ label, isOn }) => `${label} ${isOn}`).join());
+  useFace(face =>
+    chipsOf(face)
+      .map(({ label, isOn }) => `${label} ${isOn}`)
+      .join(),
+  );
   const { location, isAnyHidden, choose } = useChoices(choices => ({
     location: choices.tool === choices.kind && choices.location,
     isAnyHidden: choices.hiddenItemIds.size > 0,
@@ -22,15 +26,33 @@ export function Chips({ hasIcons }: { hasIcons?: boolean }) {
   const [isLocating, setLocating] = useState(false);
   return (
     <>
-      {location ? <Chip label={location} aria-label={`Location: ${location}`} icon={MapPin} selected onPress={() => setLocating(true)} /> : null}
-      {isAnyHidden && <Chip label="Show all items" icon={Eye} onPress={() => choose({ hiddenItemIds: new Set() })} />}
+      {location ? (
+        <Chip
+          label={location}
+          aria-label={`Location: ${location}`}
+          icon={MapPin}
+          selected
+          onPress={() => setLocating(true)}
+        />
+      ) : null}
+      {isAnyHidden && (
+        <Chip
+          label="Show all items"
+          icon={Eye}
+          onPress={() => choose({ hiddenItemIds: new Set() })}
+        />
+      )}
       {chipsNow().map(({ label, icon, isOn }) => (
         <Chip
           key={label}
           label={label}
           icon={hasIcons ? icon : undefined}
           selected={isOn}
-          onPress={() => chipsNow().find(chip => chip.label === label)?.run()}
+          onPress={() =>
+            chipsNow()
+              .find(chip => chip.label === label)
+              ?.run()
+          }
         />
       ))}
       {isLocating && <LocationDialog onClose={() => setLocating(false)} />}

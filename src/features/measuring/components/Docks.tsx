@@ -13,7 +13,11 @@ export function BottomDock() {
   return (
     <View className="border-t border-line bg-card px-3 pb-1 pt-2">
       <ActiveItem />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-3 mt-1 grow-0">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-3 mt-1 grow-0"
+      >
         <View className="h-11 flex-row gap-1.5 px-3">
           <Chips />
         </View>

@@ -10,5 +10,13 @@ interface Props {
 }
 
 export function IconSwitch({ isOn, onFlip, ...button }: Props) {
-  return <IconButton role="switch" aria-checked={isOn} onPress={onFlip} {...onSpace(onFlip)} {...button} />;
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={isOn}
+      onPress={onFlip}
+      {...onSpace(onFlip)}
+      {...button}
+    />
+  );
 }

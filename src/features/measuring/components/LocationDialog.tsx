@@ -10,17 +10,33 @@ const MOST_OFFERED = 24;
 /** Sets the location that every new measurement takes, until it is changed. */
 export function LocationDialog({ onClose }: { onClose(): void }) {
   const job = useJob(open => open);
-  const { location, choose } = useChoices(choices => ({ location: choices.location, choose: choices.set }));
+  const { location, choose } = useChoices(choices => ({
+    location: choices.location,
+    choose: choices.set,
+  }));
   const [text, setText] = useState(location ?? '');
-  const [known] = useState(() => [...new Set(job.contents.measurements.flatMap(each => each.location ?? []))].slice(-MOST_OFFERED));
+  const [known] = useState(() =>
+    [
+      ...new Set(
+        job.contents.measurements.flatMap(each => each.location ?? []),
+      ),
+    ].slice(-MOST_OFFERED),
+  );
   const take = (typed: string) => {
     choose({ location: locationNamed(job, typed.trim()) });
     onClose();
   };
   const footer = (
     <>
-      {location !== null && <Button label="No location" className="grow" onPress={() => take('')} />}
-      <Button label="Save" look="primary" className="grow" onPress={() => take(text)} />
+      {location !== null && (
+        <Button label="No location" className="grow" onPress={() => take('')} />
+      )}
+      <Button
+        label="Save"
+        look="primary"
+        className="grow"
+        onPress={() => take(text)}
+      />
     </>
   );
   return (
@@ -37,7 +53,14 @@ export function LocationDialog({ onClose }: { onClose(): void }) {
       />
       {known.length > 0 && (
         <View className="flex-row flex-wrap gap-x-2">
-          {known.map(name => <Chip key={name} label={name} selected={name === location} onPress={() => take(name)} />)}
+          {known.map(name => (
+            <Chip
+              key={name}
+              label={name}
+              selected={name === location}
+              onPress={() => take(name)}
+            />
+          ))}
         </View>
       )}
     </Dialog>

@@ -20,8 +20,18 @@ function RunningMode({ useFace }: { useFace(): Face }) {
 
 /** Runs the mode in hand and publishes its face. It stands beside the board, so a change of mode redraws no plan. */
 export function ModeHost() {
-  const { tool, mode } = useChoices(choices => ({ tool: choices.tool, mode: choices.mode }));
+  const { tool, mode } = useChoices(choices => ({
+    tool: choices.tool,
+    mode: choices.mode,
+  }));
   const isBlocked = useIsBlocked();
-  const { useFace } = TOOL_MODES[tool].modes.find(({ label }) => label === mode) ?? TOOL_MODES[tool];
-  return <RunningMode key={`${tool} ${mode} ${isBlocked}`} useFace={isBlocked ? useNeedingScale : useFace} />;
+  const { useFace } =
+    TOOL_MODES[tool].modes.find(({ label }) => label === mode) ??
+    TOOL_MODES[tool];
+  return (
+    <RunningMode
+      key={`${tool} ${mode} ${isBlocked}`}
+      useFace={isBlocked ? useNeedingScale : useFace}
+    />
+  );
 }

@@ -6,25 +6,48 @@ import { useReplaceDrawing, useUnlockPlan } from '../../sheets';
 import { useOpenSheet } from '../hooks/useOpenSheet';
 import { Floating } from './Floating';
 
-function MissingPlan({ failure, onRetry }: { failure: unknown; onRetry(): void }) {
+function MissingPlan({
+  failure,
+  onRetry,
+}: {
+  failure: unknown;
+  onRetry(): void;
+}) {
   const { sheet } = useOpenSheet();
   const replacing = useReplaceDrawing();
   const unlocking = useUnlockPlan();
   const isLocked = failure instanceof LockedPlanError;
   return (
-    <View className="absolute inset-x-3 top-3 items-center" style={touches.childrenOnly}>
+    <View
+      className="absolute inset-x-3 top-3 items-center"
+      style={touches.childrenOnly}
+    >
       <Floating role="alert" className="w-full max-w-md gap-1 p-4">
-        <Text variant="row">{isLocked ? failure.message : "This sheet's drawing couldn't be opened"}</Text>
+        <Text variant="row">
+          {isLocked
+            ? failure.message
+            : "This sheet's drawing couldn't be opened"}
+        </Text>
         <Text tone="soft">
-          {isLocked ? '' : `${sheet.fileName} is missing or damaged. `}Your measurements are safe.
+          {isLocked ? '' : `${sheet.fileName} is missing or damaged. `}Your
+          measurements are safe.
         </Text>
         <View className="mt-2 flex-row flex-wrap gap-2">
           {isLocked && failure.canUnlock ? (
-            <Button label="Enter password" className="grow" onPress={() => unlocking.start(sheet)} />
+            <Button
+              label="Enter password"
+              className="grow"
+              onPress={() => unlocking.start(sheet)}
+            />
           ) : (
             <Button label="Try again" className="grow" onPress={onRetry} />
           )}
-          <Button label="Replace drawing" look="primary" className="grow" onPress={() => replacing.start(sheet.id)} />
+          <Button
+            label="Replace drawing"
+            look="primary"
+            className="grow"
+            onPress={() => replacing.start(sheet.id)}
+          />
         </View>
       </Floating>
       {replacing.dialogs}

@@ -6,14 +6,32 @@ import { Button, IconButton, Text } from '../../../shared/ui/kit';
 import { useFace, useOpenSheet } from '../hooks/useOpenSheet';
 
 function RunningValue() {
-  const { value, hint, problem } = useFace(useShallow(face => ({ value: face.value, hint: face.hint, problem: face.problem })));
+  const { value, hint, problem } = useFace(
+    useShallow(face => ({
+      value: face.value,
+      hint: face.hint,
+      problem: face.problem,
+    })),
+  );
   const isFigure = /^\d/.test(value);
   return (
     <View className="min-w-36 flex-1">
-      <Text testID="running-value" aria-live="polite" variant={isFigure ? 'title' : 'row'} figures={isFigure} numberOfLines={isFigure ? 1 : 2} adjustsFontSizeToFit>
+      <Text
+        testID="running-value"
+        aria-live="polite"
+        variant={isFigure ? 'title' : 'row'}
+        figures={isFigure}
+        numberOfLines={isFigure ? 1 : 2}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
-      <Text variant="caption" tone={problem ? 'danger' : 'soft'} role={problem ? 'alert' : undefined} numberOfLines={2}>
+      <Text
+        variant="caption"
+        tone={problem ? 'danger' : 'soft'}
+        role={problem ? 'alert' : undefined}
+        numberOfLines={2}
+      >
         {problem || hint}
       </Text>
     </View>
@@ -33,16 +51,36 @@ function Buttons() {
   );
   return (
     <View className="flex-row gap-2">
-      {canCancel && <IconButton label="Cancel" icon={X} className="border border-line" onPress={() => faces.getState().cancel?.()} />}
+      {canCancel && (
+        <IconButton
+          label="Cancel"
+          icon={X}
+          className="border border-line"
+          onPress={() => faces.getState().cancel?.()}
+        />
+      )}
       {label && (
         <Button
           label={label}
           icon={icon}
-          look={isDestructive ? 'danger-outline' : icon && !canFinish ? 'primary' : 'outline'}
+          look={
+            isDestructive
+              ? 'danger-outline'
+              : icon && !canFinish
+                ? 'primary'
+                : 'outline'
+          }
           onPress={() => faces.getState().action?.run()}
         />
       )}
-      {canFinish && <Button label="Done" icon={Check} look="primary" onPress={() => faces.getState().done?.()} />}
+      {canFinish && (
+        <Button
+          label="Done"
+          icon={Check}
+          look="primary"
+          onPress={() => faces.getState().done?.()}
+        />
+      )}
     </View>
   );
 }

@@ -20,7 +20,13 @@ export function SheetBoard() {
   return (
     <>
       {/* A new board asks for its pictures afresh. */}
-      <Board key={`${tries} ${sheet.password}`} camera={camera} drawing={sheet} hands={() => faces.getState().hands} isAiming={isAiming}>
+      <Board
+        key={`${tries} ${sheet.password}`}
+        camera={camera}
+        drawing={sheet}
+        hands={() => faces.getState().hands}
+        isAiming={isAiming}
+      >
         {(view, isLoupe) => (
           <>
             <FinishedShapes view={view} hasLabels={hasLabels && !isLoupe} />

@@ -21,7 +21,15 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
   return (
     <Dialog title="Go to sheet" content="list" onClose={onClose}>
       {isLong && (
-        <Field label="Find a sheet" hideLabel placeholder="Find a sheet" icon={Search} className="px-4 pb-2" value={query} onChangeText={setQuery} />
+        <Field
+          label="Find a sheet"
+          hideLabel
+          placeholder="Find a sheet"
+          icon={Search}
+          className="px-4 pb-2"
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
       <FlatList
         key={wanted}
@@ -29,9 +37,27 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
-        getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
-        initialScrollIndex={wanted ? 0 : Math.max(0, Math.min(sheets.length - SEARCH_FROM, sheets.findIndex(({ id }) => id === openId) - 2))}
-        ListEmptyComponent={<Text tone="soft" className="p-6 text-center">No sheet has that in its name.</Text>}
+        getItemLayout={(_, index) => ({
+          index,
+          length: ROW_HEIGHT,
+          offset: index * ROW_HEIGHT,
+        })}
+        initialScrollIndex={
+          wanted
+            ? 0
+            : Math.max(
+                0,
+                Math.min(
+                  sheets.length - SEARCH_FROM,
+                  sheets.findIndex(({ id }) => id === openId) - 2,
+                ),
+              )
+        }
+        ListEmptyComponent={
+          <Text tone="soft" className="p-6 text-center">
+            No sheet has that in its name.
+          </Text>
+        }
         renderItem={({ item: sheet }) => (
           <Tappable
             aria-label={sheet.name}
@@ -42,7 +68,10 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
               open(sheet.id);
             }}
           >
-            <StoredPicture path={sheet.thumbnailUri} className="h-14 w-20 overflow-hidden rounded-lg border border-line" />
+            <StoredPicture
+              path={sheet.thumbnailUri}
+              className="h-14 w-20 overflow-hidden rounded-lg border border-line"
+            />
             <View className="flex-1 items-start gap-1">
               <Text variant="row" numberOfLines={1} className="max-w-full">
                 {sheet.name}

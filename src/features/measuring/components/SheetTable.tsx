@@ -6,7 +6,12 @@ import { useIsWide } from '../../../shared/ui/theme';
 import { useArrival } from '../hooks/useArrival';
 import { OpenSheetContext, useFace } from '../hooks/useOpenSheet';
 import { useSheetOnBoard } from '../hooks/useSheetOnBoard';
-import { BottomDock, FLOATING_DOCK_HEIGHT, FloatingDock, SideDock } from './Docks';
+import {
+  BottomDock,
+  FLOATING_DOCK_HEIGHT,
+  FloatingDock,
+  SideDock,
+} from './Docks';
 import { ModeHost } from './ModeHost';
 import { SheetBoard } from './SheetBoard';
 import { Toolbar } from './Toolbar';
@@ -19,10 +24,20 @@ const FOOTROOM = { wide: FLOATING_DOCK_HEIGHT, upright: 50, sideways: 0 };
 const ModePanel = () => useFace(face => face.panel);
 
 /** One sheet with the tools around it. */
-export function SheetTable({ sheet, params }: { sheet: Sheet; params: Routes['Viewer'] }) {
+export function SheetTable({
+  sheet,
+  params,
+}: {
+  sheet: Sheet;
+  params: Routes['Viewer'];
+}) {
   const { width, height } = useWindowDimensions();
   const isWide = useIsWide();
-  const layout = isWide ? 'wide' : width > Math.max(height, 560) ? 'sideways' : 'upright';
+  const layout = isWide
+    ? 'wide'
+    : width > Math.max(height, 560)
+      ? 'sideways'
+      : 'upright';
   const open = useSheetOnBoard(sheet, FOOTROOM[layout]);
   useArrival(params, open);
 
@@ -34,8 +49,14 @@ export function SheetTable({ sheet, params }: { sheet: Sheet; params: Routes['Vi
           {layout !== 'upright' && <Toolbar isRail />}
           <View className="flex-1">
             <SheetBoard />
-            <View className={`absolute inset-3 items-end gap-2 ${layout === 'upright' ? 'flex-col-reverse' : 'flex-row'}`} style={touches.childrenOnly}>
-              <View className={`items-center gap-2 ${layout === 'upright' ? 'w-full' : 'flex-1'}`} style={touches.childrenOnly}>
+            <View
+              className={`absolute inset-3 items-end gap-2 ${layout === 'upright' ? 'flex-col-reverse' : 'flex-row'}`}
+              style={touches.childrenOnly}
+            >
+              <View
+                className={`items-center gap-2 ${layout === 'upright' ? 'w-full' : 'flex-1'}`}
+                style={touches.childrenOnly}
+              >
                 <ModePanel />
                 {isWide && <FloatingDock />}
               </View>

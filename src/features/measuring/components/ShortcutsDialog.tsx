@@ -1,8 +1,17 @@
 import { View } from 'react-native';
 import { Dialog, Text } from '../../../shared/ui/kit';
 
-const SHORTCUTS: Record<string, readonly (readonly [action: string, ...keys: string[]])[]> = {
-  Tools: [['Select', 'V'], ['Calibrate', 'K'], ['Length', 'L'], ['Area', 'A'], ['Count', 'C']],
+const SHORTCUTS: Record<
+  string,
+  readonly (readonly [action: string, ...keys: string[]])[]
+> = {
+  Tools: [
+    ['Select', 'V'],
+    ['Calibrate', 'K'],
+    ['Length', 'L'],
+    ['Area', 'A'],
+    ['Count', 'C'],
+  ],
   Drawing: [
     ['Finish', 'Enter', 'Double-click'],
     ['Discard', 'Escape'],
@@ -43,7 +52,10 @@ export function ShortcutsDialog({ onClose }: { onClose(): void }) {
             <View key={action} className="flex-row items-center gap-1">
               <Text className="flex-1">{action}</Text>
               {keys.map(key => (
-                <View key={key} className="min-w-6 items-center rounded-md bg-quiet px-1.5 py-1">
+                <View
+                  key={key}
+                  className="min-w-6 items-center rounded-md bg-quiet px-1.5 py-1"
+                >
                   <Text variant="caption" weight="semibold" tone="on-quiet">
                     {key}
                   </Text>

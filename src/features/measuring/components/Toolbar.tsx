@@ -16,9 +16,18 @@ const TOOLS = [
 ] as const;
 
 export function Toolbar({ isRail }: { isRail?: boolean }) {
-  const { inHand, takeTool } = useChoices(choices => ({ inHand: choices.tool, takeTool: choices.takeTool }));
+  const { inHand, takeTool } = useChoices(choices => ({
+    inHand: choices.tool,
+    takeTool: choices.takeTool,
+  }));
   return (
-    <View role="toolbar" aria-label="Tools" className={isRail ? 'w-[76px] border-r border-line bg-card p-1.5' : 'flex-row'}>
+    <View
+      role="toolbar"
+      aria-label="Tools"
+      className={
+        isRail ? 'w-[76px] border-r border-line bg-card p-1.5' : 'flex-row'
+      }
+    >
       {TOOLS.map(([tool, label, icon]) => {
         const isOn = tool === inHand;
         const tone = isOn ? 'on-selected' : 'soft';
@@ -32,7 +41,13 @@ export function Toolbar({ isRail }: { isRail?: boolean }) {
             onPress={() => takeTool(tool)}
           >
             <Icon glyph={icon} tone={tone} size={22} />
-            <Text variant="caption" weight="medium" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="caption"
+              weight="medium"
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
               {label}
             </Text>
           </Tappable>

@@ -22,8 +22,16 @@ export function ViewControls({ isRow }: { isRow: boolean }) {
         isOn={isSnapping}
         onFlip={flipSnap}
       />
-      <IconButton label="Zoom in" icon={ZoomIn} onPress={() => camera.zoomBy(ZOOM_STEP)} />
-      <IconButton label="Zoom out" icon={ZoomOut} onPress={() => camera.zoomBy(1 / ZOOM_STEP)} />
+      <IconButton
+        label="Zoom in"
+        icon={ZoomIn}
+        onPress={() => camera.zoomBy(ZOOM_STEP)}
+      />
+      <IconButton
+        label="Zoom out"
+        icon={ZoomOut}
+        onPress={() => camera.zoomBy(1 / ZOOM_STEP)}
+      />
       <IconButton label="Fit to screen" icon={Scan} onPress={camera.fit} />
     </Floating>
   );

@@ -12,7 +12,14 @@ import { View } from 'react-native';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useSaveState } from '../../../shared/ui/hooks/useServices';
 import { UndoRedo } from '../../../shared/ui/job/ProjectTopBar';
-import { Badge, Icon, IconButton, Menu, Tappable, Text } from '../../../shared/ui/kit';
+import {
+  Badge,
+  Icon,
+  IconButton,
+  Menu,
+  Tappable,
+  Text,
+} from '../../../shared/ui/kit';
 import { useGoBack } from '../../../shared/ui/routes';
 import { useIsWide } from '../../../shared/ui/theme';
 import { SheetOptions } from '../../sheets';
@@ -42,7 +49,11 @@ function SaveMark() {
 function UndoButtons() {
   const { faces } = useOpenSheet();
   const isMidShape = useFace(face => !!face.takeBack);
-  return <UndoRedo instead={isMidShape ? () => faces.getState().takeBack?.() : undefined} />;
+  return (
+    <UndoRedo
+      instead={isMidShape ? () => faces.getState().takeBack?.() : undefined}
+    />
+  );
 }
 
 function SheetTitle({ onPress }: { onPress(): void }) {
@@ -68,7 +79,9 @@ function SheetTitle({ onPress }: { onPress(): void }) {
       </View>
       <View className="flex-row items-center gap-1 overflow-hidden">
         <ScaleBadge sheet={sheet} />
-        {sheet.repeats > 1 && <Badge label={`× ${sheet.repeats}`} look="selected" />}
+        {sheet.repeats > 1 && (
+          <Badge label={`× ${sheet.repeats}`} look="selected" />
+        )}
         {!isWide && <SaveMark />}
       </View>
     </Tappable>
@@ -81,29 +94,70 @@ export function ViewerTopBar() {
   const goBack = useGoBack();
   const { turn } = useSheetCommands();
   const [hasLabels, flipLabels] = useLabelSwitch();
-  const [open, setOpen] = useState<'sheets' | 'menu' | 'options' | 'location' | 'keys' | null>(null);
+  const [open, setOpen] = useState<
+    'sheets' | 'menu' | 'options' | 'location' | 'keys' | null
+  >(null);
   const onClose = () => setOpen(null);
   useViewerKeys(() => setOpen('keys'));
 
   const entries = [
-    { title: 'Turn sheet', detail: 'A quarter turn clockwise', icon: RotateCw, onPress: turn },
-    { title: hasLabels ? 'Hide labels' : 'Show labels', detail: 'The quantity on each shape', icon: Tag, onPress: flipLabels },
-    { title: 'Location', detail: 'The phase, floor or room of new measurements', icon: MapPin, onPress: () => setOpen('location') },
-    { title: 'Sheet options', detail: 'Rename, repeat, duplicate, replace or delete', icon: FileCog, onPress: () => setOpen('options') },
+    {
+      title: 'Turn sheet',
+      detail: 'A quarter turn clockwise',
+      icon: RotateCw,
+      onPress: turn,
+    },
+    {
+      title: hasLabels ? 'Hide labels' : 'Show labels',
+      detail: 'The quantity on each shape',
+      icon: Tag,
+      onPress: flipLabels,
+    },
+    {
+      title: 'Location',
+      detail: 'The phase, floor or room of new measurements',
+      icon: MapPin,
+      onPress: () => setOpen('location'),
+    },
+    {
+      title: 'Sheet options',
+      detail: 'Rename, repeat, duplicate, replace or delete',
+      icon: FileCog,
+      onPress: () => setOpen('options'),
+    },
   ];
   return (
     <View className="min-h-[60px] flex-row items-center border-b border-line bg-card px-1">
-      <IconButton label="Back" icon={ChevronLeft} className={isWide ? 'mx-3' : 'mx-0'} onPress={goBack} />
+      <IconButton
+        label="Back"
+        icon={ChevronLeft}
+        className={isWide ? 'mx-3' : 'mx-0'}
+        onPress={goBack}
+      />
       <View className="flex-1 flex-row">
         <SheetTitle onPress={() => setOpen('sheets')} />
       </View>
       {isWide && <SaveMark />}
       <UndoButtons />
-      {isWide && <IconButton label="Keyboard shortcuts" icon={Keyboard} onPress={() => setOpen('keys')} />}
-      <IconButton label="More" icon={Ellipsis} onPress={() => setOpen('menu')} />
+      {isWide && (
+        <IconButton
+          label="Keyboard shortcuts"
+          icon={Keyboard}
+          onPress={() => setOpen('keys')}
+        />
+      )}
+      <IconButton
+        label="More"
+        icon={Ellipsis}
+        onPress={() => setOpen('menu')}
+      />
       {open === 'sheets' && <SheetSwitcher onClose={onClose} />}
-      {open === 'menu' && <Menu title={sheet.name} entries={entries} onClose={onClose} />}
-      {open === 'options' && <SheetOptions sheetId={sheet.id} onClose={onClose} />}
+      {open === 'menu' && (
+        <Menu title={sheet.name} entries={entries} onClose={onClose} />
+      )}
+      {open === 'options' && (
+        <SheetOptions sheetId={sheet.id} onClose={onClose} />
+      )}
       {open === 'location' && <LocationDialog onClose={onClose} />}
       {open === 'keys' && <ShortcutsDialog onClose={onClose} />}
     </View>

@@ -1,7 +1,12 @@
 import RBush, { type BBox } from 'rbush';
 import type { Measurement } from '../../../shared/domain/entities';
-import { boxAround, type Box, type SheetPoint } from '../../../shared/domain/geometry/points';
+import {
+  boxAround,
+  type Box,
+  type SheetPoint,
+} from '../../../shared/domain/geometry/points';
 import { flatten } from '../../../shared/domain/geometry/shape';
+import { patchesOf, type Patch } from './patches';
 
 /** A run, an area, or one marker of a count, with the box around it. */
 export interface Indexed extends BBox {
@@ -9,18 +14,40 @@ export interface Indexed extends BBox {
   readonly marker: number | null;
 }
 
-const boundsOf = ({ x, y, width, height }: Box): BBox => ({ minX: x, minY: y, maxX: x + width, maxY: y + height });
+const boundsOf = ({ x, y, width, height }: Box): BBox => ({
+  minX: x,
+  minY: y,
+  maxX: x + width,
+  maxY: y + height,
+});
 
 function entriesOf(measurement: Measurement): Indexed[] {
   if (measurement.kind === 'count') {
-    return measurement.points.map(([x, y], marker) => ({ minX: x, minY: y, maxX: x, maxY: y, measurement, marker }));
+    return measurement.points.map(([x, y], marker) => ({
+      minX: x,
+      minY: y,
+      maxX: x,
+      maxY: y,
+      measurement,
+      marker,
+    }));
   }
   const { x, y, width, height } = boxAround(flatten(measurement));
-  return [{ minX: x, minY: y, maxX: x + width, maxY: y + height, measurement, marker: null }];
+  return [
+    {
+      minX: x,
+      minY: y,
+      maxX: x + width,
+      maxY: y + height,
+      measurement,
+      marker: null,
+    },
+  ];
 }
 
-/** Finds a sheet's shapes by place, for labels, hit tests and snapping. */
+/** Finds a sheet's shapes by place, for drawing, hit tests and snapping. */
 export class ShapeIndex {
+  patches: readonly Patch[] = [];
   private readonly tree = new RBush<Indexed>();
   private readonly entries = new Map<Measurement, Indexed[]>();
   private known: readonly Measurement[] = [];
@@ -29,14 +56,23 @@ export class ShapeIndex {
   holding(measurements: readonly Measurement[]): this {
     if (measurements !== this.known) {
       const present = new Set(measurements);
-      for (const gone of this.known.filter(measurement => !present.has(measurement))) {
+      for (const gone of this.known.filter(
+        measurement => !present.has(measurement),
+      )) {
         this.entries.get(gone)?.forEach(entry => this.tree.remove(entry));
         this.entries.delete(gone);
       }
-      const fresh = measurements.filter(measurement => !this.entries.has(measurement));
-      fresh.forEach(measurement => this.entries.set(measurement, entriesOf(measurement)));
-      this.tree.load(fresh.flatMap(measurement => this.entries.get(measurement) ?? []));
+      const fresh = measurements.filter(
+        measurement => !this.entries.has(measurement),
+      );
+      fresh.forEach(measurement =>
+        this.entries.set(measurement, entriesOf(measurement)),
+      );
+      this.tree.load(
+        fresh.flatMap(measurement => this.entries.get(measurement) ?? []),
+      );
       this.known = measurements;
+      this.patches = patchesOf(measurements, this.patches);
     }
     return this;
   }
@@ -53,5 +89,7 @@ export const boxAbout = ([x, y]: SheetPoint, reach: number): Box => ({
   height: 2 * reach,
 });
 
-export const liesWithin = ({ minX, minY, maxX, maxY }: BBox, { x, y, width, height }: Box): boolean =>
-  minX >= x && minY >= y && maxX <= x + width && maxY <= y + height;
+export const liesWithin = (
+  { minX, minY, maxX, maxY }: BBox,
+  { x, y, width, height }: Box,
+): boolean => minX >= x && minY >= y && maxX <= x + width && maxY <= y + height;

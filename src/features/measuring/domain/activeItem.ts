@@ -2,10 +2,15 @@ import type { Kind, LineItem } from '../../../shared/domain/entities';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { unitOf } from '../../../shared/domain/units/units';
 
-export const KIND_NAMES: Record<Kind, string> = { length: 'Length', area: 'Area', count: 'Count' };
+export const KIND_NAMES: Record<Kind, string> = {
+  length: 'Length',
+  area: 'Area',
+  count: 'Count',
+};
 
 /** Whether shapes can be drawn for it. A follower takes its leader's, and would count its own on top. */
-export const takesShapes = (item: LineItem): boolean => !item.isBudget && item.follows.length === 0;
+export const takesShapes = (item: LineItem): boolean =>
+  !item.isBudget && item.follows.length === 0;
 
 /** A permit or a week's hire is counted, but never on a plan. */
 function isOffPlan({ unit, steps }: LineItem): boolean {
@@ -14,7 +19,11 @@ function isOffPlan({ unit, steps }: LineItem): boolean {
 }
 
 /** The chosen item, or else the one of this kind that was last made or measured. */
-export function itemFor(job: JobView, kind: Kind, chosenId: string | undefined): LineItem | undefined {
+export function itemFor(
+  job: JobView,
+  kind: Kind,
+  chosenId: string | undefined,
+): LineItem | undefined {
   const chosen = chosenId ? job.item(chosenId) : undefined;
   if (chosen?.kind === kind) {
     return chosen;
@@ -44,6 +53,8 @@ export function freshItemName(job: JobView, kind: Kind): string {
 export function leaderToMeasure(job: JobView, item: LineItem): LineItem {
   const chain = new Set([item]);
   // A Set's loop also visits what is added during it.
-  chain.forEach(({ follows }) => chain.add(job.item(follows.at(0)?.itemId ?? '') ?? item));
+  chain.forEach(({ follows }) =>
+    chain.add(job.item(follows.at(0)?.itemId ?? '') ?? item),
+  );
   return [...chain].at(-1) ?? item;
 }

@@ -1,8 +1,22 @@
-import { PX_PER_POINT, type Sheet, type SheetScale } from '../../../shared/domain/entities';
-import { distance, type Segment, type SheetPoint } from '../../../shared/domain/geometry/points';
+import {
+  PX_PER_POINT,
+  type Sheet,
+  type SheetScale,
+} from '../../../shared/domain/entities';
+import {
+  distance,
+  type Segment,
+  type SheetPoint,
+} from '../../../shared/domain/geometry/points';
 import type { TapeLength } from '../../../shared/domain/numbers/parseLength';
 import { metresPerPx } from '../../../shared/domain/quantities/measure';
-import { amountIn, INCH, toBase, unitOf, type Amount } from '../../../shared/domain/units/units';
+import {
+  amountIn,
+  INCH,
+  toBase,
+  unitOf,
+  type Amount,
+} from '../../../shared/domain/units/units';
 
 /** In sheet pixels. */
 const SHORTEST_SPAN = 10;
@@ -23,26 +37,38 @@ export function spanWith({ points }: Span, at: SheetPoint): Span {
     return { points: [at], problem: null };
   }
   return distance(points[0], at) < SHORTEST_SPAN
-    ? { points, problem: `Too close. The points must be at least ${SHORTEST_SPAN} px apart.` }
+    ? {
+        points,
+        problem: `Too close. The points must be at least ${SHORTEST_SPAN} px apart.`,
+      }
     : { points: [points[0], at], problem: null };
 }
 
 export function scaleFrom(span: Segment, known: Amount): SheetScale {
   const scaleUnit = unitOf(known.unit).system === 'imperial' ? 'ft' : 'm';
-  return { scaleUnit, scaleUnitsPerPx: amountIn(known, scaleUnit) / distance(...span) };
+  return {
+    scaleUnit,
+    scaleUnitsPerPx: amountIn(known, scaleUnit) / distance(...span),
+  };
 }
 
 /** For a short span, the share by which one pixel would move every area. Null for one that is long enough. */
 export function riskOfSpan(span: Segment): number | null {
   const pixels = distance(...span);
-  return Math.round(pixels) < ADVISED_SPAN ? (pixels / (pixels - 1)) ** 2 - 1 : null;
+  return Math.round(pixels) < ADVISED_SPAN
+    ? (pixels / (pixels - 1)) ** 2 - 1
+    : null;
 }
 
 /** What a known dimension reads at the sheet's present scale, and the share by which that is out. */
 export function checkAgainst(sheet: SheetScale, span: Segment, known: Amount) {
   const metres = distance(...span) * metresPerPx(sheet);
   const outBy = Math.abs(metres / toBase(known) - 1);
-  return { reads: { value: metres, unit: 'm' }, outBy, agrees: outBy <= AGREEMENT };
+  return {
+    reads: { value: metres, unit: 'm' },
+    outBy,
+    agrees: outBy <= AGREEMENT,
+  };
 }
 
 /** Whether two spans are nearer to right angles than to parallel. */
@@ -56,11 +82,20 @@ const WIDEST_METRES = 1000;
 const SMALLEST_RATIO = 2500;
 
 /** How wide the sheet would be, and the likelier reading, when a known distance is hard to believe. */
-export function doubtAbout(sheet: Sheet, span: Segment, known: TapeLength): { kilometres: number; likelier: TapeLength } | null {
+export function doubtAbout(
+  sheet: Sheet,
+  span: Segment,
+  known: TapeLength,
+): { kilometres: number; likelier: TapeLength } | null {
   const scale = metresPerPx(scaleFrom(span, known));
   const metres = scale * Math.max(sheet.widthPx, sheet.heightPx);
-  const isSitePlan = sheet.sourceType === 'pdf' && (scale * 72 * PX_PER_POINT) / INCH <= SMALLEST_RATIO;
+  const isSitePlan =
+    sheet.sourceType === 'pdf' &&
+    (scale * 72 * PX_PER_POINT) / INCH <= SMALLEST_RATIO;
   return metres < WIDEST_METRES || isSitePlan
     ? null
-    : { kilometres: metres / 1000, likelier: { value: known.value, unit: 'mm' } };
+    : {
+        kilometres: metres / 1000,
+        likelier: { value: known.value, unit: 'mm' },
+      };
 }

@@ -1,6 +1,10 @@
 import { coveredArea } from '../../../shared/domain/geometry/overlap';
 import { cross, type SheetPoint } from '../../../shared/domain/geometry/points';
-import { flatten, shapeArea, type Shape } from '../../../shared/domain/geometry/shape';
+import {
+  flatten,
+  shapeArea,
+  type Shape,
+} from '../../../shared/domain/geometry/shape';
 import { pointAlong } from './nearest';
 
 export const CROSSES_ITSELF = 'An outline cannot cross itself.';

@@ -1,9 +1,18 @@
-import { distance, type SheetPoint } from '../../../shared/domain/geometry/points';
+import {
+  distance,
+  type SheetPoint,
+} from '../../../shared/domain/geometry/points';
 import { edgesOf, type Shape } from '../../../shared/domain/geometry/shape';
 import { middleOf } from '../../../shared/domain/markup/labels';
 import { closest } from './nearest';
 import { insertPoint, type Vertex } from './pointEdits';
-import { hitTest, holds, NO_SELECTION, partOf, type Selection } from './selecting';
+import {
+  hitTest,
+  holds,
+  NO_SELECTION,
+  partOf,
+  type Selection,
+} from './selecting';
 import type { Indexed } from './ShapeIndex';
 
 /** How near, in screen pixels, a pointer must be to what it picks. */
@@ -18,27 +27,42 @@ export type Grip =
   | { readonly type: 'box' };
 
 /** The middles of a selected shape's straight edges, where a drag pulls out a new point. */
-export const middleHandles = (shape: Shape, zoom: number): { edge: number; at: SheetPoint }[] =>
+export const middleHandles = (
+  shape: Shape,
+  zoom: number,
+): { edge: number; at: SheetPoint }[] =>
   edgesOf(shape).flatMap((line, edge) =>
-    !line.bend && distance(line.from, line.to) * zoom >= ROOM_FOR_HANDLE ? { edge, at: middleOf(line) } : [],
+    !line.bend && distance(line.from, line.to) * zoom >= ROOM_FOR_HANDLE
+      ? { edge, at: middleOf(line) }
+      : [],
   );
 
 /** The points joined to a vertex by straight edges. */
 export function neighboursOf({ measurement, index }: Vertex): SheetPoint[] {
   const point = measurement.points[index];
-  return edgesOf(measurement).flatMap(({ from, to, bend }) => (bend ? [] : from === point ? [to] : to === point ? [from] : []));
+  return edgesOf(measurement).flatMap(({ from, to, bend }) =>
+    bend ? [] : from === point ? [to] : to === point ? [from] : [],
+  );
 }
 
 function holding(vertex: Vertex): Grip {
   const parts = [{ id: vertex.measurement.id, marker: null }];
-  return { type: 'point', ...vertex, selection: { ...NO_SELECTION, parts, point: vertex.index } };
+  return {
+    type: 'point',
+    ...vertex,
+    selection: { ...NO_SELECTION, parts, point: vertex.index },
+  };
 }
 
 /** Null leaves the drag to move the sheet. What is not selected gives way only to a press right on one of its points. */
 export function gripAt(
   near: readonly Indexed[],
   selection: Selection,
-  { at, zoom, device }: { at: SheetPoint; zoom: number; device: keyof typeof REACH },
+  {
+    at,
+    zoom,
+    device,
+  }: { at: SheetPoint; zoom: number; device: keyof typeof REACH },
   isBoxing: boolean,
 ): Grip | null {
   const selected = near.filter(entry => holds(selection, partOf(entry)));
@@ -51,13 +75,22 @@ export function gripAt(
     if (onSelected.point !== null) {
       return holding({ measurement, index: onSelected.point });
     }
-    const middle = closest(middleHandles(measurement, zoom), handle => distance(handle.at, at), REACH[device] / zoom);
+    const middle = closest(
+      middleHandles(measurement, zoom),
+      handle => distance(handle.at, at),
+      REACH[device] / zoom,
+    );
     if (middle) {
-      return holding({ measurement: insertPoint(measurement, middle.edge, middle.at), index: middle.edge + 1 });
+      return holding({
+        measurement: insertPoint(measurement, middle.edge, middle.at),
+        index: middle.edge + 1,
+      });
     }
   }
 
-  const onOther = isBoxing ? NO_SELECTION : hitTest(near, at, REACH.mouse / zoom);
+  const onOther = isBoxing
+    ? NO_SELECTION
+    : hitTest(near, at, REACH.mouse / zoom);
   const other = near.find(entry => holds(onOther, partOf(entry)));
   if (other && onOther.point !== null) {
     return holding({ measurement: other.measurement, index: onOther.point });
@@ -66,7 +99,10 @@ export function gripAt(
     return { type: 'parts', selection: onOther };
   }
   if (onSelected.parts.length > 0) {
-    return { type: 'parts', selection: { ...NO_SELECTION, parts: selection.parts } };
+    return {
+      type: 'parts',
+      selection: { ...NO_SELECTION, parts: selection.parts },
+    };
   }
   return isBoxing ? { type: 'box' } : null;
 }

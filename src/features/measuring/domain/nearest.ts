@@ -1,4 +1,8 @@
-import { distance, type Segment, type SheetPoint } from '../../../shared/domain/geometry/points';
+import {
+  distance,
+  type Segment,
+  type SheetPoint,
+} from '../../../shared/domain/geometry/points';
 import { pointsAlong, type Edge } from '../../../shared/domain/geometry/shape';
 
 /** How far along a segment a point lies: 0 at its start and 1 at its end. */
@@ -17,11 +21,19 @@ export const nearestOn = (segment: Segment, point: SheetPoint): SheetPoint =>
 
 export function distanceToEdge(edge: Edge, point: SheetPoint): number {
   const chain = [edge.from, ...pointsAlong(edge, 2)];
-  return Math.min(...chain.slice(1).map((to, i) => distance(point, nearestOn([chain[i], to], point))));
+  return Math.min(
+    ...chain
+      .slice(1)
+      .map((to, i) => distance(point, nearestOn([chain[i], to], point))),
+  );
 }
 
 /** The candidate with the least gap, if that is within reach. Of equals, the last: it is drawn on top. */
-export function closest<T>(candidates: readonly T[], gapOf: (candidate: T) => number, reach = Infinity): T | undefined {
+export function closest<T>(
+  candidates: readonly T[],
+  gapOf: (candidate: T) => number,
+  reach = Infinity,
+): T | undefined {
   let best: T | undefined;
   let least = reach;
   for (const candidate of candidates) {

@@ -26,13 +26,20 @@ function keyOf(measurement: Measurement): string {
 }
 
 /** Areas first and markers last. A patch that no edit reached is the same object as it was `before`. */
-export function patchesOf(measurements: readonly Measurement[], before: readonly Patch[]): Patch[] {
+export function patchesOf(
+  measurements: readonly Measurement[],
+  before: readonly Patch[],
+): Patch[] {
   const holed = new Set(measurements.map(({ cutsOutOf }) => cutsOutOf));
   const outlines = new Map<string | null, Measurement>(
-    measurements.filter(({ id }) => holed.has(id)).map(outline => [outline.id, outline]),
+    measurements
+      .filter(({ id }) => holed.has(id))
+      .map(outline => [outline.id, outline]),
   );
   const groups = new Map<string, Measurement[]>();
-  for (const measurement of measurements.filter(({ points }) => points.length > 0)) {
+  for (const measurement of measurements.filter(
+    ({ points }) => points.length > 0,
+  )) {
     const key = keyOf(outlines.get(measurement.cutsOutOf) ?? measurement);
     const group = groups.get(key) ?? [];
     groups.set(key, group);
@@ -44,8 +51,34 @@ export function patchesOf(measurements: readonly Measurement[], before: readonly
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([key, group]) => {
       const old = known.get(key);
-      return old?.measurements.length === group.length && old.measurements.every((each, i) => each === group[i])
+      return old?.measurements.length === group.length &&
+        old.measurements.every((each, i) => each === group[i])
         ? old
-        : { key, measurements: group, box: boxAround(group.flatMap(each => flatten(each))) };
+        : {
+            key,
+            measurements: group,
+            box: boxAround(group.flatMap(each => flatten(each))),
+          };
     });
+}
+
+/** The patches that touch a box, by item id, in the order they are drawn. */
+export function patchesByItem(
+  patches: readonly Patch[],
+  { x, y, width, height }: Box,
+): Map<string, Patch[]> {
+  const byItem = new Map<string, Patch[]>();
+  for (const patch of patches) {
+    const { box, measurements } = patch;
+    if (
+      box.x <= x + width &&
+      box.y <= y + height &&
+      box.x + box.width >= x &&
+      box.y + box.height >= y
+    ) {
+      const { lineItemId } = measurements[0];
+      byItem.set(lineItemId, [...(byItem.get(lineItemId) ?? []), patch]);
+    }
+  }
+  return byItem;
 }

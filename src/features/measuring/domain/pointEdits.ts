@@ -1,5 +1,9 @@
 import type { Measurement } from '../../../shared/domain/entities';
-import { distance, type Segment, type SheetPoint } from '../../../shared/domain/geometry/points';
+import {
+  distance,
+  type Segment,
+  type SheetPoint,
+} from '../../../shared/domain/geometry/points';
 import { edgesOf, type Shape } from '../../../shared/domain/geometry/shape';
 import { centreOfCircle, circle } from './figures';
 import { closest, distanceToEdge, pointAlong, shareAlong } from './nearest';
@@ -9,9 +13,13 @@ const IN_WALL = 2;
 
 /** Drops the doorways that no longer lie in a wall, or they would come off the base twice. */
 export function withSoundDoorways(measurement: Measurement): Measurement {
-  const walls = edgesOf(measurement).filter((_, index) => !measurement.openEdges.includes(index));
+  const walls = edgesOf(measurement).filter(
+    (_, index) => !measurement.openEdges.includes(index),
+  );
   const doorways = measurement.doorways.filter(doorway =>
-    walls.some(wall => distanceToEdge(wall, pointAlong(doorway, 0.5)) <= IN_WALL),
+    walls.some(
+      wall => distanceToEdge(wall, pointAlong(doorway, 0.5)) <= IN_WALL,
+    ),
   );
   return { ...measurement, doorways };
 }
@@ -34,40 +42,72 @@ function carriedDoorways(before: Measurement, after: Shape): Segment[] {
 }
 
 /** A point of a circle sets its radius. */
-export function movePoint(measurement: Measurement, index: number, to: SheetPoint): Measurement {
+export function movePoint(
+  measurement: Measurement,
+  index: number,
+  to: SheetPoint,
+): Measurement {
   const centre = centreOfCircle(measurement);
   const points = measurement.points.map((point, i) =>
-    centre ? circle(centre, to).points[(i - index + 4) % 4] : i === index ? to : point,
+    centre
+      ? circle(centre, to).points[(i - index + 4) % 4]
+      : i === index
+        ? to
+        : point,
   );
-  return { ...measurement, points, doorways: carriedDoorways(measurement, { ...measurement, points }) };
+  return {
+    ...measurement,
+    points,
+    doorways: carriedDoorways(measurement, { ...measurement, points }),
+  };
 }
 
 /** Splits a straight edge at a point on it. Both halves of an edge with no wall have none. */
-export function insertPoint(measurement: Measurement, edge: number, at: SheetPoint): Measurement {
+export function insertPoint(
+  measurement: Measurement,
+  edge: number,
+  at: SheetPoint,
+): Measurement {
   const { points, arcs, openEdges } = measurement;
   const renumbered = (index: number) => (index > edge ? index + 1 : index);
   return {
     ...measurement,
     points: [...points.slice(0, edge + 1), at, ...points.slice(edge + 1)],
     arcs: arcs.map(renumbered),
-    openEdges: openEdges.flatMap(index => (index === edge ? [edge, edge + 1] : renumbered(index))),
+    openEdges: openEdges.flatMap(index =>
+      index === edge ? [edge, edge + 1] : renumbered(index),
+    ),
   };
 }
 
 /** An arc that loses one of its three points goes straight. The edge that closes the gap has no wall only if neither had. */
-export function deletePoint(measurement: Measurement, index: number): Measurement {
+export function deletePoint(
+  measurement: Measurement,
+  index: number,
+): Measurement {
   const { points, arcs, openEdges, closed } = measurement;
-  const beside = (step: number) => (closed ? (index + step + points.length) % points.length : index + step);
+  const beside = (step: number) =>
+    closed ? (index + step + points.length) % points.length : index + step;
   const renumbered = (other: number) => (other > index ? other - 1 : other);
   return withSoundDoorways({
     ...measurement,
     points: points.filter((_, i) => i !== index),
-    arcs: arcs.filter(middle => ![beside(-1), index, beside(1)].includes(middle)).map(renumbered),
-    openEdges: openEdges.filter(edge => edge !== index && (edge !== beside(-1) || openEdges.includes(index))).map(renumbered),
+    arcs: arcs
+      .filter(middle => ![beside(-1), index, beside(1)].includes(middle))
+      .map(renumbered),
+    openEdges: openEdges
+      .filter(
+        edge =>
+          edge !== index && (edge !== beside(-1) || openEdges.includes(index)),
+      )
+      .map(renumbered),
   });
 }
 
-export const withEachPoint = (measurement: Measurement, place: (point: SheetPoint) => SheetPoint): Measurement => ({
+export const withEachPoint = (
+  measurement: Measurement,
+  place: (point: SheetPoint) => SheetPoint,
+): Measurement => ({
   ...measurement,
   points: measurement.points.map(place),
   doorways: measurement.doorways.map(([from, to]) => [place(from), place(to)]),
@@ -85,26 +125,45 @@ export interface Vertex {
   readonly index: number;
 }
 
-export const isLooseEnd = ({ measurement: { kind, closed, points }, index }: Vertex): boolean =>
+export const isLooseEnd = ({
+  measurement: { kind, closed, points },
+  index,
+}: Vertex): boolean =>
   kind === 'length' && !closed && (index === 0 || index === points.length - 1);
 
 /** The ends that a run's end can be connected to: any other run's, or its own far end if that makes a loop. */
-export const looseEndsFor = (end: Vertex, near: readonly { measurement: Measurement }[]): Vertex[] =>
+export const looseEndsFor = (
+  end: Vertex,
+  near: readonly { measurement: Measurement }[],
+): Vertex[] =>
   near
-    .flatMap(({ measurement }) => [0, measurement.points.length - 1].map(index => ({ measurement, index })))
+    .flatMap(({ measurement }) =>
+      [0, measurement.points.length - 1].map(index => ({ measurement, index })),
+    )
     .filter(isLooseEnd)
-    .filter(({ measurement, index }) => measurement.id !== end.measurement.id || (index !== end.index && measurement.points.length > 2));
+    .filter(
+      ({ measurement, index }) =>
+        measurement.id !== end.measurement.id ||
+        (index !== end.index && measurement.points.length > 2),
+    );
 
-export const isStraightEdge = (shape: Shape, edge: number): boolean => !edgesOf(shape)[edge].bend;
+export const isStraightEdge = (shape: Shape, edge: number): boolean =>
+  !edgesOf(shape)[edge].bend;
 
 /** One run through both, with a new edge between the two ends unless they are the same point. */
 export function joined(one: Vertex, other: Vertex): Shape {
   const head = one.index === 0 ? backwards(one.measurement) : one.measurement;
-  const tail = other.index === 0 ? other.measurement : backwards(other.measurement);
-  const shared = Number(distance(head.points[head.points.length - 1], tail.points[0]) === 0);
+  const tail =
+    other.index === 0 ? other.measurement : backwards(other.measurement);
+  const shared = Number(
+    distance(head.points[head.points.length - 1], tail.points[0]) === 0,
+  );
   return {
     points: [...head.points, ...tail.points.slice(shared)],
-    arcs: [...head.arcs, ...tail.arcs.map(middle => middle + head.points.length - shared)],
+    arcs: [
+      ...head.arcs,
+      ...tail.arcs.map(middle => middle + head.points.length - shared),
+    ],
     closed: false,
   };
 }

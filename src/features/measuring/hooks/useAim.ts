@@ -1,4 +1,7 @@
-import { distance, type SheetPoint } from '../../../shared/domain/geometry/points';
+import {
+  distance,
+  type SheetPoint,
+} from '../../../shared/domain/geometry/points';
 import type { Hands, Pointer } from '../../../shared/ui/board';
 import { closest } from '../domain/nearest';
 import { boxAbout } from '../domain/ShapeIndex';
@@ -11,7 +14,11 @@ import { useToolState } from './useToolState';
 const SLIP = 2;
 
 /** Gives where a pointer's point would go, next to `neighbours`. It never snaps to the shape being edited. */
-export function useSnap(): (pointer: Pointer, neighbours: readonly SheetPoint[], editedId?: string) => Aim {
+export function useSnap(): (
+  pointer: Pointer,
+  neighbours: readonly SheetPoint[],
+  editedId?: string,
+) => Aim {
   const { shapesIn } = useOpenSheet();
   const [isOn] = useSnapSwitch();
   return ({ at, zoom }, neighbours, editedId) => {
@@ -19,7 +26,9 @@ export function useSnap(): (pointer: Pointer, neighbours: readonly SheetPoint[],
       closest(
         shapesIn(boxAbout(near, reach))
           .filter(({ measurement }) => measurement.id !== editedId)
-          .flatMap(({ measurement: { points }, marker }) => (marker === null ? points : [points[marker]])),
+          .flatMap(({ measurement: { points }, marker }) =>
+            marker === null ? points : [points[marker]],
+          ),
         point => distance(point, near),
         reach,
       );
@@ -33,7 +42,10 @@ export function useAim(
   place: (pointer: Pointer, isRepeat: boolean) => void,
 ): { aim: Aim | null; hands: Hands } {
   const snapped = useSnap();
-  const [shown, show, shownNow] = useToolState<{ aim: Aim; pointer: Pointer } | null>(null);
+  const [shown, show, shownNow] = useToolState<{
+    aim: Aim;
+    pointer: Pointer;
+  } | null>(null);
   return {
     aim: shown?.aim ?? null,
     hands: {
@@ -45,7 +57,9 @@ export function useAim(
       onAimEnd: () => show(null),
       onTap(pointer, isRepeat) {
         const last = shownNow();
-        const wasShown = last?.pointer.zoom === pointer.zoom && distance(last.pointer.at, pointer.at) * pointer.zoom <= SLIP;
+        const wasShown =
+          last?.pointer.zoom === pointer.zoom &&
+          distance(last.pointer.at, pointer.at) * pointer.zoom <= SLIP;
         place(wasShown ? { ...pointer, at: last.aim.at } : pointer, isRepeat);
       },
     },

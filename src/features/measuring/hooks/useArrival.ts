@@ -9,7 +9,10 @@ import { useChoicesStore } from './useChoices';
 import type { OpenSheet } from './useOpenSheet';
 
 /** Starts on the item, or centres on the measurement, that the route names. Each is used once, so a reload does not jump. */
-export function useArrival({ itemId, measurementId }: Routes['Viewer'], { camera }: OpenSheet): void {
+export function useArrival(
+  { itemId, measurementId }: Routes['Viewer'],
+  { camera }: OpenSheet,
+): void {
   const job = useJob(open => open);
   const choices = useChoicesStore();
   const routes = useRoutes();

@@ -1,7 +1,11 @@
 import { createContext, useContext } from 'react';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { Kind, LineItem, Measurement } from '../../../shared/domain/entities';
+import type {
+  Kind,
+  LineItem,
+  Measurement,
+} from '../../../shared/domain/entities';
 import { NO_SELECTION, type Selection } from '../domain/selecting';
 
 export type Tool = 'select' | 'calibrate' | Kind;
@@ -43,7 +47,13 @@ export const newChoices = (kind: Kind) =>
     set,
     takeTool(tool) {
       if (tool !== get().tool) {
-        set({ tool, mode: null, isCuttingOut: false, selection: NO_SELECTION, kind: tool === 'select' || tool === 'calibrate' ? get().kind : tool });
+        set({
+          tool,
+          mode: null,
+          isCuttingOut: false,
+          selection: NO_SELECTION,
+          kind: tool === 'select' || tool === 'calibrate' ? get().kind : tool,
+        });
       }
     },
     activate(item) {
@@ -51,7 +61,9 @@ export const newChoices = (kind: Kind) =>
       set({
         kind: item.kind,
         itemIds: { ...itemIds, [item.kind]: item.id },
-        hiddenItemIds: hidden.has(item.id) ? new Set([...hidden].filter(id => id !== item.id)) : hidden,
+        hiddenItemIds: hidden.has(item.id)
+          ? new Set([...hidden].filter(id => id !== item.id))
+          : hidden,
       });
     },
     measureFor(item) {
@@ -71,4 +83,5 @@ export function useChoicesStore(): StoreApi<Choices> {
   return store;
 }
 
-export const useChoices = <T>(select: (choices: Choices) => T): T => useStore(useChoicesStore(), useShallow(select));
+export const useChoices = <T>(select: (choices: Choices) => T): T =>
+  useStore(useChoicesStore(), useShallow(select));

@@ -24,8 +24,14 @@ export function useItemPicking(sheetId: string) {
     kind,
     activeId: item?.id,
     isJustMeasuring,
-    pick: useCallback((picked: LineItem) => measureFor(leaderToMeasure(job, picked)), [job, measureFor]),
-    edit: useCallback(({ id }: LineItem) => routes.navigate('Item', { projectId, itemId: id }), [projectId, routes]),
+    pick: useCallback(
+      (picked: LineItem) => measureFor(leaderToMeasure(job, picked)),
+      [job, measureFor],
+    ),
+    edit: useCallback(
+      ({ id }: LineItem) => routes.navigate('Item', { projectId, itemId: id }),
+      [projectId, routes],
+    ),
     addKit: () => routes.navigate('Kits', { projectId, sheetId }),
     justMeasure() {
       takeTool(isMeasuring ? kind : 'length');

@@ -8,6 +8,7 @@ import { fromBase, plainUnit } from '../../../shared/domain/units/units';
 import type { Camera } from '../../../shared/ui/board';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useNotation, useTrades } from '../../../shared/ui/hooks/useServices';
+import type { Patch } from '../domain/patches';
 import type { Indexed } from '../domain/ShapeIndex';
 import type { Face } from './Face';
 
@@ -19,6 +20,7 @@ export interface OpenSheet {
   readonly faces: StoreApi<Face>;
   /** The shapes that touch a box, less those of hidden items. */
   shapesIn(box: Box): Indexed[];
+  patchesNow(): readonly Patch[];
 }
 
 export const OpenSheetContext = createContext<OpenSheet | null>(null);
@@ -31,7 +33,8 @@ export function useOpenSheet(): OpenSheet {
   return open;
 }
 
-export const useFace = <T>(select: (face: Face) => T): T => useStore(useOpenSheet().faces, select);
+export const useFace = <T>(select: (face: Face) => T): T =>
+  useStore(useOpenSheet().faces, select);
 
 export function useLooks() {
   const items = useJob(job => job.items);
@@ -52,7 +55,8 @@ export function useReadings() {
         return notation.quantity(fromBase(size, unit), unit);
       },
       /** From sheet pixels: 12'-6". */
-      distance: (pixels: number): string => notation.distance({ value: pixels * scale, unit: 'm' }, system),
+      distance: (pixels: number): string =>
+        notation.distance({ value: pixels * scale, unit: 'm' }, system),
     }),
     [notation, scale, system],
   );

@@ -4,7 +4,12 @@ import { useDesk } from '../../../shared/ui/hooks/useJob';
 import { useRoutes } from '../../../shared/ui/routes';
 import { useOpenSheet } from './useOpenSheet';
 
-const NEXT_TURN: Record<Sheet['turn'], Sheet['turn']> = { 0: 90, 90: 180, 180: 270, 270: 0 };
+const NEXT_TURN: Record<Sheet['turn'], Sheet['turn']> = {
+  0: 90,
+  90: 180,
+  180: 270,
+  270: 0,
+};
 
 export function useSheetCommands() {
   const { sheet } = useOpenSheet();
@@ -15,8 +20,12 @@ export function useSheetCommands() {
     open,
     step(by: 1 | -1) {
       const { sheets } = desk.job;
-      open((sheets[sheets.findIndex(({ id }) => id === sheet.id) + by] ?? sheet).id);
+      open(
+        (sheets[sheets.findIndex(({ id }) => id === sheet.id) + by] ?? sheet)
+          .id,
+      );
     },
-    turn: () => desk.note([updated('sheets', sheet, { turn: NEXT_TURN[sheet.turn] })]),
+    turn: () =>
+      desk.note([updated('sheets', sheet, { turn: NEXT_TURN[sheet.turn] })]),
   };
 }

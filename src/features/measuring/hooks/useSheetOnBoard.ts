@@ -14,16 +14,26 @@ export function useSheetOnBoard(sheet: Sheet, footroom: number): OpenSheet {
   const { id, turn } = sheet;
   const desk = useDesk();
   const job = useJob(open => open);
-  const camera = useCamera(sheet, { turn, footroom, lastView: job.sheet(id)?.lastView });
+  const camera = useCamera(sheet, {
+    turn,
+    footroom,
+    lastView: job.sheet(id)?.lastView,
+  });
   const [index] = useState(() => new ShapeIndex());
-  const [faces] = useState(() => createStore<Face>(() => ({ value: '', hint: '' })));
+  const [faces] = useState(() =>
+    createStore<Face>(() => ({ value: '', hint: '' })),
+  );
   const hidden = useChoices(choices => choices.hiddenItemIds);
 
   useEffect(() => {
     desk.visit('sheet', id);
     return camera.subscribe(() => {
       const stored = job.sheet(id);
-      if (stored && desk.projectId === stored.projectId && stored.lastView !== camera.outlook) {
+      if (
+        stored &&
+        desk.projectId === stored.projectId &&
+        stored.lastView !== camera.outlook
+      ) {
         desk.note([updated('sheets', stored, { lastView: camera.outlook })]);
       }
     });
@@ -34,6 +44,7 @@ export function useSheetOnBoard(sheet: Sheet, footroom: number): OpenSheet {
       sheet,
       camera,
       faces,
+      patchesNow: () => index.holding(job.measurementsOn(id)).patches,
       shapesIn: box =>
         index
           .holding(job.measurementsOn(id))

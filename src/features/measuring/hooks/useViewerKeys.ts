@@ -9,7 +9,13 @@ import { useSnapSwitch } from './useSwitches';
 export const ZOOM_STEP = 2;
 const PAN_STEP = 80;
 
-const TOOL_KEYS: Partial<Record<string, Tool>> = { v: 'select', k: 'calibrate', l: 'length', a: 'area', c: 'count' };
+const TOOL_KEYS: Partial<Record<string, Tool>> = {
+  v: 'select',
+  k: 'calibrate',
+  l: 'length',
+  a: 'area',
+  c: 'count',
+};
 
 /** The keys that `ShortcutsDialog` lists. */
 export function useViewerKeys(showShortcuts: () => void): void {
@@ -26,7 +32,8 @@ export function useViewerKeys(showShortcuts: () => void): void {
       return () => takeTool(tool);
     }
     if (arrow) {
-      return () => camera.slideBy({ x: -arrow.x * PAN_STEP, y: -arrow.y * PAN_STEP });
+      return () =>
+        camera.slideBy({ x: -arrow.x * PAN_STEP, y: -arrow.y * PAN_STEP });
     }
     const actions: Partial<Record<string, () => void>> = {
       Enter: face.done,
@@ -55,7 +62,11 @@ export function useViewerKeys(showShortcuts: () => void): void {
       return true;
     }
     const isUndo = press.key === 'z' && !press.shift;
-    const action = press.command ? (isUndo ? takeBack : undefined) : actionFor(press.key);
+    const action = press.command
+      ? isUndo
+        ? takeBack
+        : undefined
+      : actionFor(press.key);
     action?.();
     return !!action;
   });

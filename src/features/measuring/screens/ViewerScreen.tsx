@@ -10,7 +10,9 @@ import { ItemPanel } from '../components/items/ItemPanel';
 import { SheetTable } from '../components/SheetTable';
 import { ChoicesContext, newChoices } from '../hooks/useChoices';
 
-export default function ViewerScreen({ route: { params } }: ScreenProps<'Viewer'>) {
+export default function ViewerScreen({
+  route: { params },
+}: ScreenProps<'Viewer'>) {
   const { sheetId } = params;
   const job = useJob(open => open);
   // Without its last view, which is saved after every pan and must not redraw the screen.
@@ -18,7 +20,11 @@ export default function ViewerScreen({ route: { params } }: ScreenProps<'Viewer'
     const stored = open.sheet(sheetId);
     return stored && { ...stored, lastView: null };
   });
-  const [choices] = useState(() => newChoices((job.measurementsOn(sheetId).at(-1) ?? job.items.at(0))?.kind ?? 'length'));
+  const [choices] = useState(() =>
+    newChoices(
+      (job.measurementsOn(sheetId).at(-1) ?? job.items.at(0))?.kind ?? 'length',
+    ),
+  );
   const isWide = useIsWide();
 
   if (!sheet) {
@@ -27,7 +33,11 @@ export default function ViewerScreen({ route: { params } }: ScreenProps<'Viewer'
         <TopBar title={job.project.name} width="full">
           <UndoRedo />
         </TopBar>
-        <Blank icon={FileX} title="This sheet has been deleted" message="Go back to open another." />
+        <Blank
+          icon={FileX}
+          title="This sheet has been deleted"
+          message="Go back to open another."
+        />
       </Page>
     );
   }

@@ -32,7 +32,8 @@ const { fromCorner } = StyleSheet.create({
 interface Props {
   camera: Camera;
   drawing: Drawing;
-  hands?: Hands;
+  /** A function is asked at each touch, for hands that change without the board being drawn again. */
+  hands?: Hands | (() => Hands | undefined);
   /** Shows a crosshair under a mouse. */
   isAiming?: boolean;
   /** The layers over the plan, each a `BoardLayer`. The loupe draws them again for its own view. */
@@ -74,6 +75,7 @@ function Layers({
       <Carriage camera={camera}>
         <PlanPage drawing={drawing} turn={view.turn} />
         <View
+          testID="board-layers"
           aria-hidden
           style={[fromCorner, touches.none, { transform: undone }]}
         >
@@ -94,7 +96,7 @@ function Layers({
 }
 
 /** A plan to pan, pinch and point at. It fills its parent. */
-export function Board({ hands = {}, isAiming, ...layers }: Props) {
+export function Board({ hands, isAiming, ...layers }: Props) {
   const { camera } = layers;
   const id = useId();
   const keys = useService(KEYS_AND_WHEEL);
@@ -113,7 +115,7 @@ export function Board({ hands = {}, isAiming, ...layers }: Props) {
     <GestureHandlerRootView>
       <BoardGestures
         camera={camera}
-        hands={hands}
+        hands={() => (typeof hands === 'function' ? hands() : hands) ?? {}}
         showLoupe={spot => spots.setState(spot, true)}
       >
         <View

@@ -29,7 +29,7 @@ const deviceOf = (type: PointerType): Device =>
 
 interface Props {
   camera: Camera;
-  hands: Hands;
+  hands(): Hands;
   showLoupe(spot: LoupeSpot | null): void;
   children: ReactElement;
 }
@@ -44,7 +44,7 @@ export function BoardGestures({ camera, hands, showLoupe, children }: Props) {
   });
   const [press] = useState(() => {
     const made: Press = new Press({
-      hands: () => latest.current,
+      hands: () => latest.current(),
       view: () => camera.now,
       isPanKeyHeld: () => keys.isHeld('Space'),
       pin: value => isPinned.set(value),

@@ -20,7 +20,8 @@ const MOST_ZOOM = 16;
 const CLOSE_LOOK = 1.5;
 const GUTTER = 12;
 
-const middleOfBox = ({ x, y, width, height }: Box) => [x + width / 2, y + height / 2] as const;
+const middleOfBox = ({ x, y, width, height }: Box) =>
+  [x + width / 2, y + height / 2] as const;
 
 export interface CameraSetting extends Pick<Drawing, 'widthPx' | 'heightPx'> {
   readonly turn: Frame['turn'];
@@ -67,7 +68,10 @@ export class Camera extends Watched {
       };
       this.reach.set(this.reachIn(frame));
       if (this.toShow) {
-        const zoom = Math.min(CLOSE_LOOK, 0.6 * this.framing(frame, this.toShow).zoom);
+        const zoom = Math.min(
+          CLOSE_LOOK,
+          0.6 * this.framing(frame, this.toShow).zoom,
+        );
         this.outlook = { centre: middleOfBox(this.toShow), zoom };
         this.toShow = null;
       }

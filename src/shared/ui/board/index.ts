@@ -6,4 +6,11 @@ export { useOverview } from './PlanPage';
 export type { Device, Hands, Pointer } from './Press';
 export { useCamera, useSettledView } from './useCamera';
 export { usePlanTiles } from './usePlanTiles';
-export { boxInView, matrixOf, toScreen, toSheet, type BoardView, type ScreenPoint } from './view';
+export {
+  boxInView,
+  matrixOf,
+  toScreen,
+  toSheet,
+  type BoardView,
+  type ScreenPoint,
+} from './view';

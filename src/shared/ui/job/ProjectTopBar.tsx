@@ -9,7 +9,14 @@ import { useRoutes } from '../routes';
 import { useIsWide } from '../theme';
 
 /** `compact` shows nothing until there is a history, to leave a phone's title its room. */
-export function UndoRedo({ compact }: { compact?: boolean }) {
+export function UndoRedo({
+  compact,
+  instead,
+}: {
+  compact?: boolean;
+  /** Work in hand that Undo takes back before any edit. */
+  instead?(): void;
+}) {
   const desk = useDesk();
   const [canUndo, canRedo] = useWatched(desk, () => [
     !!desk.lastStep,
@@ -20,8 +27,8 @@ export function UndoRedo({ compact }: { compact?: boolean }) {
       <IconButton
         label="Undo"
         icon={Undo2}
-        disabled={!canUndo}
-        onPress={() => desk.undo()}
+        disabled={!canUndo && !instead}
+        onPress={instead ?? (() => desk.undo())}
       />
       <IconButton
         label="Redo"

@@ -2,7 +2,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { afterClosing, Button, Dialog, Dot, Icon, Tappable, Text } from '../../../../shared/ui/kit';
+import {
+  afterClosing,
+  Button,
+  Dialog,
+  Dot,
+  Icon,
+  Tappable,
+  Text,
+} from '../../../../shared/ui/kit';
 import { useChoices } from '../../hooks/useChoices';
 import { useItemPicking } from '../../hooks/useItemPicking';
 import { useOpenSheet } from '../../hooks/useOpenSheet';
@@ -23,22 +31,54 @@ function ItemPicker({ onClose }: { onClose(): void }) {
     };
   const footer = (
     <>
-      <Button label="New item" icon={Plus} className="grow" onPress={() => setMaking(true)} />
-      <Button label="Add from cost kit" icon={PackagePlus} className="grow" onPress={closing(picking.addKit)} />
+      <Button
+        label="New item"
+        icon={Plus}
+        className="grow"
+        onPress={() => setMaking(true)}
+      />
+      <Button
+        label="Add from cost kit"
+        icon={PackagePlus}
+        className="grow"
+        onPress={closing(picking.addKit)}
+      />
     </>
   );
   return (
-    <Dialog title="Measure for" content="list" footer={footer} onClose={onClose}>
-      <JustMeasureRow isOn={picking.isJustMeasuring} onPress={closing(picking.justMeasure)} />
-      <ItemList items={picking.items} activeId={picking.activeId} whenEmpty={NO_ITEMS} onPick={closing(picking.pick)} onEdit={closing(picking.edit)} />
-      {isMaking && <NewItemDialog kind={picking.kind} onMade={closing(picking.pick)} onClose={() => setMaking(false)} />}
+    <Dialog
+      title="Measure for"
+      content="list"
+      footer={footer}
+      onClose={onClose}
+    >
+      <JustMeasureRow
+        isOn={picking.isJustMeasuring}
+        onPress={closing(picking.justMeasure)}
+      />
+      <ItemList
+        items={picking.items}
+        activeId={picking.activeId}
+        whenEmpty={NO_ITEMS}
+        onPick={closing(picking.pick)}
+        onEdit={closing(picking.edit)}
+      />
+      {isMaking && (
+        <NewItemDialog
+          kind={picking.kind}
+          onMade={closing(picking.pick)}
+          onClose={() => setMaking(false)}
+        />
+      )}
     </Dialog>
   );
 }
 
 /** Says which item the next shape goes to, and opens the picker. */
 export function ActiveItem({ isCompact }: { isCompact?: boolean }) {
-  const { item, name, colour, isJustMeasuring } = useActiveItem(useChoices(choices => choices.kind));
+  const { item, name, colour, isJustMeasuring } = useActiveItem(
+    useChoices(choices => choices.kind),
+  );
   const soFar = useSoFar(isCompact ? undefined : item?.id);
   const [isOpen, setOpen] = useState(false);
   return (
@@ -54,7 +94,11 @@ export function ActiveItem({ isCompact }: { isCompact?: boolean }) {
         </Text>
         {!isCompact && (
           <Text variant="caption" tone="soft" figures>
-            {soFar ? `${soFar} so far` : isJustMeasuring ? 'Saves nothing' : 'New'}
+            {soFar
+              ? `${soFar} so far`
+              : isJustMeasuring
+                ? 'Saves nothing'
+                : 'New'}
           </Text>
         )}
         <Icon glyph={ChevronDown} size={18} />

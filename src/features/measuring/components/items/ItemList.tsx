@@ -18,19 +18,37 @@ interface Props {
 }
 
 /** Items with their followers indented under them. */
-export function ItemList({ items, activeId, whenEmpty, onPick, onEdit }: Props) {
+export function ItemList({
+  items,
+  activeId,
+  whenEmpty,
+  onPick,
+  onEdit,
+}: Props) {
   const looks = useLooks();
   const [query, setQuery] = useState('');
   const wanted = query.trim().toLowerCase();
   const rows = useMemo(
-    () => underLeaders(items.filter(item => !item.isBudget && item.name.toLowerCase().includes(wanted))),
+    () =>
+      underLeaders(
+        items.filter(
+          item => !item.isBudget && item.name.toLowerCase().includes(wanted),
+        ),
+      ),
     [items, wanted],
   );
   return (
     <>
       {(items.length >= SEARCH_FROM || query !== '') && (
         <View className="border-b border-line px-3 py-2">
-          <Field label="Find an item" hideLabel placeholder="Find an item" icon={Search} value={query} onChangeText={setQuery} />
+          <Field
+            label="Find an item"
+            hideLabel
+            placeholder="Find an item"
+            icon={Search}
+            value={query}
+            onChangeText={setQuery}
+          />
         </View>
       )}
       <FlatList
@@ -41,7 +59,12 @@ export function ItemList({ items, activeId, whenEmpty, onPick, onEdit }: Props) 
         windowSize={3}
         renderItem={({ item: { item, depth } }) => {
           const look = looks.get(item.id);
-          return look ? <ItemRow {...{ item, depth, look, onPick, onEdit }} isActive={item.id === activeId} /> : null;
+          return look ? (
+            <ItemRow
+              {...{ item, depth, look, onPick, onEdit }}
+              isActive={item.id === activeId}
+            />
+          ) : null;
         }}
         ListEmptyComponent={
           <Text tone="soft" className="p-6 text-center">

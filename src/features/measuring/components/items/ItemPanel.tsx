@@ -10,7 +10,8 @@ import { ItemList } from './ItemList';
 import { JustMeasureRow } from './JustMeasureRow';
 import { NewItemDialog } from './NewItemDialog';
 
-export const NO_ITEMS = 'No items yet. Add a cost kit, or start measuring and name the item later.';
+export const NO_ITEMS =
+  'No items yet. Add a cost kit, or start measuring and name the item later.';
 
 /** Beside the board on a wide screen: every item with its live quantity, and the bid total. */
 export function ItemPanel({ sheetId }: { sheetId: string }) {
@@ -22,12 +23,29 @@ export function ItemPanel({ sheetId }: { sheetId: string }) {
         <Text variant="heading" role="heading" className="flex-1">
           Line items
         </Text>
-        <IconButton label="Add from cost kit" icon={PackagePlus} onPress={picking.addKit} />
-        <IconButton label="New item" icon={Plus} onPress={() => setMaking(true)} />
+        <IconButton
+          label="Add from cost kit"
+          icon={PackagePlus}
+          onPress={picking.addKit}
+        />
+        <IconButton
+          label="New item"
+          icon={Plus}
+          onPress={() => setMaking(true)}
+        />
       </View>
-      <JustMeasureRow isOn={picking.isJustMeasuring} onPress={picking.justMeasure} />
+      <JustMeasureRow
+        isOn={picking.isJustMeasuring}
+        onPress={picking.justMeasure}
+      />
       <View className="flex-1">
-        <ItemList items={picking.items} activeId={picking.activeId} whenEmpty={NO_ITEMS} onPick={picking.pick} onEdit={picking.edit} />
+        <ItemList
+          items={picking.items}
+          activeId={picking.activeId}
+          whenEmpty={NO_ITEMS}
+          onPick={picking.pick}
+          onEdit={picking.edit}
+        />
       </View>
       <View className="gap-3 border-t border-line p-4">
         <View className="flex-row items-center justify-between gap-2">
@@ -38,7 +56,13 @@ export function ItemPanel({ sheetId }: { sheetId: string }) {
         </View>
         <TradeBar />
       </View>
-      {isMaking && <NewItemDialog kind={picking.kind} onMade={picking.pick} onClose={() => setMaking(false)} />}
+      {isMaking && (
+        <NewItemDialog
+          kind={picking.kind}
+          onMade={picking.pick}
+          onClose={() => setMaking(false)}
+        />
+      )}
     </View>
   );
 }

@@ -10,7 +10,14 @@ import type { ItemLook } from '../../../../shared/domain/markup/looks';
 import { isUnpriced } from '../../../../shared/domain/quantities/Line';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import { useNotation } from '../../../../shared/ui/hooks/useServices';
-import { Dot, Icon, IconButton, onSpace, Tappable, Text } from '../../../../shared/ui/kit';
+import {
+  Dot,
+  Icon,
+  IconButton,
+  onSpace,
+  Tappable,
+  Text,
+} from '../../../../shared/ui/kit';
 import { useVisibility } from '../../hooks/useVisibility';
 import { IconSwitch } from '../IconSwitch';
 import { Swatch } from './Swatch';
@@ -23,8 +30,13 @@ function Figures({ itemId }: { itemId: string }) {
     if (!line) {
       return '';
     }
-    const cost = line.extended === null ? isUnpriced(line.item) && 'Unpriced' : notation.money(line.extended, job.project.currency);
-    return [notation.quantity(line.measured, line.item.unit), cost].filter(Boolean).join(' · ');
+    const cost =
+      line.extended === null
+        ? isUnpriced(line.item) && 'Unpriced'
+        : notation.money(line.extended, job.project.currency);
+    return [notation.quantity(line.measured, line.item.unit), cost]
+      .filter(Boolean)
+      .join(' · ');
   });
 }
 
@@ -39,45 +51,83 @@ interface Props {
   onEdit?(item: LineItem): void;
 }
 
-export const ItemRow = memo(({ item, depth, look, isActive, onPick, onEdit }: Props) => {
-  const { isShown, toggle, isolate } = useVisibility(item.id);
-  const onlyFollows = useJob(job => job.measurementsOf(item.id).length === 0) && item.follows.length > 0;
-  const pick = () => onPick(item);
-  return (
-    <View className={`flex-row items-center border-b border-line pr-1 ${isActive ? 'bg-selected' : 'bg-card'}`}>
-      <Tappable
-        role="radio"
-        aria-label={item.name}
-        aria-checked={isActive}
-        className="min-h-14 flex-1 flex-row items-center gap-2.5 py-2"
-        style={{ paddingLeft: 14 + 18 * Math.min(depth, 2) }}
-        onPress={pick}
-        {...onSpace(pick)}
+export const ItemRow = memo(
+  ({ item, depth, look, isActive, onPick, onEdit }: Props) => {
+    const { isShown, toggle, isolate } = useVisibility(item.id);
+    const onlyFollows =
+      useJob(job => job.measurementsOf(item.id).length === 0) &&
+      item.follows.length > 0;
+    const pick = () => onPick(item);
+    return (
+      <View
+        className={`flex-row items-center border-b border-line pr-1 ${isActive ? 'bg-selected' : 'bg-card'}`}
       >
-        <View className="w-5 items-center">{onlyFollows ? <Dot colour={look.colour} /> : <Swatch kind={item.kind} look={look} />}</View>
-        <View className="flex-1">
-          <Text weight="semibold" tone={isShown ? 'ink' : 'on-quiet'} numberOfLines={2}>
-            {item.name}
-          </Text>
-          <Text variant="caption" tone={isActive ? 'on-selected' : 'soft'} figures numberOfLines={1}>
-            <Figures itemId={item.id} />
-          </Text>
-        </View>
-      </Tappable>
-      {onEdit && isActive && (
-        <>
-          <IconButton label="Edit item" icon={Pencil} tone="soft" onPress={() => onEdit(item)} />
-          <IconButton label="Isolate" accessibilityHint="Hides every other item" icon={Focus} tone="soft" onPress={isolate} />
-        </>
-      )}
-      {onEdit &&
-        (onlyFollows ? (
-          <View className="w-11 items-center">
-            <Icon glyph={Link2} tone="soft" size={18} />
+        <Tappable
+          role="radio"
+          aria-label={item.name}
+          aria-checked={isActive}
+          className="min-h-14 flex-1 flex-row items-center gap-2.5 py-2"
+          style={{ paddingLeft: 14 + 18 * Math.min(depth, 2) }}
+          onPress={pick}
+          {...onSpace(pick)}
+        >
+          <View className="w-5 items-center">
+            {onlyFollows ? (
+              <Dot colour={look.colour} />
+            ) : (
+              <Swatch kind={item.kind} look={look} />
+            )}
           </View>
-        ) : (
-          <IconSwitch label={`Show ${item.name}`} icon={isShown ? Eye : EyeOff} tone="soft" isOn={isShown} onFlip={toggle} />
-        ))}
-    </View>
-  );
-});
+          <View className="flex-1">
+            <Text
+              weight="semibold"
+              tone={isShown ? 'ink' : 'on-quiet'}
+              numberOfLines={2}
+            >
+              {item.name}
+            </Text>
+            <Text
+              variant="caption"
+              tone={isActive ? 'on-selected' : 'soft'}
+              figures
+              numberOfLines={1}
+            >
+              <Figures itemId={item.id} />
+            </Text>
+          </View>
+        </Tappable>
+        {onEdit && isActive && (
+          <>
+            <IconButton
+              label="Edit item"
+              icon={Pencil}
+              tone="soft"
+              onPress={() => onEdit(item)}
+            />
+            <IconButton
+              label="Isolate"
+              accessibilityHint="Hides every other item"
+              icon={Focus}
+              tone="soft"
+              onPress={isolate}
+            />
+          </>
+        )}
+        {onEdit &&
+          (onlyFollows ? (
+            <View className="w-11 items-center">
+              <Icon glyph={Link2} tone="soft" size={18} />
+            </View>
+          ) : (
+            <IconSwitch
+              label={`Show ${item.name}`}
+              icon={isShown ? Eye : EyeOff}
+              tone="soft"
+              isOn={isShown}
+              onFlip={toggle}
+            />
+          ))}
+      </View>
+    );
+  },
+);

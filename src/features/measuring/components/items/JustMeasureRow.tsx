@@ -3,7 +3,13 @@ import { View } from 'react-native';
 import { Icon, Tappable, Text } from '../../../../shared/ui/kit';
 import { JUST_MEASURE } from '../../hooks/useTarget';
 
-export function JustMeasureRow({ isOn, onPress }: { isOn: boolean; onPress(): void }) {
+export function JustMeasureRow({
+  isOn,
+  onPress,
+}: {
+  isOn: boolean;
+  onPress(): void;
+}) {
   return (
     <Tappable
       aria-label={JUST_MEASURE}

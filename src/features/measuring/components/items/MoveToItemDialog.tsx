@@ -7,8 +7,18 @@ import { takesShapes } from '../../domain/activeItem';
 import { ItemList } from './ItemList';
 import { NewItemDialog } from './NewItemDialog';
 
-export function MoveToItemDialog({ kind, onPick, onClose }: { kind: Kind; onPick(item: LineItem): void; onClose(): void }) {
-  const items = useJob(job => job.items.filter(item => item.kind === kind && takesShapes(item)));
+export function MoveToItemDialog({
+  kind,
+  onPick,
+  onClose,
+}: {
+  kind: Kind;
+  onPick(item: LineItem): void;
+  onClose(): void;
+}) {
+  const items = useJob(job =>
+    job.items.filter(item => item.kind === kind && takesShapes(item)),
+  );
   const [isMaking, setMaking] = useState(false);
   const pick = (item: LineItem) => {
     onClose();
@@ -19,10 +29,28 @@ export function MoveToItemDialog({ kind, onPick, onClose }: { kind: Kind; onPick
       title="Move to item"
       content="list"
       onClose={onClose}
-      footer={<Button label="New item" icon={Plus} className="grow" onPress={() => setMaking(true)} />}
+      footer={
+        <Button
+          label="New item"
+          icon={Plus}
+          className="grow"
+          onPress={() => setMaking(true)}
+        />
+      }
     >
-      <ItemList items={items} whenEmpty={`No other item is measured by ${kind}.`} onPick={pick} />
-      {isMaking && <NewItemDialog kind={kind} isKindFixed onMade={pick} onClose={() => setMaking(false)} />}
+      <ItemList
+        items={items}
+        whenEmpty={`No other item is measured by ${kind}.`}
+        onPick={pick}
+      />
+      {isMaking && (
+        <NewItemDialog
+          kind={kind}
+          isKindFixed
+          onMade={pick}
+          onClose={() => setMaking(false)}
+        />
+      )}
     </Dialog>
   );
 }

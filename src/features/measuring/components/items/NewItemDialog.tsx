@@ -1,14 +1,33 @@
 import { useState } from 'react';
-import { GENERAL_TRADE, newLineItem, type Kind, type LineItem } from '../../../../shared/domain/entities';
+import {
+  GENERAL_TRADE,
+  newLineItem,
+  type Kind,
+  type LineItem,
+} from '../../../../shared/domain/entities';
 import { added } from '../../../../shared/domain/job/changes';
 import { parseUnitCost } from '../../../../shared/domain/numbers/parseNumber';
 import { plainUnit } from '../../../../shared/domain/units/units';
 import { useEdit, useJob } from '../../../../shared/ui/hooks/useJob';
-import { useSettings, useTrades } from '../../../../shared/ui/hooks/useServices';
-import { Button, Choice, Dialog, Field, NUMBER_KEYBOARD, Segmented, useEntry } from '../../../../shared/ui/kit';
+import {
+  useSettings,
+  useTrades,
+} from '../../../../shared/ui/hooks/useServices';
+import {
+  Button,
+  Choice,
+  Dialog,
+  Field,
+  NUMBER_KEYBOARD,
+  Segmented,
+  useEntry,
+} from '../../../../shared/ui/kit';
 import { freshItemName, KIND_NAMES } from '../../domain/activeItem';
 
-const KINDS = (['length', 'area', 'count'] as const).map(value => ({ value, label: KIND_NAMES[value] }));
+const KINDS = (['length', 'area', 'count'] as const).map(value => ({
+  value,
+  label: KIND_NAMES[value],
+}));
 
 interface Props {
   kind: Kind;
@@ -17,11 +36,20 @@ interface Props {
   onClose(): void;
 }
 
-export function NewItemDialog({ kind: firstKind, isKindFixed, onMade, onClose }: Props) {
+export function NewItemDialog({
+  kind: firstKind,
+  isKindFixed,
+  onMade,
+  onClose,
+}: Props) {
   const job = useJob(open => open);
   const edit = useEdit();
   const settings = useSettings();
-  const trades = useTrades().map(({ id, name, color }) => ({ value: id, label: name, colour: color }));
+  const trades = useTrades().map(({ id, name, color }) => ({
+    value: id,
+    label: name,
+    colour: color,
+  }));
   const [name, setName] = useState('');
   const [kind, setKind] = useState(firstKind);
   const [tradeId, setTradeId] = useState(GENERAL_TRADE.id);
@@ -30,7 +58,14 @@ export function NewItemDialog({ kind: firstKind, isKindFixed, onMade, onClose }:
 
   const make = () => {
     const unitCost = cost.check();
-    const item = unitCost.ok && newLineItem(job, settings, { name: name.trim() || usualName, kind, tradeId, unitCost: unitCost.value });
+    const item =
+      unitCost.ok &&
+      newLineItem(job, settings, {
+        name: name.trim() || usualName,
+        kind,
+        tradeId,
+        unitCost: unitCost.value,
+      });
     if (item && edit('Add item', () => [added('lineItems', item)])) {
       onMade(item);
       onClose();
@@ -38,10 +73,41 @@ export function NewItemDialog({ kind: firstKind, isKindFixed, onMade, onClose }:
   };
 
   return (
-    <Dialog title="New item" onClose={onClose} footer={<Button label="Add item" look="primary" className="grow" onPress={make} />}>
-      <Field label="Name" autoFocus maxLength={200} placeholder={usualName} value={name} onChangeText={setName} onSubmitEditing={make} />
-      {!isKindFixed && <Segmented label="Measured by" options={KINDS} value={kind} onChange={setKind} />}
-      <Choice label="Trade" options={trades} value={tradeId} onChange={setTradeId} />
+    <Dialog
+      title="New item"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Add item"
+          look="primary"
+          className="grow"
+          onPress={make}
+        />
+      }
+    >
+      <Field
+        label="Name"
+        autoFocus
+        maxLength={200}
+        placeholder={usualName}
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={make}
+      />
+      {!isKindFixed && (
+        <Segmented
+          label="Measured by"
+          options={KINDS}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
+      <Choice
+        label="Trade"
+        options={trades}
+        value={tradeId}
+        onChange={setTradeId}
+      />
       <Field
         label="Unit cost"
         hint="You can price it later."

@@ -1,6 +1,14 @@
 import { Path } from 'react-native-svg';
-import { boxAround, distance as between, type SheetPoint } from '../../../../shared/domain/geometry/points';
-import { edgeLength, edgesOf, type Shape } from '../../../../shared/domain/geometry/shape';
+import {
+  boxAround,
+  distance as between,
+  type SheetPoint,
+} from '../../../../shared/domain/geometry/points';
+import {
+  edgeLength,
+  edgesOf,
+  type Shape,
+} from '../../../../shared/domain/geometry/shape';
 import { shapePath } from '../../../../shared/domain/markup/paths';
 import { toScreen, type BoardView } from '../../../../shared/ui/board';
 import type { Aim } from '../../domain/snap';
@@ -35,11 +43,25 @@ function liveSize({ shape, live, placed, distance }: Props): string {
 }
 
 /** Beside the pointer and inside the board, clear of the finger and of the loupe above it. */
-function LiveSize({ view, at, text }: { view: BoardView; at: SheetPoint; text: string }) {
+function LiveSize({
+  view,
+  at,
+  text,
+}: {
+  view: BoardView;
+  at: SheetPoint;
+  text: string;
+}) {
   const { x, y } = toScreen(view, at);
   const aside = pillSize(text).width / 2 + 14;
   const isCramped = view.width < 4 * aside;
-  return isCramped ? null : <Pill text={text} x={x + 2 * aside > view.width ? x - aside : x + aside} y={Math.max(14, y - 32)} />;
+  return isCramped ? null : (
+    <Pill
+      text={text}
+      x={x + 2 * aside > view.width ? x - aside : x + aside}
+      y={Math.max(14, y - 32)}
+    />
+  );
 }
 
 /** The shape being drawn. */
@@ -50,13 +72,30 @@ export function DraftMarks(props: Props) {
   return (
     <>
       {shape.closed && (
-        <Path d={shapePath(drawn)} fill={isFilled ? colour : 'none'} fillOpacity={0.14} stroke={colour} strokeWidth={1.5} strokeDasharray={[5, 4]} />
+        <Path
+          d={shapePath(drawn)}
+          fill={isFilled ? colour : 'none'}
+          fillOpacity={0.14}
+          stroke={colour}
+          strokeWidth={1.5}
+          strokeDasharray={[5, 4]}
+        />
       )}
-      <Path d={shapePath({ ...drawn, closed: shape.closed && !isOpenEnded })} fill="none" stroke={colour} strokeWidth={2.5} strokeLinejoin="round" />
+      <Path
+        d={shapePath({ ...drawn, closed: shape.closed && !isOpenEnded })}
+        fill="none"
+        stroke={colour}
+        strokeWidth={2.5}
+        strokeLinejoin="round"
+      />
       <Handles view={view} points={placed} colour={colour} />
-      {shape.closed && <CrossingMark view={view} outline={{ ...shape, points: placed }} />}
+      {shape.closed && (
+        <CrossingMark view={view} outline={{ ...shape, points: placed }} />
+      )}
       {aim && <AimMark view={view} aim={aim} />}
-      {aim && live && <LiveSize view={view} at={aim.at} text={liveSize(props)} />}
+      {aim && live && (
+        <LiveSize view={view} at={aim.at} text={liveSize(props)} />
+      )}
     </>
   );
 }

@@ -1,7 +1,14 @@
 import type { Measurement } from '../../../../shared/domain/entities';
-import { areaAnchor, placeLabels, runAnchor } from '../../../../shared/domain/markup/labels';
+import {
+  areaAnchor,
+  placeLabels,
+  runAnchor,
+} from '../../../../shared/domain/markup/labels';
 import { labelColour } from '../../../../shared/domain/markup/looks';
-import { isIncomplete, sizeOf } from '../../../../shared/domain/quantities/measure';
+import {
+  isIncomplete,
+  sizeOf,
+} from '../../../../shared/domain/quantities/measure';
 import { INK, toScreen, type BoardView } from '../../../../shared/ui/board';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import type { Indexed } from '../../domain/ShapeIndex';
@@ -10,7 +17,13 @@ import { Pill, pillSize } from './Pill';
 
 const LONGEST_NAME = 20;
 
-const shortened = (name: string) => ([...name].length > LONGEST_NAME ? `${[...name].slice(0, LONGEST_NAME - 1).join('').trim()}…` : name);
+const shortened = (name: string) =>
+  [...name].length > LONGEST_NAME
+    ? `${[...name]
+        .slice(0, LONGEST_NAME - 1)
+        .join('')
+        .trim()}…`
+    : name;
 
 interface Props {
   view: BoardView;
@@ -28,23 +41,57 @@ export function QuantityLabels({ view, shapes, cutOuts }: Props) {
 
   const wanted = shapes.flatMap(({ measurement, minX, minY, maxX, maxY }) => {
     const { id, kind, lineItemId, repeats } = measurement;
-    const { x, y } = toScreen(view, kind === 'area' ? areaAnchor(measurement, cutOuts.get(id)) : runAnchor(measurement));
+    const { x, y } = toScreen(
+      view,
+      kind === 'area'
+        ? areaAnchor(measurement, cutOuts.get(id))
+        : runAnchor(measurement),
+    );
     const look = looks.get(lineItemId);
     if (!look || x < 0 || y < 0 || x > view.width || y > view.height) {
       return [];
     }
     if (isIncomplete(measurement)) {
-      return { id, text: 'Incomplete', fill: INK.fault, anchor: [x, y - 20] as const, ...pillSize('Incomplete') };
+      return {
+        id,
+        text: 'Incomplete',
+        fill: INK.fault,
+        anchor: [x, y - 20] as const,
+        ...pillSize('Incomplete'),
+      };
     }
-    const value = quantity(kind, sizeOf(measurement, sheet, cutOuts.get(id))) + (repeats > 1 ? ` × ${repeats}` : '');
-    const name = measurement.name || (look.sharesColour && job.item(lineItemId)?.name);
+    const value =
+      quantity(kind, sizeOf(measurement, sheet, cutOuts.get(id))) +
+      (repeats > 1 ? ` × ${repeats}` : '');
+    const name =
+      measurement.name || (look.sharesColour && job.item(lineItemId)?.name);
     const across = view.turn % 180 === 0 ? maxX - minX : maxY - minY;
-    const room = (kind === 'area' ? across : Math.max(maxX - minX, maxY - minY)) * view.zoom;
-    const text = [name ? `${shortened(name)} · ${value}` : value, value].find(each => pillSize(each).width <= room);
-    return text ? { id, text, fill: labelColour(look.colour), anchor: [x, y] as const, ...pillSize(text) } : [];
+    const room =
+      (kind === 'area' ? across : Math.max(maxX - minX, maxY - minY)) *
+      view.zoom;
+    const text = [name ? `${shortened(name)} · ${value}` : value, value].find(
+      each => pillSize(each).width <= room,
+    );
+    return text
+      ? {
+          id,
+          text,
+          fill: labelColour(look.colour),
+          anchor: [x, y] as const,
+          ...pillSize(text),
+        }
+      : [];
   });
 
-  return placeLabels(wanted, { ...view, x: 0, y: 0 }).map(({ id, text, fill, box }) => (
-    <Pill key={id} text={text} fill={fill} x={box.x + box.width / 2} y={box.y + box.height / 2} />
-  ));
+  return placeLabels(wanted, { ...view, x: 0, y: 0 }).map(
+    ({ id, text, fill, box }) => (
+      <Pill
+        key={id}
+        text={text}
+        fill={fill}
+        x={box.x + box.width / 2}
+        y={box.y + box.height / 2}
+      />
+    ),
+  );
 }

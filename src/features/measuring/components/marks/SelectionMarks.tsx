@@ -2,7 +2,12 @@ import { Path } from 'react-native-svg';
 import type { Measurement } from '../../../../shared/domain/entities';
 import type { Box } from '../../../../shared/domain/geometry/points';
 import { edgesOf } from '../../../../shared/domain/geometry/shape';
-import { cornersOf, edgePath, markerPath, shapePath } from '../../../../shared/domain/markup/paths';
+import {
+  cornersOf,
+  edgePath,
+  markerPath,
+  shapePath,
+} from '../../../../shared/domain/markup/paths';
 import { boxInView, INK, type BoardView } from '../../../../shared/ui/board';
 import { middleHandles } from '../../domain/grips';
 import { looseEndsFor, type Vertex } from '../../domain/pointEdits';
@@ -23,36 +28,88 @@ interface Props {
   box?: Box;
 }
 
-function OneShape({ view, shape, selection: { point, edge } }: Pick<Props, 'view' | 'selection'> & { shape: Measurement }) {
-  const side = edge === null ? undefined : edgesOf(onScreen(view, shape)).at(edge);
+function OneShape({
+  view,
+  shape,
+  selection: { point, edge },
+}: Pick<Props, 'view' | 'selection'> & { shape: Measurement }) {
+  const side =
+    edge === null ? undefined : edgesOf(onScreen(view, shape)).at(edge);
   const marks = { view, colour: INK.guide };
   return (
     <>
-      {side && <Path d={edgePath(side)} fill="none" stroke={INK.guide} strokeOpacity={0.35} strokeWidth={10} />}
-      <Handles {...marks} points={middleHandles(shape, view.zoom).map(({ at }) => at)} radius={4} isSolid />
+      {side && (
+        <Path
+          d={edgePath(side)}
+          fill="none"
+          stroke={INK.guide}
+          strokeOpacity={0.35}
+          strokeWidth={10}
+        />
+      )}
+      <Handles
+        {...marks}
+        points={middleHandles(shape, view.zoom).map(({ at }) => at)}
+        radius={4}
+        isSolid
+      />
       <Handles {...marks} points={shape.points} />
-      <Handles {...marks} points={shape.points.filter((_, index) => index === point)} radius={8} isSolid />
+      <Handles
+        {...marks}
+        points={shape.points.filter((_, index) => index === point)}
+        radius={8}
+        isSolid
+      />
       {shape.kind === 'area' && <CrossingMark view={view} outline={shape} />}
     </>
   );
 }
 
-export function SelectionMarks({ view, selection, shapes, connecting, aim, box }: Props) {
+export function SelectionMarks({
+  view,
+  selection,
+  shapes,
+  connecting,
+  aim,
+  box,
+}: Props) {
   const { shapesIn } = useOpenSheet();
-  const only = selection.parts.length === 1 ? shapes.find(({ id }) => id === selection.parts[0].id) : undefined;
+  const only =
+    selection.parts.length === 1
+      ? shapes.find(({ id }) => id === selection.parts[0].id)
+      : undefined;
   const outlines = shapes.map(shape => {
     const drawn = onScreen(view, shape);
-    return shape.kind === 'count' ? drawn.points.map(at => markerPath('circle', at, 11)).join('') : shapePath(drawn);
+    return shape.kind === 'count'
+      ? drawn.points.map(at => markerPath('circle', at, 11)).join('')
+      : shapePath(drawn);
   });
-  const ends = connecting ? looseEndsFor(connecting, shapesIn(boxInView(view))) : [];
+  const ends = connecting
+    ? looseEndsFor(connecting, shapesIn(boxInView(view)))
+    : [];
   return (
     <>
-      <Path d={outlines.join('')} fill="none" stroke={INK.guide} strokeWidth={2.5} strokeLinejoin="round" />
-      {only && only.kind !== 'count' && <OneShape view={view} shape={only} selection={selection} />}
-      <Handles view={view} points={ends.map(({ measurement, index }) => measurement.points[index])} colour={INK.text} radius={7} />
+      <Path
+        d={outlines.join('')}
+        fill="none"
+        stroke={INK.guide}
+        strokeWidth={2.5}
+        strokeLinejoin="round"
+      />
+      {only && only.kind !== 'count' && (
+        <OneShape view={view} shape={only} selection={selection} />
+      )}
+      <Handles
+        view={view}
+        points={ends.map(({ measurement, index }) => measurement.points[index])}
+        colour={INK.text}
+        radius={7}
+      />
       {box && (
         <Path
-          d={shapePath(onScreen(view, { points: cornersOf(box), closed: true, arcs: [] }))}
+          d={shapePath(
+            onScreen(view, { points: cornersOf(box), closed: true, arcs: [] }),
+          )}
           fill={INK.guide}
           fillOpacity={0.08}
           stroke={INK.guide}

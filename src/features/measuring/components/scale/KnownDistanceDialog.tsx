@@ -1,15 +1,37 @@
 import { TAPE_UNITS } from '../../../../shared/domain/units/units';
-import { Button, Dialog, Field, LENGTH_KEYBOARD, Note, Segmented } from '../../../../shared/ui/kit';
-import { useKnownDistance, type KnownDistanceOptions } from '../../hooks/useKnownDistance';
+import {
+  Button,
+  Dialog,
+  Field,
+  LENGTH_KEYBOARD,
+  Note,
+  Segmented,
+} from '../../../../shared/ui/kit';
+import {
+  useKnownDistance,
+  type KnownDistanceOptions,
+} from '../../hooks/useKnownDistance';
 
 const UNITS = TAPE_UNITS.map(value => ({ value, label: value }));
 
-export function KnownDistanceDialog({ onClose, ...options }: KnownDistanceOptions & { onClose(): void }) {
-  const { field, unit, setUnit, echo, advice, effect, query, save } = useKnownDistance(options);
+export function KnownDistanceDialog({
+  onClose,
+  ...options
+}: KnownDistanceOptions & { onClose(): void }) {
+  const { field, unit, setUnit, echo, advice, effect, query, save } =
+    useKnownDistance(options);
   const isCheck = options.purpose !== 'calibrate';
-  const answers = query?.answers ?? [{ label: isCheck ? 'Check scale' : 'Save scale', run: save }];
+  const answers = query?.answers ?? [
+    { label: isCheck ? 'Check scale' : 'Save scale', run: save },
+  ];
   const footer = answers.map(({ label, run }, index) => (
-    <Button key={label} label={label} look={index === answers.length - 1 ? 'primary' : 'outline'} className="max-w-full grow" onPress={run} />
+    <Button
+      key={label}
+      label={label}
+      look={index === answers.length - 1 ? 'primary' : 'outline'}
+      className="max-w-full grow"
+      onPress={run}
+    />
   ));
   return (
     <Dialog title="How long is that?" footer={footer} onClose={onClose}>
@@ -22,9 +44,19 @@ export function KnownDistanceDialog({ onClose, ...options }: KnownDistanceOption
         {...LENGTH_KEYBOARD}
         {...field}
       />
-      <Segmented label="Unit, if you type none" options={UNITS} value={unit} onChange={setUnit} />
+      <Segmented
+        label="Unit, if you type none"
+        options={UNITS}
+        value={unit}
+        onChange={setUnit}
+      />
       {query && <Note warning message={query.message} />}
-      {effect ? <Note warning message={`This changes what is measured here: ${effect}.`} /> : null}
+      {effect ? (
+        <Note
+          warning
+          message={`This changes what is measured here: ${effect}.`}
+        />
+      ) : null}
       {advice ? <Note message={advice} /> : null}
     </Dialog>
   );

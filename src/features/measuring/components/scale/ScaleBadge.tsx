@@ -6,7 +6,10 @@ export function ScaleBadge({ sheet }: { sheet: Sheet }) {
   const hasScale = sheet.scaleUnitsPerPx !== null;
   return (
     <Badge
-      label={scaleName(sheet) + (hasScale && !sheet.scaleChecked ? ' · unchecked' : '')}
+      label={
+        scaleName(sheet) +
+        (hasScale && !sheet.scaleChecked ? ' · unchecked' : '')
+      }
       look={hasScale && sheet.scaleChecked ? 'good' : 'warning'}
     />
   );

@@ -13,15 +13,34 @@ export interface Mode extends Pick<Action, 'label' | 'icon' | 'key'> {
 }
 
 const figures = (kind: 'length' | 'area'): Mode[] => [
-  { label: 'Rectangle', icon: Square, key: 'r', useFace: () => useTracing({ kind, figure: 'rectangle' }) },
-  { label: 'Circle', icon: Circle, key: 'o', useFace: () => useTracing({ kind, figure: 'circle' }) },
+  {
+    label: 'Rectangle',
+    icon: Square,
+    key: 'r',
+    useFace: () => useTracing({ kind, figure: 'rectangle' }),
+  },
+  {
+    label: 'Circle',
+    icon: Circle,
+    key: 'o',
+    useFace: () => useTracing({ kind, figure: 'circle' }),
+  },
 ];
 
 /** Each tool's usual face, and its other modes. */
-export const TOOL_MODES: Record<Tool, { useFace(): Face; readonly modes: readonly Mode[] }> = {
+export const TOOL_MODES: Record<
+  Tool,
+  { useFace(): Face; readonly modes: readonly Mode[] }
+> = {
   select: { useFace: useSelecting, modes: [] },
   calibrate: { useFace: useCalibrating, modes: [] },
-  length: { useFace: () => useTracing({ kind: 'length', figure: 'points' }), modes: figures('length') },
-  area: { useFace: () => useTracing({ kind: 'area', figure: 'points' }), modes: figures('area') },
+  length: {
+    useFace: () => useTracing({ kind: 'length', figure: 'points' }),
+    modes: figures('length'),
+  },
+  area: {
+    useFace: () => useTracing({ kind: 'area', figure: 'points' }),
+    modes: figures('area'),
+  },
   count: { useFace: useCounting, modes: [] },
 };

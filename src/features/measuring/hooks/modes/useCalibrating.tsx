@@ -22,13 +22,20 @@ const BOTH_ENDS = 'Tap both ends of a long, known dimension';
 export function useCalibrating(): Face {
   const { sheet } = useOpenSheet();
   const { distance } = useReadings();
-  const { kind, takeTool } = useChoices(choices => ({ kind: choices.kind, takeTool: choices.takeTool }));
+  const { kind, takeTool } = useChoices(choices => ({
+    kind: choices.kind,
+    takeTool: choices.takeTool,
+  }));
   const [{ points, problem }, setSpan, spanNow] = useToolState(NO_SPAN);
   const [open, setOpen] = useState<'standard' | 'share' | null>(null);
   const [wasCalibrated, setCalibrated] = useState(false);
-  const { aim, hands } = useAim(points.slice(0, 1), ({ at }) => setSpan(spanWith(spanNow(), at)));
+  const { aim, hands } = useAim(points.slice(0, 1), ({ at }) =>
+    setSpan(spanWith(spanNow(), at)),
+  );
   const hasScale = sheet.scaleUnitsPerPx !== null;
-  const canShare = useJob(job => job.sheets.some(other => canShareScale(sheet, other))) && hasScale;
+  const canShare =
+    useJob(job => job.sheets.some(other => canShareScale(sheet, other))) &&
+    hasScale;
 
   const isUnchecked = hasScale && !sheet.scaleChecked;
   // A photo or scan may be stretched, which only a dimension the other way can show.
@@ -37,7 +44,10 @@ export function useCalibrating(): Face {
   const goOn = () => takeTool(kind);
   const next = points.length === 1 ? aim?.at : undefined;
   const [value, hint] = firstSpan
-    ? ['Check the other way', 'Photos can be stretched. Tap a second dimension, at right angles.']
+    ? [
+        'Check the other way',
+        'Photos can be stretched. Tap a second dimension, at right angles.',
+      ]
     : isUnchecked
       ? ['Check the scale', `Prints are often half size. ${BOTH_ENDS}.`]
       : [hasScale ? scaleName(sheet) : 'Set the scale', BOTH_ENDS];
@@ -51,7 +61,11 @@ export function useCalibrating(): Face {
       <DraftMarks
         view={view}
         colour={INK.guide}
-        shape={{ points: next ? [...points, next] : points, closed: false, arcs: [] }}
+        shape={{
+          points: next ? [...points, next] : points,
+          closed: false,
+          arcs: [],
+        }}
         placed={points}
         aim={points.length < 2 ? aim : null}
         live={next && hasScale ? 'points' : undefined}
@@ -59,8 +73,16 @@ export function useCalibrating(): Face {
       />
     ),
     chips: [
-      sheet.sourceType === 'pdf' && { label: 'Standard scale', icon: List, run: () => setOpen('standard') },
-      canShare && { label: 'Apply to other sheets', icon: Layers, run: () => setOpen('share') },
+      sheet.sourceType === 'pdf' && {
+        label: 'Standard scale',
+        icon: List,
+        run: () => setOpen('standard'),
+      },
+      canShare && {
+        label: 'Apply to other sheets',
+        icon: Layers,
+        run: () => setOpen('share'),
+      },
     ],
     action: isUnchecked || firstSpan ? { label: 'Skip', run: goOn } : undefined,
     ...(points.length === 1 && { cancel: clear, takeBack: clear }),
@@ -69,7 +91,13 @@ export function useCalibrating(): Face {
         {points.length === 2 && (
           <KnownDistanceDialog
             span={[points[0], points[1]]}
-            purpose={firstSpan && isAcross(firstSpan, [points[0], points[1]]) ? 'across' : isUnchecked ? 'check' : 'calibrate'}
+            purpose={
+              firstSpan && isAcross(firstSpan, [points[0], points[1]])
+                ? 'across'
+                : isUnchecked
+                  ? 'check'
+                  : 'calibrate'
+            }
             onClose={clear}
             onSaved={() => {
               clear();
@@ -81,7 +109,9 @@ export function useCalibrating(): Face {
             }}
           />
         )}
-        {open === 'standard' && <StandardScaleDialog onClose={() => setOpen(null)} />}
+        {open === 'standard' && (
+          <StandardScaleDialog onClose={() => setOpen(null)} />
+        )}
         {open === 'share' && <ShareScaleDialog onClose={() => setOpen(null)} />}
       </>
     ),

@@ -16,12 +16,19 @@ export function useCounting(): Face {
   const [tally, setTally, tallyNow] = useToolState<readonly SheetPoint[]>([]);
   const unsaved = isJustMeasuring ? tally : [];
   const saved = useJob(job =>
-    (item ? job.measurementsOf(item.id) : []).reduce((sum, { sheetId, points }) => sum + (sheetId === sheet.id ? points.length : 0), 0),
+    (item ? job.measurementsOf(item.id) : []).reduce(
+      (sum, { sheetId, points }) =>
+        sum + (sheetId === sheet.id ? points.length : 0),
+      0,
+    ),
   );
 
   return {
     value: useReadings().quantity('count', saved + unsaved.length),
-    hint: saved > 0 ? 'On this sheet · Tap the next one' : 'Tap each one to count it',
+    hint:
+      saved > 0
+        ? 'On this sheet · Tap the next one'
+        : 'Tap each one to count it',
     hands: {
       onTap({ at }) {
         if (isJustMeasuring) {
@@ -31,7 +38,9 @@ export function useCounting(): Face {
         }
       },
     },
-    overlay: view => <Handles view={view} points={unsaved} colour={colour} isSolid />,
+    overlay: view => (
+      <Handles view={view} points={unsaved} colour={colour} isSolid />
+    ),
     done: () => takeTool('select'),
     cancel: unsaved.length > 0 ? () => setTally([]) : undefined,
   };

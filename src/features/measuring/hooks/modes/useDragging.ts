@@ -1,6 +1,11 @@
 import { useRef } from 'react';
 import type { Measurement } from '../../../../shared/domain/entities';
-import { boxAround, distance, type Box, type SheetPoint } from '../../../../shared/domain/geometry/points';
+import {
+  boxAround,
+  distance,
+  type Box,
+  type SheetPoint,
+} from '../../../../shared/domain/geometry/points';
 import type { Hands, Pointer } from '../../../../shared/ui/board';
 import { useDesk, useEdit, useJob } from '../../../../shared/ui/hooks/useJob';
 import { measurementsAfter } from '../../application/addShapes';
@@ -9,7 +14,11 @@ import { reshape } from '../../application/editPoints';
 import { crossingOf } from '../../domain/crossing';
 import { gripAt, neighboursOf, REACH, type Grip } from '../../domain/grips';
 import { movePoint } from '../../domain/pointEdits';
-import { partOf, type SelectingEvent, type Selection } from '../../domain/selecting';
+import {
+  partOf,
+  type SelectingEvent,
+  type Selection,
+} from '../../domain/selecting';
 import { boxAbout, liesWithin } from '../../domain/ShapeIndex';
 import type { Aim } from '../../domain/snap';
 import { useSnap } from '../useAim';
@@ -23,7 +32,10 @@ export interface Drag {
   readonly box?: Box;
 }
 
-const shiftOf = (from: Pointer, to: Pointer): SheetPoint => [to.at[0] - from.at[0], to.at[1] - from.at[1]];
+const shiftOf = (from: Pointer, to: Pointer): SheetPoint => [
+  to.at[0] - from.at[0],
+  to.at[1] - from.at[1],
+];
 
 interface Options {
   selectionNow(): Selection;
@@ -34,7 +46,11 @@ interface Options {
 }
 
 /** Drags a point, the selected shapes or a box, with the totals following. */
-export function useDragging({ selectionNow, send, isBoxing, onTap }: Options): { drag: Drag | null; hands: Hands; letGo(): void } {
+export function useDragging({ selectionNow, send, isBoxing, onTap }: Options): {
+  drag: Drag | null;
+  hands: Hands;
+  letGo(): void;
+} {
   const desk = useDesk();
   const job = useJob(open => open);
   const edit = useEdit();
@@ -49,10 +65,18 @@ export function useDragging({ selectionNow, send, isBoxing, onTap }: Options): {
       return { shapes: [], box: boxAround([from.at, to.at]) };
     }
     if (grip.type === 'parts') {
-      return { shapes: measurementsAfter(moveParts(job, grip.selection.parts, [dx, dy])) };
+      return {
+        shapes: measurementsAfter(
+          moveParts(job, grip.selection.parts, [dx, dy]),
+        ),
+      };
     }
     const [x, y] = grip.measurement.points[grip.index];
-    const aim = snapped({ ...to, at: [x + dx, y + dy] }, neighboursOf(grip), grip.measurement.id);
+    const aim = snapped(
+      { ...to, at: [x + dx, y + dy] },
+      neighboursOf(grip),
+      grip.measurement.id,
+    );
     return { shapes: [movePoint(grip.measurement, grip.index, aim.at)], aim };
   };
   const letGo = () => {
@@ -66,7 +90,12 @@ export function useDragging({ selectionNow, send, isBoxing, onTap }: Options): {
   const hands: Hands = {
     grabs({ at, zoom, device }) {
       const near = shapesIn(boxAbout(at, REACH[device] / zoom));
-      const grip = gripAt(near, selectionNow(), { at, zoom, device }, isBoxing());
+      const grip = gripAt(
+        near,
+        selectionNow(),
+        { at, zoom, device },
+        isBoxing(),
+      );
       held.current = grip;
       return !!grip;
     },
@@ -80,9 +109,16 @@ export function useDragging({ selectionNow, send, isBoxing, onTap }: Options): {
       }
       const now = dragged(grip, from, to);
       setDrag(now);
-      desk.preview(now.aim && now.shapes[0].kind === 'area' && crossingOf(now.shapes[0]) ? [] : now.shapes);
-      const [only, ...others] = grip.type === 'parts' ? grip.selection.parts : [];
-      return only && only.marker !== null && others.length === 0 ? now.shapes[0].points[only.marker] : now.aim?.at;
+      desk.preview(
+        now.aim && now.shapes[0].kind === 'area' && crossingOf(now.shapes[0])
+          ? []
+          : now.shapes,
+      );
+      const [only, ...others] =
+        grip.type === 'parts' ? grip.selection.parts : [];
+      return only && only.marker !== null && others.length === 0
+        ? now.shapes[0].points[only.marker]
+        : now.aim?.at;
     },
     onDrop(from, to) {
       const grip = held.current;
@@ -93,11 +129,24 @@ export function useDragging({ selectionNow, send, isBoxing, onTap }: Options): {
       if (distance(from.at, to.at) * to.zoom < 1) {
         onTap(from);
       } else if (box) {
-        send({ type: 'add', parts: shapesIn(box).filter(entry => liesWithin(entry, box)).map(partOf) });
+        send({
+          type: 'add',
+          parts: shapesIn(box)
+            .filter(entry => liesWithin(entry, box))
+            .map(partOf),
+        });
       } else if (grip?.type === 'parts') {
-        edit('Move', () => moveParts(job, grip.selection.parts, shiftOf(from, to)), toast);
+        edit(
+          'Move',
+          () => moveParts(job, grip.selection.parts, shiftOf(from, to)),
+          toast,
+        );
       } else if (grip) {
-        edit('Move point', () => reshape(job, shapes[0]), toast && 'Moved a point');
+        edit(
+          'Move point',
+          () => reshape(job, shapes[0]),
+          toast && 'Moved a point',
+        );
       }
     },
     onDragCancel: letGo,

@@ -9,6 +9,10 @@ export function useNeedingScale(): Face {
   return {
     value: NEEDS_SCALE,
     hint: 'Only counts work without a scale.',
-    action: { label: 'Set scale', icon: Ruler, run: () => takeTool('calibrate') },
+    action: {
+      label: 'Set scale',
+      icon: Ruler,
+      run: () => takeTool('calibrate'),
+    },
   };
 }

@@ -7,8 +7,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
-import { KEYS_AND_WHEEL, type KeyPress } from '../../../../shared/application/ports/KeysAndWheel';
-import { distance, type SheetPoint } from '../../../../shared/domain/geometry/points';
+import {
+  KEYS_AND_WHEEL,
+  type KeyPress,
+} from '../../../../shared/application/ports/KeysAndWheel';
+import {
+  distance,
+  type SheetPoint,
+} from '../../../../shared/domain/geometry/points';
 import type { Pointer } from '../../../../shared/ui/board';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import { useService } from '../../../../shared/ui/hooks/useServices';
@@ -18,7 +24,11 @@ import { MoveToItemDialog } from '../../components/items/MoveToItemDialog';
 import { SelectionMarks } from '../../components/marks/SelectionMarks';
 import { REACH } from '../../domain/grips';
 import { closest } from '../../domain/nearest';
-import { isLooseEnd, isStraightEdge, looseEndsFor } from '../../domain/pointEdits';
+import {
+  isLooseEnd,
+  isStraightEdge,
+  looseEndsFor,
+} from '../../domain/pointEdits';
 import { hitTest, partOf } from '../../domain/selecting';
 import { boxAbout } from '../../domain/ShapeIndex';
 import { nudgeFor } from '../arrowKeys';
@@ -36,13 +46,17 @@ export function useSelecting(): Face {
   const keys = useService(KEYS_AND_WHEEL);
   const { selection, selectionNow, send } = useSelection();
   const edits = useSelectionEdits(selection, send);
-  const [step, setStep] = useState<'several' | 'connect' | 'details' | 'move' | null>(null);
+  const [step, setStep] = useState<
+    'several' | 'connect' | 'details' | 'move' | null
+  >(null);
   const hovered = useRef<SheetPoint | null>(null);
-  const toggle = (wanted: typeof step) => setStep(step === wanted ? null : wanted);
+  const toggle = (wanted: typeof step) =>
+    setStep(step === wanted ? null : wanted);
 
   const { parts, point, edge } = selection;
   const only = parts.length === 1 ? job.measurement(parts[0].id) : undefined;
-  const vertex = only && point !== null ? { measurement: only, index: point } : null;
+  const vertex =
+    only && point !== null ? { measurement: only, index: point } : null;
   const looseEnd = vertex && isLooseEnd(vertex) ? vertex : null;
   const connecting = step === 'connect' ? looseEnd : null;
   const isAdding = () => step === 'several' || keys.isHeld('Shift');
@@ -51,16 +65,29 @@ export function useSelecting(): Face {
     const reach = REACH[device] / zoom;
     const near = shapesIn(boxAbout(at, reach));
     if (!connecting) {
-      send({ type: 'tap', hit: hitTest(near, at, reach), isAdding: isAdding() });
+      send({
+        type: 'tap',
+        hit: hitTest(near, at, reach),
+        isAdding: isAdding(),
+      });
       return;
     }
-    const end = closest(looseEndsFor(connecting, near), ({ measurement, index }) => distance(measurement.points[index], at), reach);
+    const end = closest(
+      looseEndsFor(connecting, near),
+      ({ measurement, index }) => distance(measurement.points[index], at),
+      reach,
+    );
     if (end) {
       setStep(null);
       edits.connect(connecting, end);
     }
   };
-  const { drag, hands, letGo } = useDragging({ selectionNow, send, isBoxing: isAdding, onTap });
+  const { drag, hands, letGo } = useDragging({
+    selectionNow,
+    send,
+    isBoxing: isAdding,
+    onTap,
+  });
   const moving = new Map(drag?.shapes.map(shape => [shape.id, shape]));
   const shapes = copyParts(job, parts, moving);
   const readout = useSelectionReadout(selection, shapes);
@@ -70,13 +97,21 @@ export function useSelecting(): Face {
   const onKey = (press: KeyPress): boolean => {
     const nudge = camera.now && nudgeFor(press, camera.now);
     const withCommand: Record<string, false | (() => void)> = {
-      a: () => send({ type: 'only', parts: shapesIn(boxAbout([0, 0], sheet.widthPx + sheet.heightPx)).map(partOf) }),
+      a: () =>
+        send({
+          type: 'only',
+          parts: shapesIn(boxAbout([0, 0], sheet.widthPx + sheet.heightPx)).map(
+            partOf,
+          ),
+        }),
       c: isAny && edits.copy,
       x: isAny && (() => [edits.copy(), edits.removeWhole()]),
       v: () => edits.paste(hovered.current),
       d: edits.duplicate,
     };
-    const alone = nudge ? () => edits.nudge(nudge) : ['Delete', 'Backspace'].includes(press.key) && edits.remove;
+    const alone = nudge
+      ? () => edits.nudge(nudge)
+      : ['Delete', 'Backspace'].includes(press.key) && edits.remove;
     const run = press.command ? withCommand[press.key] : isAny && alone;
     // An edit in mid-drag, Undo too, would be overwritten by the drop.
     if (run && !drag) {
@@ -94,19 +129,65 @@ export function useSelecting(): Face {
       onAim: ({ at }) => (hovered.current = at),
       onAimEnd: () => (hovered.current = null),
     },
-    overlay: view => <SelectionMarks {...{ view, selection, shapes, connecting }} aim={drag?.aim} box={drag?.box} />,
+    overlay: view => (
+      <SelectionMarks
+        {...{ view, selection, shapes, connecting }}
+        aim={drag?.aim}
+        box={drag?.box}
+      />
+    ),
     chips: [
-      !!looseEnd && { label: 'Connect', icon: Link, key: 'j', isOn: !!connecting, run: () => toggle('connect') },
-      only?.kind === 'area' && !only.cutsOutOf && edge !== null && { label: 'No wall', icon: DoorOpen, isOn: only.openEdges.includes(edge), run: edits.toggleWall },
-      !!only && edge !== null && isStraightEdge(only, edge) && { label: 'Add point', icon: Plus, run: edits.addPoint },
+      !!looseEnd && {
+        label: 'Connect',
+        icon: Link,
+        key: 'j',
+        isOn: !!connecting,
+        run: () => toggle('connect'),
+      },
+      only?.kind === 'area' &&
+        !only.cutsOutOf &&
+        edge !== null && {
+          label: 'No wall',
+          icon: DoorOpen,
+          isOn: only.openEdges.includes(edge),
+          run: edits.toggleWall,
+        },
+      !!only &&
+        edge !== null &&
+        isStraightEdge(only, edge) && {
+          label: 'Add point',
+          icon: Plus,
+          run: edits.addPoint,
+        },
       isWhole && { label: 'Duplicate', icon: Copy, run: edits.duplicate },
-      !!only && !only.cutsOutOf && { label: 'Details', icon: Pencil, run: () => setStep('details') },
-      isWhole && shapes.every(({ kind }) => kind === shapes[0].kind) && { label: 'Move to item', icon: ArrowRightLeft, run: () => setStep('move') },
-      { label: 'Pick several', icon: SquareDashed, isOn: step === 'several', run: () => toggle('several') },
+      !!only &&
+        !only.cutsOutOf && {
+          label: 'Details',
+          icon: Pencil,
+          run: () => setStep('details'),
+        },
+      isWhole &&
+        shapes.every(({ kind }) => kind === shapes[0].kind) && {
+          label: 'Move to item',
+          icon: ArrowRightLeft,
+          run: () => setStep('move'),
+        },
+      {
+        label: 'Pick several',
+        icon: SquareDashed,
+        isOn: step === 'several',
+        run: () => toggle('several'),
+      },
     ],
-    ...(step === 'several' && !isAny && { hint: 'Tap each shape, or drag a box around them' }),
+    ...(step === 'several' &&
+      !isAny && { hint: 'Tap each shape, or drag a box around them' }),
     ...(isAny && {
-      action: { label: vertex ? 'Delete point' : 'Delete', icon: Trash, run: edits.remove, isDestructive: true },
+      action: {
+        label: vertex ? 'Delete point' : 'Delete',
+        icon: Trash,
+        run: edits.remove,
+        isDestructive: true,
+      },
       cancel() {
         letGo();
         setStep(null);
@@ -117,8 +198,19 @@ export function useSelecting(): Face {
     onKey,
     dialog: (
       <>
-        {step === 'details' && only && <MeasurementDetails measurementId={only.id} onClose={() => setStep(null)} />}
-        {step === 'move' && isAny && <MoveToItemDialog kind={shapes[0].kind} onPick={edits.moveTo} onClose={() => setStep(null)} />}
+        {step === 'details' && only && (
+          <MeasurementDetails
+            measurementId={only.id}
+            onClose={() => setStep(null)}
+          />
+        )}
+        {step === 'move' && isAny && (
+          <MoveToItemDialog
+            kind={shapes[0].kind}
+            onPick={edits.moveTo}
+            onClose={() => setStep(null)}
+          />
+        )}
       </>
     ),
   };
