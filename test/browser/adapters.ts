@@ -3,7 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import type { AppPorts } from '../../src/app/bootstrap/AppPorts';
 import { toRemove } from '../../src/shared/application/ports/RecordStore';
 import type { Contract } from '../contracts/Contract';
-import { everyRecord } from '../support/everyRecord';
+import { allRecords } from '../support/openDesk';
 import { test as base } from './support';
 
 export interface Adapters {
@@ -69,13 +69,8 @@ export const test = base.extend<{ adapters: Adapters }, { devServer: string }>({
 async function emptyStorage({ files, records }: AppPorts) {
   const folders = (await files.list('')).filter(name => name !== 'database');
   await Promise.all(folders.map(folder => files.remove(folder)));
-  const removals = await Promise.all(
-    [...new Set(everyRecord().map(write => write.collection))].map(
-      async collection =>
-        (await records.list(collection)).map(({ id }) =>
-          toRemove(collection, id),
-        ),
-    ),
+  const removals = (await allRecords(records)).map(({ collection, all }) =>
+    all.map(({ id }) => toRemove(collection, id)),
   );
   await records.batch(removals.flat());
 }

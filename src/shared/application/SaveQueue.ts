@@ -128,7 +128,7 @@ export class SaveQueue extends Watched {
         ...[...unsaved.values()].flatMap(record =>
           record && belongs(record) ? [record] : [],
         ),
-      ];
+      ].sort((a, b) => (a.id < b.id ? -1 : 1));
     });
   }
 
