@@ -46,7 +46,7 @@ function shapeWeight(code: string, isCaptioned: boolean): number {
 export function findSheetNumber(
   entries: readonly Entry[],
   bodySize: number,
-  frame: Box,,
+  frame: Box,
 ): Entry | null {
   let best: Entry | null = null;
   let bestScore = ENOUGH;
