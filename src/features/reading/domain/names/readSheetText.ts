@@ -8,7 +8,7 @@ import {
   type SheetSize,
 } from '../Lettering';
 import { readEntries } from './captions';
-import { findSheetNumber } from './sheetNumber';
+import { findSheetNumber, placeIn } from './sheetNumber';
 import { findSheetTitle, inTitleCase } from './sheetTitle';
 
 interface SheetText {

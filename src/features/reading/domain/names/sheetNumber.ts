@@ -10,7 +10,13 @@ const DATE = /^(?:\d\d?[-./]\w{1,3}[-./]\d{2,4}|\d{4}[-./]\d\d[-./]\d\d)$/;
 const REVISION = /^(?:rev|ver|issue)/i;
 const PAPER_SIZE = /^A[0-4]$/;
 
-const CAPTION_WEIGHT = { number: 5, page: 2.5, title: -2, rival: -5, other: -1.5 };
+const CAPTION_WEIGHT = {
+  number: 5,
+  page: 2.5,
+  title: -2,
+  rival: -5,
+  other: -1.5,
+};
 const ENOUGH = 4.5;
 
 /** Where a box's middle is, in fractions of a frame. */

@@ -18,9 +18,9 @@ export function showsText({ width, height, pixels }: GreyImage): boolean {
     const isPrinted = lightest - darkest > LEAST_CONTRAST;
     blank = isPrinted ? 0 : blank + 1;
     printed += Number(isPrinted);
-    if (blank > (printed === 0 ? 1 : 3) * size) {
+    if (blank > length / 3) {
       return false;
     }
   }
-  return blank < size && printed > length / 4;
+  return printed > length / 4;
 }
