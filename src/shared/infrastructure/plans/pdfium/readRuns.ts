@@ -65,11 +65,13 @@ function readLetters(api: Pdfium, page: number, out: number): Letter[] {
     api.FPDFText_GetCharBox(text, i, out, out + 8, out + 16, out + 24);
     const [left, right, bottom, top] = doublesAt(api, out, 4);
     api.FPDFText_GetLooseCharBox(text, i, out);
+    // Some programs give the font a negative size and turn it back with the matrix.
+    const way = api.FPDFText_GetFontSize(text, i) < 0 ? -1 : 1;
     letters.push({
       text: isHyphen ? '-' : String.fromCodePoint(code),
       ink: { x: left, y: bottom, width: right - left, height: top - bottom },
       cell: rectangleAt(api, out),
-      angle: Math.atan2(b, a),
+      angle: Math.atan2(way * b, way * a),
       followsSpace,
     });
     followsSpace = false;
