@@ -10,7 +10,8 @@ import {
   type BoardView,
 } from '../../../shared/ui/board';
 import { Dot, Note, Text } from '../../../shared/ui/kit';
-import type { Comparison, DrawingPair } from '../application/compareDrawings';
+import type { Comparison } from '../application/compareDrawings';
+import type { DrawingPair } from '../application/readPair';
 import { CHANGE_COLOURS } from '../domain/twoColours';
 import { useComparison } from '../hooks/useComparison';
 import { OUTLINE_COLOUR, Outlines, RevisionBoard } from './RevisionBoard';

@@ -44,11 +44,17 @@ export function LiningUpView({ step, measurements, turn }: Props) {
   );
   const actions = (
     <>
-      <Button label="Cancel" className="grow" onPress={step.cancel} />
+      <Button
+        label="Cancel"
+        className="grow"
+        disabled={step.isMatching}
+        onPress={step.cancel}
+      />
       {step.takeBack && (
         <Button
           label="Take back point"
           className="grow"
+          disabled={step.isMatching}
           onPress={step.takeBack}
         />
       )}
@@ -63,7 +69,7 @@ export function LiningUpView({ step, measurements, turn }: Props) {
       <Text tone={step.isTooClose ? 'danger' : 'soft'} aria-live="polite">
         {step.isTooClose
           ? 'That is too close to the first point.'
-          : 'Zoom in to place it exactly.'}
+          : 'A small miss is corrected for you.'}
       </Text>
     </RevisionLayout>
   );

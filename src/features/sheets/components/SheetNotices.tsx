@@ -1,12 +1,6 @@
 import { View } from 'react-native';
 import { counted } from '../../../shared/domain/words';
-import {
-  ActionBar,
-  Button,
-  Column,
-  Note,
-  Progress,
-} from '../../../shared/ui/kit';
+import { ActionBar, Button, Progress, Text } from '../../../shared/ui/kit';
 import { useAddenda } from '../hooks/useAddenda';
 import { useFinishing } from '../hooks/useFinishing';
 
@@ -37,20 +31,30 @@ export function AddendumOffer() {
   const { sheet, revised, more } = addendum;
   const others = more > 0 ? ` ${counted(more, 'more sheet')} to go.` : '';
   return (
-    <Column width="table" className="py-3">
-      <Note
-        warning
-        message={`${sheet.name} is already in this project. Is the one from ${revised.fileName} a revision of it?${others}`}
-      >
-        <View className="flex-row flex-wrap justify-end gap-2">
-          <Button label="Keep both" onPress={addendum.keepBoth} />
+    <ActionBar width="table">
+      <View className="flex-1 flex-row flex-wrap items-center gap-3">
+        <View className="grow-[100] shrink basis-72">
+          <Text weight="semibold" numberOfLines={2}>
+            {sheet.name} is already in this project.
+          </Text>
+          <Text tone="soft" numberOfLines={3}>
+            Is the one from {revised.fileName} its revision?{others}
+          </Text>
+        </View>
+        <View className="max-w-full grow flex-row flex-wrap gap-2">
+          <Button
+            label="Keep both"
+            className="grow"
+            onPress={addendum.keepBoth}
+          />
           <Button
             label="Replace drawing"
             look="primary"
+            className="grow"
             onPress={addendum.replace}
           />
         </View>
-      </Note>
-    </Column>
+      </View>
+    </ActionBar>
   );
 }

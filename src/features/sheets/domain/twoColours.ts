@@ -1,6 +1,6 @@
 import { bmpHeader, bmpStride } from '../../../shared/domain/bmp';
-import type { Transform } from '../../../shared/domain/geometry/points';
 import type { GreyImage } from '../../../shared/domain/page';
+import type { Overlay } from './overlay';
 
 /** Red and blue stay apart in every common kind of colour blindness. */
 export const CHANGE_COLOURS = {
@@ -34,14 +34,14 @@ const PALETTE = Array.from({ length: LEVELS * LEVELS }, (_, index) => {
 });
 
 /**
- * Lays two drawings over each other as a BMP, yielding between slices of rows. The transform takes a pixel of
- * `after` to one of `before`. `agreement` is the share of the sparser drawing's ink that the other has too.
+ * Lays two drawings over each other as a BMP, yielding between slices of rows.
+ * `agreement` is the share of the sparser drawing's ink that the other has too.
  */
-export function* inTwoColours(
-  before: GreyImage,
-  after: GreyImage,
-  [a, b, c, d, e, f]: Transform,
-): Generator<void, { bmp: Uint8Array; agreement: number }> {
+export function* inTwoColours({
+  before,
+  after,
+  toBefore: [a, b, c, d, e, f],
+}: Overlay): Generator<void, { bmp: Uint8Array; agreement: number }> {
   const { width, height, pixels } = after;
   const { width: oldWidth, height: oldHeight, pixels: oldPixels } = before;
   const header = bmpHeader(width, height, PALETTE);

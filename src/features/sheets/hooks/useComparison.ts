@@ -5,8 +5,8 @@ import { useService } from '../../../shared/ui/hooks/useServices';
 import {
   compareDrawings,
   type Comparison,
-  type DrawingPair,
 } from '../application/compareDrawings';
+import type { DrawingPair } from '../application/readPair';
 
 interface Outcome {
   readonly picture?: Comparison | null;

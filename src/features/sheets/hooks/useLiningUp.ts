@@ -1,15 +1,15 @@
 import { useState } from 'react';
+import { PLAN_SHELF } from '../../../shared/application/PlanShelf';
 import {
   distance,
   type SheetPoint,
   type Transform,
 } from '../../../shared/domain/geometry/points';
 import type { Pointer } from '../../../shared/ui/board';
-import type { DrawingPair } from '../application/compareDrawings';
-import { alignByPoints, enlargementOf, pageOnPage } from '../domain/alignment';
+import { useService } from '../../../shared/ui/hooks/useServices';
+import { lineUp } from '../application/lineUp';
+import type { DrawingPair } from '../application/readPair';
 
-/** How far a careful tap may miss, in screen pixels. */
-const MISS = { finger: 3, pen: 1.5, mouse: 1.5 };
 /** Of the page's longer side. Over less, a small miss would swing the far side of the sheet. */
 const SHORTEST_SPAN = 0.05;
 
@@ -27,6 +27,7 @@ export function useLiningUp(
   { before, after }: DrawingPair,
   onAligned: (toNew: Transform) => void,
 ) {
+  const shelf = useService(PLAN_SHELF);
   const [taps, setTaps] = useState<readonly Pointer[] | null>(null);
   const [isTooClose, setTooClose] = useState(false);
   const goTo = (next: readonly Pointer[] | null) => {
@@ -41,35 +42,30 @@ export function useLiningUp(
   const drawing = isOnOld ? before : after;
   const pins: SheetPoint[] = taps.slice(isOnOld ? 0 : 2).map(({ at }) => at);
 
+  const isMatching = taps.length === PROMPTS.length;
+
+  const finish = async (all: readonly Pointer[]) => {
+    const [a, b, c, d] = all.map(({ at }) => at);
+    const enlargement = distance(c, d) / distance(a, b);
+    const coarseness = Math.max(
+      ...all.map(({ zoom }, i) => (i < 2 ? enlargement : 1) / zoom),
+    );
+    onAligned(
+      await lineUp(shelf, { before, after }, [a, b], [c, d], coarseness),
+    );
+    goTo(null);
+  };
   const place = (tap: Pointer) => {
-    const all = [...taps, tap];
-    if (
-      pins.some(
-        pin =>
-          distance(pin, tap.at) <
-          SHORTEST_SPAN * Math.max(drawing.widthPx, drawing.heightPx),
-      )
-    ) {
+    const shortest =
+      SHORTEST_SPAN * Math.max(drawing.widthPx, drawing.heightPx);
+    if (pins.some(pin => distance(pin, tap.at) < shortest)) {
       setTooClose(true);
-    } else if (all.length < PROMPTS.length) {
+    } else if (!isMatching) {
+      const all = [...taps, tap];
       goTo(all);
-    } else {
-      const [a, b, c, d] = all.map(({ at }) => at);
-      const enlargement = distance(c, d) / distance(a, b);
-      const misses = all.map(
-        ({ device, zoom }, i) =>
-          (MISS[device] / zoom) * (i < 2 ? enlargement : 1),
-      );
-      const likelyScales = [
-        enlargementOf(pageOnPage(before, after)),
-        1,
-        0.5,
-        2,
-      ];
-      onAligned(
-        alignByPoints([a, b], [c, d], likelyScales, Math.max(...misses)),
-      );
-      goTo(null);
+      if (all.length === PROMPTS.length) {
+        finish(all);
+      }
     }
   };
 
@@ -79,8 +75,11 @@ export function useLiningUp(
       isOnOld,
       drawing,
       pins,
-      title: `Point ${taps.length + 1} of ${PROMPTS.length}`,
-      prompt: PROMPTS[taps.length],
+      isMatching,
+      title: isMatching
+        ? 'Lining up'
+        : `Point ${taps.length + 1} of ${PROMPTS.length}`,
+      prompt: PROMPTS[taps.length] ?? 'Matching the lines around your points.',
       isTooClose,
       place,
       takeBack: taps.length > 0 ? () => goTo(taps.slice(0, -1)) : undefined,

@@ -4,7 +4,7 @@ import type { Transform } from '../../../shared/domain/geometry/points';
 import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { useService } from '../../../shared/ui/hooks/useServices';
 import { useGoBack } from '../../../shared/ui/routes';
-import type { DrawingPair } from '../application/compareDrawings';
+import type { DrawingPair } from '../application/readPair';
 import { replaceDrawing } from '../application/replaceDrawing';
 import { REVISIONS, type Proposal } from '../application/Revisions';
 import { SHEET_FINISHER } from '../application/SheetFinisher';

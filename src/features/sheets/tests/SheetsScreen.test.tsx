@@ -1,0 +1,121 @@
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { outsideFile } from '../../../../test/standins/MemoryFiles';
+import {
+  aProject,
+  sheetS,
+  squareJob,
+  type SeedJob,
+} from '../../../../test/support/builders';
+import { savedWay } from '../../../../test/support/planFiles';
+import { enter, press, renderApp } from '../../../../test/support/renderApp';
+
+const openSheets = (job: SeedJob) =>
+  renderApp({ jobs: [job], at: `/projects/${job.project.id}/sheets` });
+
+test('with photos denied, the app explains and offers the document picker', async () => {
+  const { ports } = await openSheets({ project: aProject() });
+  ports.pickers.photosDenied = true;
+  ports.pickers.willPick(outsideFile('plan.pdf', savedWay('plain.pdf')));
+  await press('Import plan');
+  await press('Photo library');
+  expect(await screen.findByText('No access to your photos')).toBeOnTheScreen();
+  await press('PDF or file');
+  expect(await screen.findByText('A-101 Floor Plan')).toBeOnTheScreen();
+  expect(screen.getByTestId('sheet-tile')).toHaveTextContent(
+    /No scale.*Not measured/,
+  );
+});
+
+test('a wrong password is asked for again, and the right one is kept', async () => {
+  const app = await openSheets({ project: aProject() });
+  app.ports.pickers.willPick(
+    outsideFile('set.pdf', savedWay('needs-password.pdf')),
+  );
+  await press('Import plan');
+  await press('PDF or file');
+  await enter('Password', 'bid set');
+  await screen.findByText('That password is not right. Try again.');
+  await enter('Password', 'bidset');
+  await screen.findByText('A-101 Floor Plan');
+  expect(await app.ports.records.list('sheets')).toMatchObject([
+    { password: 'bidset' },
+  ]);
+});
+
+test('a sheet is repeated, marked as reference, renamed and deleted from its options', async () => {
+  const { desk } = await openSheets(squareJob());
+  await press('Options for Sheet S');
+  await enter('Repeats', '1.5');
+  expect(desk.job.sheets[0].repeats).toBe(1);
+  await enter('Repeats', '24');
+  await press('Reference or counts only', 'switch');
+  await press('Rename');
+  await enter('Name', 'Typical unit');
+  const tile = within(screen.getByTestId('sheet-tile'));
+  ['Typical unit', 'Repeats × 24', 'Reference', 'Measured'].forEach(words =>
+    expect(tile.getByText(words)).toBeOnTheScreen(),
+  );
+  expect(desk.job.lines[0].measured).toBeCloseTo(600, 9);
+
+  await press('Options for Typical unit');
+  await press('Delete');
+  await screen.findByText(
+    'Its 1 measurement will be deleted too, and come off the bid.',
+  );
+  await press('Delete');
+  expect(await screen.findByText('No sheets yet')).toBeOnTheScreen();
+});
+
+test('deleting 57 of 60 sheets is one confirmation and one undo step', async () => {
+  const project = aProject();
+  const sheets = Array.from({ length: 60 }, (_, i) =>
+    sheetS(project, { name: `A-${i + 1}`, sortOrder: i }),
+  );
+  const { desk } = await openSheets({ project, sheets });
+  await press('Select many');
+  await press('Select all');
+  ['A-1', 'A-2', 'A-3'].forEach(name =>
+    fireEvent.press(screen.getByLabelText(name)),
+  );
+  await press('Delete selected');
+  await screen.findByText('Delete 57 sheets?');
+  await press('Delete');
+  await waitFor(() =>
+    expect(screen.getAllByTestId('sheet-tile')).toHaveLength(3),
+  );
+  fireEvent.press(screen.getAllByLabelText('Undo')[0]);
+  expect(desk.job.sheets).toHaveLength(60);
+  expect(desk.lastStep).toBeUndefined();
+});
+
+test('Replace drawing brings a missing plan back for all of its sheets', async () => {
+  const project = aProject();
+  const sheets = [
+    sheetS(project, { widthPx: 2448, heightPx: 1584 }),
+    sheetS(project, {
+      name: 'Other',
+      pageIndex: 2,
+      widthPx: 1224,
+      heightPx: 792,
+    }),
+  ];
+  const { desk, ports } = await openSheets({ project, sheets });
+  await waitFor(() =>
+    expect(screen.getAllByText('No preview')).toHaveLength(2),
+  );
+  ports.pickers.willPick(
+    outsideFile('plan.pdf', savedWay('three-mixed-pages.pdf')),
+  );
+  await press('Options for Sheet S');
+  await press('Replace drawing');
+  await press('PDF or file');
+  await screen.findByText('plan.pdf is back');
+  await waitFor(() =>
+    expect(desk.job.sheets.filter(sheet => sheet.thumbnailUri)).toHaveLength(2),
+  );
+});

@@ -1,0 +1,7 @@
+import { describeContract } from '../contracts/describeContract';
+import { planRendererContract } from '../contracts/planRenderer';
+import { standInPorts } from './standInPorts';
+
+describeContract('the plan renderer in Node', planRendererContract, () =>
+  standInPorts(),
+);
