@@ -13,12 +13,12 @@ interface Loan {
   users: number;
 }
 
-/** Keeps the last few plan files open, so that tiles, thumbnails and reading share one parse of each. */
+/** Keeps the last few plan files open, so that tiles, reading and exports share one parse of each. */
 export class PlanShelf {
   /** Least recently used first. */
   private readonly loans = new Map<string, Loan>();
 
-  constructor(private readonly renderer: PlanRenderer) {}
+  constructor(private readonly renderer: Pick<PlanRenderer, 'open'>) {}
 
   async use<T>(
     { sourceFile, password }: Pick<Drawing, 'sourceFile' | 'password'>,

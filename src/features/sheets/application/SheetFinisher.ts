@@ -1,17 +1,16 @@
 import { DESK, type Desk } from '../../../shared/application/Desk';
-import {
-  PLAN_SHELF,
-  type PlanShelf,
-} from '../../../shared/application/PlanShelf';
+import { PlanShelf } from '../../../shared/application/PlanShelf';
 import {
   FILE_STORE,
   projectFolder,
+  PROJECTS_FOLDER,
   SCRATCH_FOLDER,
   type FileStore,
 } from '../../../shared/application/ports/FileStore';
 import {
   PLAN_RENDERER,
   type PlanDocument,
+  type PlanRenderer,
 } from '../../../shared/application/ports/PlanRenderer';
 import { recipe } from '../../../shared/application/token';
 import { Watched } from '../../../shared/application/Watched';
@@ -35,16 +34,21 @@ class SheetFinisher extends Watched {
   private readonly busy = new Set<string>();
   private readonly failed = new Set<string>();
   private readonly inView = new Set<string>();
+  /** Its own, so that going through many files never closes the one being measured. */
+  private readonly shelf: PlanShelf;
   private sheets = NO_SHEETS;
   private overviewsAwaited = 0;
 
   constructor(
     private readonly desk: Desk,
-    private readonly shelf: PlanShelf,
     private readonly files: FileStore,
-    private readonly pagesAtOnce: number,
+    private readonly renderer: PlanRenderer,
   ) {
     super();
+    this.shelf = new PlanShelf({
+      open: (uri, password) =>
+        renderer.open(uri, password, { inBackground: true }),
+    });
     desk.subscribe(() => this.openSheets() !== this.sheets && this.carryOn());
   }
 
@@ -96,7 +100,8 @@ class SheetFinisher extends Watched {
     const { unfinished } = this;
     const waiting = unfinished.filter(({ id }) => !this.busy.has(id));
     const room =
-      (this.overviewsAwaited > 0 ? 1 : this.pagesAtOnce) - this.busy.size;
+      (this.overviewsAwaited > 0 ? 1 : this.renderer.pagesAtOnce) -
+      this.busy.size;
     [
       ...new Set([
         ...waiting.filter(({ id }) => this.inView.has(id)),
@@ -107,6 +112,9 @@ class SheetFinisher extends Watched {
       .forEach(sheet => this.finish(sheet));
     if (unfinished.length === 0) {
       this.arrivals = [];
+    }
+    if (this.busy.size === 0) {
+      this.shelf.close(PROJECTS_FOLDER);
     }
     this.announce();
   }
@@ -170,8 +178,7 @@ export const SHEET_FINISHER = recipe(
   services =>
     new SheetFinisher(
       services.get(DESK),
-      services.get(PLAN_SHELF),
       services.get(FILE_STORE),
-      services.get(PLAN_RENDERER).pagesAtOnce,
+      services.get(PLAN_RENDERER),
     ),
 );

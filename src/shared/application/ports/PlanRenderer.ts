@@ -74,8 +74,15 @@ export interface PlanDocument {
 
 /** Draws PDFs and photos. */
 export interface PlanRenderer {
-  /** Takes a path in the file store. Rejects with `UnreadablePlanError` or `LockedPlanError`. */
-  open(uri: string, password?: string | null): Promise<PlanDocument>;
+  /**
+   * Takes a path in the file store. Rejects with `UnreadablePlanError` or `LockedPlanError`.
+   * Work on a document opened `inBackground` gives way to the open sheet.
+   */
+  open(
+    uri: string,
+    password?: string | null,
+    options?: { readonly inBackground?: boolean },
+  ): Promise<PlanDocument>;
   /** How many thumbnails can be drawn at once without delaying the open sheet. */
   readonly pagesAtOnce: number;
   /** Gets ready while the user is idle or picking, where the engine is slow to start. */

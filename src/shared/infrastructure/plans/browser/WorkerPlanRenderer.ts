@@ -36,6 +36,7 @@ export class WorkerPlanRenderer implements PlanRenderer {
   async open(
     uri: string,
     password: string | null = null,
+    { inBackground = false } = {},
   ): Promise<PlanDocument> {
     const { front, back, files } = this;
     const file = await storedFile(uri).catch(() => {
@@ -43,15 +44,18 @@ export class WorkerPlanRenderer implements PlanRenderer {
     });
     const source = { id: ++this.opened, file, password };
     const nameOf = (page: number) => `${source.id}/${page}`;
+    const home = inBackground ? laneFor(nameOf(0), back) : front;
+    // A photo is decoded as it opens, so its thumbnail should come from the same worker.
+    const opening = inBackground ? { page: nameOf(0) } : { urgent: true };
 
     return {
-      ...(await front.run(worker => worker.describe(source), { urgent: true })),
+      ...(await home.run(worker => worker.describe(source), opening)),
 
       pageSize: page =>
-        front.run(worker => worker.pageSize(source, page), { urgent: true }),
+        home.run(worker => worker.pageSize(source, page), { urgent: true }),
 
       async renderRegion(page, { signal, region, width, height }) {
-        const bmp = await front.run(
+        const bmp = await home.run(
           worker => worker.drawBmp(source, page, { region, width, height }),
           { urgent: true, signal, page: nameOf(page) },
         );
@@ -59,7 +63,7 @@ export class WorkerPlanRenderer implements PlanRenderer {
       },
 
       readPixels: (page, { signal, region, width, height }) =>
-        front.run(
+        home.run(
           worker => worker.readPixels(source, page, { region, width, height }),
           { signal, page: nameOf(page) },
         ),
