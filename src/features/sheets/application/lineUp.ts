@@ -1,16 +1,24 @@
 import type { PlanShelf } from '../../../shared/application/PlanShelf';
 import {
+  distance,
   transformPoint,
   type Segment,
   type SheetPoint,
   type Transform,
 } from '../../../shared/domain/geometry/points';
-import { alignByPoints, enlargementOf, pageOnPage } from '../domain/alignment';
-import { bestShift } from '../domain/overlay';
+import {
+  alignByPoints,
+  enlargementOf,
+  inverseOf,
+  pageOnPage,
+} from '../domain/alignment';
+import { bestSlide } from '../domain/overlay';
 import { readPair, type DrawingPair } from './readPair';
 
-const PATCH_SIDE = 160;
-const REACH = 8;
+const PATCH_SIDE = 80;
+const REACH = 10;
+/** Of a tap, in screen pixels. */
+const USUAL_MISS = 4;
 const FINEST_STEP = 0.25;
 
 /**
@@ -25,27 +33,43 @@ export async function lineUp(
   coarseness: number,
 ): Promise<Transform> {
   const likelyScales = [enlargementOf(pageOnPage(before, after)), 1, 0.5, 2];
-  let toNew = alignByPoints(from, to, likelyScales, 3 * coarseness);
-  for (let step = 2 * coarseness; step >= FINEST_STEP; step /= 2.5) {
-    const pair = { before, after, toNew };
-    const [first, second] = await Promise.all(
-      from.map(point => findOnNew(shelf, pair, point, step)),
+  const align = ([first, second]: readonly Segment[], slack: number) =>
+    alignByPoints(
+      [first[0], second[0]],
+      [first[1], second[1]],
+      likelyScales,
+      slack,
     );
-    if (first && second) {
-      toNew = alignByPoints(from, [first, second], likelyScales, step);
+  let matches = from.map((point, i): Segment => [point, to[i]]);
+  let doubts = from.map(() => USUAL_MISS * coarseness);
+  let toNew = align(matches, Math.max(...doubts));
+  // Patches that overlapped would say the same thing twice, and nothing of turn or scale.
+  const firstStep = Math.min(1.5 * coarseness, distance(...to) / PATCH_SIDE);
+  for (let step = firstStep; step >= FINEST_STEP; step /= 1.6) {
+    const pair = { before, after, toNew };
+    // A patch starts with few pixels, which forgives a wrong turn, and gains them as the fit improves.
+    const side = PATCH_SIDE * step * Math.min(3, Math.sqrt(firstStep / step));
+    const found = await Promise.all(
+      from.map(point => matchNear(shelf, pair, point, side, step)),
+    );
+    if (found.some(Boolean)) {
+      matches = matches.map((match, i) => found[i] ?? match);
+      doubts = doubts.map((doubt, i) => (found[i] ? step : doubt));
+      toNew = align(matches, Math.max(...doubts));
     }
   }
   return toNew;
 }
 
-async function findOnNew(
+/** A point near `onOld`, and where the new drawing has it. */
+async function matchNear(
   shelf: PlanShelf,
   pair: DrawingPair,
   onOld: SheetPoint,
+  side: number,
   step: number,
-): Promise<SheetPoint | null> {
+): Promise<Segment | null> {
   const [x, y] = transformPoint(pair.toNew, onOld);
-  const side = PATCH_SIDE * step;
   const around = {
     x: x - side / 2,
     y: y - side / 2,
@@ -59,6 +83,13 @@ async function findOnNew(
     step ** 2;
   // With the old plan file gone there is nothing to match, and the taps stand.
   const overlay = await readPair(shelf, pair, around, pixels).catch(() => null);
-  const shift = overlay && bestShift(overlay, REACH);
-  return shift && [x + shift[0] * step, y + shift[1] * step];
+  const slide = overlay && bestSlide(overlay, REACH);
+  if (!slide) {
+    return null;
+  }
+  const [was, is] = slide.map(([across, down]): SheetPoint => [
+    overlay.box.x + across * step,
+    overlay.box.y + down * step,
+  ]);
+  return [transformPoint(inverseOf(pair.toNew), was), is];
 }

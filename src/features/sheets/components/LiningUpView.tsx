@@ -69,7 +69,7 @@ export function LiningUpView({ step, measurements, turn }: Props) {
       <Text tone={step.isTooClose ? 'danger' : 'soft'} aria-live="polite">
         {step.isTooClose
           ? 'That is too close to the first point.'
-          : 'A small miss is corrected for you.'}
+          : 'Zoom in to place it closely.'}
       </Text>
     </RevisionLayout>
   );

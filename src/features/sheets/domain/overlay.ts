@@ -1,5 +1,6 @@
 import {
   transformPoint,
+  type Segment,
   type SheetPoint,
   type Transform,
 } from '../../../shared/domain/geometry/points';
@@ -17,11 +18,14 @@ const EDGE_CONTRAST = 40;
 const FEWEST_EDGES = 30;
 const MOST_EDGES = 600;
 
-/** How many pixels the old picture must slide, up to `reach` each way, to lie on the new. Null when no place stands out. */
-export function bestShift(
+/**
+ * Slides the old picture up to `reach` pixels each way to lie on the new, and gives the middle of its lines
+ * before and after the slide. Null when no place stands out.
+ */
+export function bestSlide(
   { before, after, toBefore }: Overlay,
   reach: number,
-): SheetPoint | null {
+): Segment | null {
   const oldAt = (x: number, y: number) => {
     const [across, down] = transformPoint(toBefore, [x + 0.5, y + 0.5]);
     return across >= 0 && across < before.width
@@ -51,7 +55,7 @@ export function bestShift(
   for (let y = -reach; y <= reach; y++) {
     for (let x = -reach; x <= reach; x++) {
       // Along a lone line every shift fits alike, and then the shortest should win.
-      let misfit = Math.hypot(x, y) * samples.length * 0.1;
+      let misfit = Math.hypot(x, y) * samples.length * 0.3;
       for (const { at, grey } of samples) {
         misfit += Math.abs(after.pixels[at + y * after.width + x] - grey);
       }
@@ -59,7 +63,17 @@ export function bestShift(
     }
   }
   tries.sort((a, b) => a.misfit - b.misfit);
-  return tries[0].misfit < 0.7 * tries[tries.length >> 1].misfit
-    ? tries[0].shift
+  const [{ shift, misfit }] = tries;
+  const mean = (part: (at: number) => number) =>
+    samples.reduce((sum, { at }) => sum + part(at), 0) / samples.length;
+  const [x, y] = [mean(at => at % after.width), mean(at => at / after.width)];
+  const standsOut =
+    misfit < 0.75 * tries[tries.length >> 1].misfit &&
+    Math.hypot(...shift) < reach;
+  return standsOut
+    ? [
+        [x, y],
+        [x + shift[0], y + shift[1]],
+      ]
     : null;
 }
