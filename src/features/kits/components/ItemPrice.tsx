@@ -13,7 +13,7 @@ export function ItemPrice({
 }) {
   const notation = useNotation();
   if (item.measureOnly) {
-    return <Badge label="Measure only" />;
+    return <Badge label="Measures only" />;
   }
   return item.unitCost === null ? (
     <Badge label="Unpriced" look="warning" />

@@ -9,17 +9,17 @@ import { ItemPrice } from './ItemPrice';
 import { TickHeading } from './TickHeading';
 
 const BY_HAND: Record<Kind, string> = {
-  length: 'By length',
-  area: 'By area',
-  count: 'By count',
+  length: 'by length',
+  area: 'by area',
+  count: 'by count',
 };
 
 function originOf(kit: Kit, item: KitItem): string {
   const leaders = leadersOf(kit, item).map(({ name }) => name);
   if (leaders.length === 0) {
-    return item.quantity === null ? BY_HAND[item.kind] : 'Typed quantity';
+    return item.quantity === null ? BY_HAND[item.kind] : 'typed quantity';
   }
-  return `Follows ${leaders.length > 2 ? `${leaders.length} items above` : listed(leaders)}`;
+  return `from ${leaders.length > 2 ? `${leaders.length} items above` : listed(leaders)}`;
 }
 
 export function KitItems({ form }: { form: KitFormModel }) {
@@ -39,15 +39,18 @@ export function KitItems({ form }: { form: KitFormModel }) {
     return [
       item.tradeId !== kit.tradeId &&
         trades.find(({ id }) => id === item.tradeId)?.name,
-      originOf(kit, item),
       item.wastePct > 0 && `${notation.percent(item.wastePct)} waste`,
+      originOf(kit, item),
     ]
       .filter(Boolean)
       .join(' · ');
   };
   return (
     <View>
-      <TickHeading ticks={ticks} />
+      <TickHeading
+        title={kit.tradeId ? 'Starting prices' : 'Your prices'}
+        ticks={ticks}
+      />
       {form.choices.map(item => (
         <View key={item.id} className="border-t border-line py-1.5">
           <Checkbox

@@ -24,7 +24,12 @@ function SourceChoice({
   const costs = useJob(job => (source ? costsOn(job, source) : []));
   const sizeOf = ({ source: { total, unit } }: Line) =>
     notation.quantity(fromBase(total, unit), unit);
-  const fitting = lines.filter(({ item }) => item.kind === leader.kind);
+  // One item behind two leaders would reach their shared followers twice.
+  const taken = Object.values(form.sources).filter(other => other !== source);
+  const fitting = lines.filter(
+    ({ item }) =>
+      item.kind === leader.kind && !taken.some(other => other?.id === item.id),
+  );
   const unpriced =
     suggests && !source
       ? fitting.filter(({ item }) => isUnpriced(item)).at(-1)
@@ -78,7 +83,12 @@ export function KitSources({ form }: { form: KitFormModel }) {
       ),
     ]),
   ]);
-  const byHand = form.staying.filter(isMeasuredByHand);
+  const byHand = form.kit.items
+    .filter(isMeasuredByHand)
+    .filter(
+      ({ id }) =>
+        id in form.sources || form.staying.some(item => item.id === id),
+    );
   const leaders = byHand.filter(({ kind }) =>
     lines.some(({ item }) => item.kind === kind),
   );

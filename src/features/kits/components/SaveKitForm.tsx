@@ -50,7 +50,7 @@ export default function SaveKitForm({ onClose }: { onClose(): void }) {
         data={choices}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: 16 }}
-        ListHeaderComponent={<TickHeading ticks={ticks} />}
+        ListHeaderComponent={<TickHeading title="Items" ticks={ticks} />}
         renderItem={({ item }) => (
           <View className="border-t border-line py-1.5">
             <Checkbox

@@ -38,6 +38,7 @@ test('a bad answer adds nothing, and a bare thickness is in inches', async () =>
 test('another currency asks once for a rate, and a second copy asks first', async () => {
   const first = await openPicker({ currency: 'EUR', unitSystem: 'metric' });
   await enter('Exchange rate', '0.9');
+  await enter('Search kits', 'interior partition');
   await press('Interior partition');
   await press('Add kit');
   await screen.findByText('Kit added');
@@ -49,6 +50,7 @@ test('another currency asks once for a rate, and a second copy asks first', asyn
   const { desk } = await first.restart(
     `/projects/${first.desk.projectId}/kits`,
   );
+  await enter('Search kits', 'interior partition');
   await press('Interior partition');
   await press('Add kit');
   expect(screen.queryByLabelText('Exchange rate')).toBeNull();
@@ -65,6 +67,7 @@ test('an own kit is edited, used in another currency and deleted', async () => {
   await ports.records.put('kits', newOwnKit(project, 'Lino', lineItems));
   const { desk } = await openPicker({}, ports);
 
+  await press('My kits');
   await press('Lino');
   await press('Edit kit');
   await enter('Kit name', 'Sheet vinyl');
