@@ -9,8 +9,7 @@ const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
 
 async function openKit(page: Page, name: string) {
-  await press(button(page, 'Takeoff menu'));
-  await press(button(page, 'Add from cost kit').last());
+  await press(button(page, 'Add from cost kit').first());
   await field(page, 'Search kits').fill(name);
   await press(button(page, name));
 }
@@ -37,7 +36,7 @@ test('a wall is measured once for two kits, which are then saved as one', async 
   await openKit(page, 'Prime and paint new walls');
   await press(button(page, /^Measurements for/));
   await press(button(page, 'Boarded wall · 120.00 LF'));
-  await expect(field(page, 'Wall height')).toHaveValue('108');
+  await expect(field(page, 'Wall height')).toHaveValue('9');
   await press(button(page, 'Add kit'));
   // Board 1,311.00, compound 53.07, taping 1,069.20, primer 408.00 and paint 1,078.00, marked up.
   await expect(shown(page, '$4,979.43')).toBeVisible();

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { amountInSystem } from '../../../shared/domain/quantities/working';
+import { amountIn, type UnitSystem } from '../../../shared/domain/units/units';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import type { Sources } from '../domain/addKit';
@@ -19,6 +20,15 @@ function answerInSources(
     .find(answer => answer !== undefined);
 }
 
+/** A field keeps its unit whatever fills it, or a bare number already typed would change its meaning. */
+function inUnitOf(answer: Answer, inKit: Answer, system: UnitSystem): Answer {
+  if (typeof answer === 'number' || typeof inKit === 'number') {
+    return answer;
+  }
+  const { unit } = amountInSystem(inKit, system);
+  return { value: amountIn(answer, unit), unit };
+}
+
 /** A kit's questions, prefilled. */
 export function useAnswers(kit: Kit, sources: Sources) {
   const notation = useNotation();
@@ -27,14 +37,13 @@ export function useAnswers(kit: Kit, sources: Sources) {
   const [isChecked, setChecked] = useState(false);
 
   const fields = kit.questions.flatMap(question => {
-    const usual =
-      answerInSources(sources, question) ?? usualAnswer(kit, question);
-    if (usual === undefined) {
+    const inKit = usualAnswer(kit, question);
+    if (inKit === undefined) {
       return [];
     }
     const { label } = question;
-    const shown =
-      typeof usual === 'number' ? usual : amountInSystem(usual, system);
+    const usual = answerInSources(sources, question) ?? inKit;
+    const shown = inUnitOf(usual, inKit, system);
     const { usualText, parse, unit, isLength } = fieldFor(
       question,
       shown,
