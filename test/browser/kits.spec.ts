@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, expect, press, test } from './support';
+import { openBoard } from './board';
+import { button, expect, isPhone, press, test } from './support';
 
 const field = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });
@@ -9,7 +10,10 @@ const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
 
 async function openKit(page: Page, name: string) {
-  await press(button(page, 'Add from cost kit').first());
+  if (isPhone()) {
+ await press(button(page, 'Takeoff menu'));
+ }
+ await press(button(page, isPhone() ? 'Cost kits' : 'Add from cost kit').first());
   await field(page, 'Search kits').fill(name);
   await press(button(page, name));
 }
@@ -54,7 +58,7 @@ test('a wall is measured once for two kits, which are then saved as one', async 
   await expect(button(page, 'Add kit')).toBeDisabled();
 });
 
-test('the demo opens on its floor plan, priced', async ({ page }) => {
+test('the demo opens priced, and a kit is measured on its floor plan', async ({ page }) => {
   await page.goto('/');
   await press(button(page, 'Open demo'));
   await expect(page.getByTestId('plan-page')).toBeVisible();
@@ -66,4 +70,16 @@ test('the demo opens on its floor plan, priced', async ({ page }) => {
     /^\$1\d\d,\d{3}\.\d\d$/,
   );
   await expect(shown(page, /water heater/)).toBeVisible();
+
+  await press(page.getByRole('tab', { name: 'Takeoff' }));
+  await openKit(page, 'Underground drain');
+  await press(button(page, 'Add kit'));
+  await press(button(page, 'Start measuring'));
+  const board = await openBoard(page, 2448);
+  // The width of the house, on clear paper below it.
+  await board.tap([216, 1500], [1656, 1500]);
+  await press(button(page, 'Done'));
+  await press(button(page, 'Back'));
+  await page.getByPlaceholder('Search name or notes').fill('PVC drain');
+  await expect(shown(page, /\b5 sticks/)).toBeVisible();
 });
