@@ -11,9 +11,11 @@ const shown = (page: Page, text: string | RegExp) =>
 
 async function openKit(page: Page, name: string) {
   if (isPhone()) {
- await press(button(page, 'Takeoff menu'));
- }
- await press(button(page, isPhone() ? 'Cost kits' : 'Add from cost kit').first());
+    await press(button(page, 'Takeoff menu'));
+  }
+  await press(
+    button(page, isPhone() ? 'Cost kits' : 'Add from cost kit').first(),
+  );
   await field(page, 'Search kits').fill(name);
   await press(button(page, name));
 }
@@ -58,7 +60,9 @@ test('a wall is measured once for two kits, which are then saved as one', async 
   await expect(button(page, 'Add kit')).toBeDisabled();
 });
 
-test('the demo opens priced, and a kit is measured on its floor plan', async ({ page }) => {
+test('the demo opens priced, and a kit is measured on its floor plan', async ({
+  page,
+}) => {
   await page.goto('/');
   await press(button(page, 'Open demo'));
   await expect(page.getByTestId('plan-page')).toBeVisible();
