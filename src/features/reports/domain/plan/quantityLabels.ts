@@ -1,4 +1,5 @@
 import {
+  boxAround,
   transformPoint,
   type Box,
 } from '../../../../shared/domain/geometry/points';
@@ -10,65 +11,79 @@ import {
 import { labelColour } from '../../../../shared/domain/markup/looks';
 import { cornersOf, shapePath } from '../../../../shared/domain/markup/paths';
 import type { Notation } from '../../../../shared/domain/numbers/Notation';
+import type { Piece } from '../../../../shared/domain/quantities/Line';
 import { fromBase } from '../../../../shared/domain/units/units';
 import { clipped, LINE_BOX, textAt, widthOf } from '../print/lettering';
 import { INKS, type Lettering, type Mark } from '../print/marks';
 import type { PlanFrame } from './planFrame';
-import type { SheetTakeoff } from './sheetTakeoff';
+import type { DrawnItem, SheetTakeoff } from './sheetTakeoff';
 
 const QUANTITY = { size: 7, bold: true };
 const NAME = { size: 5.5 };
 const PAD = 2;
 
-/** More than this would hide the drawing, so on a crowded sheet the largest shapes get them. */
-const MOST_LABELS = 400;
+/** Labels over more of the sheet would hide the drawing, so on a crowded one the largest shapes get them. */
+const MOST_COVERED = 0.08;
 
-function wantedLabels(
-  { items, cutOuts }: SheetTakeoff,
+function labelFor(
+  { line, look }: DrawnItem,
+  { measurement, size }: Piece,
+  { cutOuts }: SheetTakeoff,
   frame: PlanFrame,
   notation: Notation,
 ) {
-  return items
+  const { unit } = line.source;
+  const repeats = measurement.repeats > 1 ? ` × ${measurement.repeats}` : '';
+  const lines: [string, Lettering][] = [
+    [notation.quantity(fromBase(size, unit), unit) + repeats, QUANTITY],
+  ];
+  const name = measurement.name || (look.sharesColour && line.item.name);
+  const { width, height } = boxAround(measurement.points);
+  const room = Math.min(100, Math.max(width, height) * frame.scale);
+  if (name && room > 40) {
+    lines.unshift([clipped(name, room, NAME)[0], NAME]);
+  }
+  const anchor =
+    measurement.kind === 'area'
+      ? areaAnchor(measurement, cutOuts.get(measurement.id))
+      : runAnchor(measurement);
+  return {
+    lines,
+    colour: labelColour(look.colour),
+    anchor: transformPoint(frame.fromSheet, anchor),
+    width: Math.max(...lines.map(each => widthOf(...each))) + 3 * PAD,
+    height: lines.reduce(
+      (all, [, letters]) => all + letters.size * LINE_BOX,
+      1.5 * PAD,
+    ),
+  };
+}
+
+/** An area ranks as the wall around it would. */
+const rankOf = ({ measurement, size }: Piece) =>
+  measurement.kind === 'area' ? 4 * Math.sqrt(size) : size;
+
+function wantedLabels(
+  takeoff: SheetTakeoff,
+  frame: PlanFrame,
+  notation: Notation,
+) {
+  const largestFirst = takeoff.items
     .filter(({ line }) => line.item.kind !== 'count')
-    .flatMap(({ line, look, pieces }) =>
-      pieces.map(({ measurement, size }) => ({
-        line,
-        look,
-        measurement,
-        size,
-        // An area ranks as the wall around it would.
-        rank: measurement.kind === 'area' ? 4 * Math.sqrt(size) : size,
-      })),
+    .flatMap(item =>
+      item.pieces.map(piece => ({ item, piece, rank: rankOf(piece) })),
     )
-    .filter(({ size }) => size > 0)
-    .sort((a, b) => b.rank - a.rank)
-    .slice(0, MOST_LABELS)
-    .map(({ line, look, measurement, size }) => {
-      const { unit } = line.source;
-      const name = measurement.name || (look.sharesColour && line.item.name);
-      const repeats =
-        measurement.repeats > 1 ? ` × ${measurement.repeats}` : '';
-      const lines: [string, Lettering][] = [
-        [notation.quantity(fromBase(size, unit), unit) + repeats, QUANTITY],
-      ];
-      if (name) {
-        lines.unshift([clipped(name, 84, NAME)[0], NAME]);
-      }
-      const anchor =
-        measurement.kind === 'area'
-          ? areaAnchor(measurement, cutOuts.get(measurement.id))
-          : runAnchor(measurement);
-      return {
-        lines,
-        colour: labelColour(look.colour),
-        anchor: transformPoint(frame.fromSheet, anchor),
-        width: Math.max(...lines.map(each => widthOf(...each))) + 3 * PAD,
-        height: lines.reduce(
-          (all, [, letters]) => all + letters.size * LINE_BOX,
-          1.5 * PAD,
-        ),
-      };
-    });
+    .sort((a, b) => b.rank - a.rank);
+  const labels = [];
+  let room = MOST_COVERED * frame.width * frame.height;
+  for (const { item, piece, rank } of largestFirst) {
+    if (room > 0 && rank > 0) {
+      const label = labelFor(item, piece, takeoff, frame, notation);
+      room -= label.width * label.height;
+      labels.push(label);
+    }
+  }
+  return labels;
 }
 
 /** A label for each run and area, and the boxes that they take. */

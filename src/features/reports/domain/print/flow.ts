@@ -3,6 +3,7 @@ import { box, INKS, type FlowMark, type PageSize } from './marks';
 
 const MARGIN = 46;
 const FOOT = 56;
+const SHORT_PASSAGE = 220;
 
 /** A strip across the page that is never split. Its marks are placed from its own top left. */
 export interface Block {
@@ -25,6 +26,19 @@ export interface Flow {
 export const roomOn = (paper: PageSize): number => paper.widthPt - 2 * MARGIN;
 
 export const gap = (height: number): Block => ({ height, marks: [] });
+
+const heightOf = (blocks: readonly Block[]) =>
+  blocks.reduce((height, block) => height + block.height, 0);
+
+/** Keeps a short table or passage on one page. A long one would leave too much of the page before it empty. */
+export function together(...blocks: Block[]): Block[] {
+  return heightOf(blocks) > SHORT_PASSAGE
+    ? blocks
+    : blocks.map((block, index) => ({
+        ...block,
+        holdsNext: index < blocks.length - 1,
+      }));
+}
 
 function* runsOf(blocks: Iterable<Block>): Generator<Block[]> {
   let run: Block[] = [];
@@ -51,10 +65,11 @@ export function* pagesOf({ paper, blocks }: Flow): Generator<FlowMark[]> {
   };
 
   for (const run of runsOf(blocks)) {
-    const whole = run.reduce((height, block) => height + block.height, 0);
+    const whole = heightOf(run);
+    const opening = run.find(block => block.marks.length > 0);
     for (const block of run) {
       const needs =
-        block === run[0] && whole < bottom / 2 ? whole : block.height;
+        block === opening && whole < bottom / 2 ? whole : block.height;
       if (y + needs > bottom && block.marks.length > 0) {
         yield page;
         page = [];

@@ -2,7 +2,7 @@ import { priceAlternates } from '../../../../shared/domain/pricing/alternates';
 import type { Line } from '../../../../shared/domain/quantities/Line';
 import type { Estimate } from '../Estimate';
 import { heading } from '../print/blocks';
-import type { Block } from '../print/flow';
+import { together, type Block } from '../print/flow';
 import { table, type Columns, type TableRow } from '../print/table';
 import { awaitsPrice, clientPrices, isOffered } from './clientPrices';
 import type { Wording } from './wording';
@@ -90,8 +90,8 @@ export function alternatesTable(
   );
   return rows.length === 0
     ? []
-    : [
+    : together(
         ...heading('Alternates'),
         ...table('Option', [['Change to the total', 110]], rows, room),
-      ];
+      );
 }

@@ -12,7 +12,7 @@ import {
   SMALL,
   title,
 } from '../print/blocks';
-import { gap, roomOn, type Block, type Flow } from '../print/flow';
+import { gap, roomOn, together, type Block, type Flow } from '../print/flow';
 import { clipped, textAt } from '../print/lettering';
 import { box, INKS, PAPERS } from '../print/marks';
 import { awaitsPrice } from './clientPrices';
@@ -65,18 +65,18 @@ function* blocksOf(estimate: Estimate, room: number): Generator<Block> {
   const wording = wordingOf(project.proposal, today);
   const day = (text: string) => printedDate(parseISO(text), settings);
   const prose = (name: string, text: string) =>
-    text ? [...heading(name), ...paragraph(text, room)] : [];
+    text ? together(...heading(name), ...paragraph(text, room)) : [];
   const bullets = (points: readonly string[]) =>
     points.flatMap(point => bullet(point, room));
   const list = (name: string, points: readonly string[]) =>
-    points.length > 0 ? [...heading(name), ...bullets(points)] : [];
+    points.length > 0 ? together(...heading(name), ...bullets(points)) : [];
   const pointsOf = (text: string) =>
     text
       .split('\n')
       .map(line => line.replace(/^\s*[-*•]\s+/, '').trim())
       .filter(Boolean);
   const leadingIn = (blocks: Block[]) =>
-    blocks.map(block => ({ ...block, holdsNext: block.marks.length > 0 }));
+    blocks.map(block => ({ ...block, holdsNext: true }));
 
   yield* letterhead(settings.company, room);
   yield* title(wording.title, project.name, room);
@@ -99,7 +99,7 @@ function* blocksOf(estimate: Estimate, room: number): Generator<Block> {
         'This work is not in the total, and will be priced separately.',
       ),
     );
-    yield gap(3);
+    yield* leadingIn([gap(3)]);
     yield* bullets(unpriced.map(line => line.item.name));
   }
   yield* alternatesTable(estimate, room);

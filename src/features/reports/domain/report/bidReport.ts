@@ -10,7 +10,7 @@ import {
   paragraph,
   title,
 } from '../print/blocks';
-import { gap, roomOn, type Block, type Flow } from '../print/flow';
+import { gap, roomOn, together, type Block, type Flow } from '../print/flow';
 import { INKS, PAPERS } from '../print/marks';
 import { table, type TableRow } from '../print/table';
 import { alternateRows, ITEM_COLUMNS, itemRows } from './itemRows';
@@ -27,7 +27,10 @@ function* blocksOf(
   const breakdown = (name: string, first: string, rows: TableRow[]) =>
     rows.length === 0
       ? []
-      : [...heading(name), ...table(first, [['Amount', 100]], rows, room)];
+      : together(
+          ...heading(name),
+          ...table(first, [['Amount', 100]], rows, room),
+        );
 
   yield* letterhead(settings.company, room);
   yield* title('Bid report', project.name, room);
