@@ -11,6 +11,7 @@ import {
   type ChangeSet,
 } from '../../../shared/domain/job/changes';
 import type { JobView } from '../../../shared/domain/job/Job';
+import { removeItems } from '../../../shared/domain/job/removals';
 import { roundTo } from '../../../shared/domain/numbers/decimal';
 import { pricedAt } from '../../../shared/domain/pricing/unitCost';
 import {
@@ -94,7 +95,25 @@ export function budgetTrades(
   });
 }
 
-/** An empty budget also gains each trade that has a starting rate and no items of its own. */
+const tradesToBudget = (job: JobView, trades: readonly Trade[]) =>
+  trades.filter(
+    ({ id }) =>
+      startingRate(job.project, id) !== null &&
+      !budgetItemOf(job, id) &&
+      !isItemised(job, id),
+  );
+
+/** Adds each trade that has a starting rate, and neither a budget nor measured items. */
+export const fillBudget = (job: JobView, trades: readonly Trade[]): ChangeSet =>
+  budgetTrades(job, tradesToBudget(job, trades), 'rate');
+
+export const emptyBudget = (job: JobView): ChangeSet =>
+  removeItems(
+    job,
+    job.items.filter(item => item.isBudget).map(({ id }) => id),
+  );
+
+/** An empty budget is also filled. */
 export function setFloorArea(
   job: JobView,
   trades: readonly Trade[],
@@ -102,12 +121,7 @@ export function setFloorArea(
 ): ChangeSet {
   const floorArea = { value, unit: plainUnit('area', job.project.unitSystem) };
   const items = job.items.filter(item => item.isBudget);
-  const fresh = trades.filter(
-    ({ id }) =>
-      items.length === 0 &&
-      startingRate(job.project, id) !== null &&
-      !isItemised(job, id),
-  );
+  const fresh = items.length === 0 ? tradesToBudget(job, trades) : [];
   return [
     updated('projects', job.project, { floorArea }),
     ...items

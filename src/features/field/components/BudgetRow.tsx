@@ -53,7 +53,7 @@ export function BudgetRow({
   const note = hasItems
     ? item
       ? 'Also has measured items, so it may be counted twice'
-      : 'Already has measured items'
+      : 'Has measured items'
     : line?.measured === 0
       ? 'Needs the floor area'
       : undefined;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { parseAboveZero } from '../../../shared/domain/numbers/parseNumber';
 import { amountIn, plainUnit } from '../../../shared/domain/units/units';
-import { useJob } from '../../../shared/ui/hooks/useJob';
+import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { useNotation, useTrades } from '../../../shared/ui/hooks/useServices';
 import { KitRateDialog, useKitRate } from '../../../shared/ui/job/KitRate';
 import { UndoRedo } from '../../../shared/ui/job/ProjectTopBar';
@@ -17,7 +17,11 @@ import {
   ValueField,
 } from '../../../shared/ui/kit';
 import { useGoBack, type ScreenProps } from '../../../shared/ui/routes';
-import { setFloorArea } from '../application/budgetEdits';
+import {
+  emptyBudget,
+  fillBudget,
+  setFloorArea,
+} from '../application/budgetEdits';
 import { BudgetRow } from '../components/BudgetRow';
 import { floorAreaOf } from '../domain/budget';
 import { useBudgetTotal } from '../hooks/useBudgetTotal';
@@ -30,6 +34,8 @@ export default function BudgetScreen({ navigation }: ScreenProps<'Budget'>) {
   const goBack = useGoBack();
   const project = useJob(job => job.project);
   const area = useJob(floorAreaOf);
+  const edit = useEdit();
+  const isEmpty = useJob(job => !job.items.some(item => item.isBudget));
   const hasRate = useKitRate() !== null;
   const { bid, liveField } = useBudgetTotal();
   const unit = plainUnit('area', project.unitSystem);
@@ -59,6 +65,20 @@ export default function BudgetScreen({ navigation }: ScreenProps<'Budget'>) {
           />
         </Card>
         <Card>
+          <View className="flex-row items-center pl-4">
+            <Text variant="label" role="heading" className="flex-1">
+              Trades
+            </Text>
+            <Button
+              label={isEmpty ? 'Tick all' : 'Untick all'}
+              look="plain"
+              onPress={() =>
+                edit('Edit budget', job =>
+                  isEmpty ? fillBudget(job, trades) : emptyBudget(job),
+                )
+              }
+            />
+          </View>
           {trades.map(trade => (
             <BudgetRow key={trade.id} trade={trade} liveField={liveField} />
           ))}

@@ -1,6 +1,11 @@
 import Search from 'lucide-react-native/icons/search';
-import { memo, type Dispatch, type SetStateAction } from 'react';
-import { ScrollView } from 'react-native';
+import {
+  memo,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
+import { ScrollView, View } from 'react-native';
 import type { Trade } from '../../../shared/domain/entities';
 import { Chip, Column, Field } from '../../../shared/ui/kit';
 import { useIsWide } from '../../../shared/ui/theme';
@@ -29,7 +34,11 @@ const TradeChip = memo(function FilterChip({
   );
 });
 
-export function TakeoffFilters({ list }: { list: TakeoffList }) {
+/** Its children stand beside the search field. */
+export function TakeoffFilters({
+  list,
+  children,
+}: PropsWithChildren<{ list: TakeoffList }>) {
   const isWide = useIsWide();
   const chips = (
     <>
@@ -53,19 +62,24 @@ export function TakeoffFilters({ list }: { list: TakeoffList }) {
       width="table"
       className={`pb-2 ${isWide ? 'flex-row flex-wrap items-center gap-x-2' : 'gap-1.5'}`}
     >
-      <Field
-        label="Search name or notes"
-        placeholder="Search name or notes"
-        hideLabel
-        icon={Search}
-        autoCorrect={false}
-        autoCapitalize="none"
-        clearButtonMode="while-editing"
-        enterKeyHint="search"
-        className={isWide ? 'mr-1 w-80' : ''}
-        value={list.search}
-        onChangeText={list.setSearch}
-      />
+      <View
+        className={`flex-row items-center gap-2 ${isWide ? 'mr-1 w-80' : ''}`}
+      >
+        <Field
+          label="Search name or notes"
+          placeholder="Search name or notes"
+          hideLabel
+          icon={Search}
+          autoCorrect={false}
+          autoCapitalize="none"
+          clearButtonMode="while-editing"
+          enterKeyHint="search"
+          className="flex-1"
+          value={list.search}
+          onChangeText={list.setSearch}
+        />
+        {children}
+      </View>
       {isWide ? (
         chips
       ) : (

@@ -129,6 +129,8 @@ const KEEPS_DIMENSION = [
   'drops',
   'roll',
 ];
+/** A door comes off every coat, and a drop is in every conductor. */
+const BEFORE_FACTORS = ['openings', 'drops'];
 const AFTER_PACKS = ['rate', 'extra'];
 
 /**
@@ -146,9 +148,8 @@ export function stepOffers(
   for (let index = end; index >= 0; index--) {
     const from = units[index];
     const { dimension } = unitOf(from);
-    const isPacked = steps
-      .slice(0, index)
-      .some(({ type }) => type === 'coverage');
+    const isAfter = (type: StepDraft['type']) =>
+      steps.slice(0, index).some(step => step.type === type);
     const later = offers.map(({ step }) => step.type);
     for (const [step, detail, title = stepTitle(step)] of offersFor(
       dimension,
@@ -157,7 +158,9 @@ export function stepOffers(
       const { type } = step;
       const fits =
         (index === end || KEEPS_DIMENSION.includes(type)) &&
-        (!isPacked || AFTER_PACKS.includes(type)) &&
+        (!isAfter('coverage') || AFTER_PACKS.includes(type)) &&
+        (!BEFORE_FACTORS.includes(type) ||
+          !(isAfter('times') || isAfter('rate'))) &&
         (type !== 'roll' || index === 0) &&
         (type !== 'drops' || dimension === 'length' || end === 0);
       const isTaken =

@@ -55,6 +55,14 @@ export default function TakeoffScreen() {
   const kitButton = (
     <Button label={kit.title} icon={kit.icon} onPress={kit.onPress} />
   );
+  const menuButton = (
+    <IconButton
+      label="Takeoff menu"
+      icon={Ellipsis}
+      className="border border-line bg-card"
+      onPress={() => open('menu')}
+    />
+  );
   const typedWays: MenuEntry[] = [
     {
       title: 'Field measurements',
@@ -96,15 +104,12 @@ export default function TakeoffScreen() {
             onPress={() => open('item')}
           />
         )}
-        <IconButton
-          label="Takeoff menu"
-          icon={Ellipsis}
-          className="-mr-2"
-          onPress={() => open('menu')}
-        />
+        {isWide && menuButton}
       </ProjectTopBar>
 
-      {list.itemCount > 0 && <TakeoffFilters list={list} />}
+      {list.itemCount > 0 && (
+        <TakeoffFilters list={list}>{!isWide && menuButton}</TakeoffFilters>
+      )}
       {list.shownCount > 0 ? (
         <TakeoffRows list={list}>{!isWide && kitButton}</TakeoffRows>
       ) : list.itemCount > 0 ? (
