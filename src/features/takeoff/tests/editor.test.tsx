@@ -83,7 +83,7 @@ test.each([
     ],
     /so 34 sheets$/,
   ],
-  ['flooring', [14, 16], 0, [['Roll goods', 'Roll width=12']], /= 336.00 SF$/],
+  ['flooring', [14, 16], 0, [['Roll goods', 'Roll width=12']], / 336.00 SF$/],
   [
     'paint',
     [52],
@@ -94,7 +94,7 @@ test.each([
       ['Coats or layers', 'How many=2'],
       ['Take off openings', 'Add window', 'Add window', 'Door 1 height=7'],
     ],
-    /= 417.00 SF; × 2 coats .* so 3 gal$/,
+    / 417.00 SF; × 2 coats .* so 3 gal$/,
   ],
   [
     'roofing',
@@ -118,14 +118,14 @@ test.each([
     [40],
     10,
     [['Drops and risers', 'Length of each=10']],
-    /= 55.00 LF$/,
+    / 55.00 LF$/,
   ],
   [
     'plumbing',
     [60],
     0,
     [['Cross-section', "Width=2'", 'Depth=3 ft']],
-    /= 13.33 CY$/,
+    / 13.33 CY$/,
   ],
   [
     'HVAC',
@@ -135,7 +135,7 @@ test.each([
       ['Duct size', 'Height=12', 'Width or diameter=24'],
       ['Weight by gauge', '24 gauge'],
     ],
-    /= 398.82 lb$/,
+    / 398.82 lb$/,
   ],
 ] as const)(
   'a %s job comes out right through the editor',
