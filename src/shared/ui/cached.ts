@@ -12,4 +12,6 @@ export const CACHED = {
   preference: (key: string) => ['preference', key],
   /** Never: a stored picture does not change under its path. */
   storedPicture: (path: string) => ['storedPicture', path],
+  /** Never: a replaced drawing is another file. */
+  scaleReading: (path: string, page: number) => ['scaleReading', path, page],
 } as const;

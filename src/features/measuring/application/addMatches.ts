@@ -9,13 +9,15 @@ export function addMatches(
   target: Target,
   accepted: readonly Proposal[],
 ): ChangeSet {
-  const itemOf = ({ sentTo }: Proposal) => job.item(sentTo ?? '')?.id ?? target.itemId;
+  const itemOf = ({ sentTo }: Proposal) =>
+    job.item(sentTo ?? '')?.id ?? target.itemId;
   let left = accepted.filter(({ sheetId }) => job.sheet(sheetId));
   let changes: ChangeSet = [];
   let soFar = job;
   while (left.length > 0) {
     const [sheetId, itemId] = [left[0].sheetId, itemOf(left[0])];
-    const goesHere = (one: Proposal) => one.sheetId === sheetId && itemOf(one) === itemId;
+    const goesHere = (one: Proposal) =>
+      one.sheetId === sheetId && itemOf(one) === itemId;
     const points = left.filter(goesHere).map(({ centre }) => centre);
     const more = addMarkers(soFar, { ...target, sheetId, itemId }, points);
     changes = [...changes, ...more];

@@ -5,11 +5,17 @@ import { useFace, useOpenSheet } from '../hooks/useOpenSheet';
 import { useLabelSwitch } from '../hooks/useSwitches';
 import { FinishedShapes } from './marks/FinishedShapes';
 import { PlanStatus } from './PlanStatus';
+import { OfferedDimension } from './scale/OfferedDimension';
 
 /** The only layer that follows the pointer. */
 function ToolLayer({ view }: { view: BoardView }) {
   const overlay = useFace(face => face.overlay);
-  return <BoardLayer view={view}>{overlay?.(view)}</BoardLayer>;
+  return (
+    <BoardLayer view={view}>
+      <OfferedDimension view={view} />
+      {overlay?.(view)}
+    </BoardLayer>
+  );
 }
 
 export function SheetBoard() {

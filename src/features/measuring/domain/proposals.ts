@@ -1,4 +1,7 @@
-import { distance, type SheetPoint } from '../../../shared/domain/geometry/points';
+import {
+  distance,
+  type SheetPoint,
+} from '../../../shared/domain/geometry/points';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { counted } from '../../../shared/domain/words';
 import type { Match } from '../../reading';
@@ -12,7 +15,10 @@ export interface Proposal extends Pick<Match, 'centre' | 'verdict'> {
 }
 
 /** The least alike come first, since they are the ones to look at. */
-export const proposalsOf = (matches: readonly Match[], sheetId: string): Proposal[] =>
+export const proposalsOf = (
+  matches: readonly Match[],
+  sheetId: string,
+): Proposal[] =>
   matches
     .map(({ centre, verdict }) => ({
       centre,

@@ -1,7 +1,11 @@
 import { unitOf } from '../../../shared/domain/units/units';
 import type { ScaleOffer, ScaleReading } from '../../reading';
 
-export function evidenceFor({ source, dimension, guessedUnit }: ScaleOffer): string {
+export function evidenceFor({
+  source,
+  dimension,
+  guessedUnit,
+}: ScaleOffer): string {
   if (!dimension) {
     return `${source === 'file' ? 'Saved in the PDF' : "From the sheet's note"}. No dimension confirms it.`;
   }
@@ -13,10 +17,14 @@ export function evidenceFor({ source, dimension, guessedUnit }: ScaleOffer): str
 }
 
 /** Why a scale is offered, and what the user should know before taking it. */
-export function reasonFor(offer: ScaleOffer, { offers, contradicted }: ScaleReading): string {
+export function reasonFor(
+  offer: ScaleOffer,
+  { offers, contradicted }: ScaleReading,
+): string {
   return [
     evidenceFor(offer),
-    contradicted && `The note says ${contradicted}, but the dimensions disagree.`,
+    contradicted &&
+      `The note says ${contradicted}, but the dimensions disagree.`,
     offers.length > 1 &&
       !offer.guessedUnit &&
       `This sheet has ${offers.length} scales: choose one.`,

@@ -6,6 +6,7 @@ import type {
   LineItem,
   Measurement,
 } from '../../../shared/domain/entities';
+import type { ScaleOffer } from '../../reading';
 import { NO_SELECTION, type Selection } from '../domain/selecting';
 
 export type Tool = 'select' | 'calibrate' | Kind;
@@ -24,6 +25,8 @@ export interface Choices {
   readonly hiddenItemIds: ReadonlySet<string>;
   readonly selection: Selection;
   readonly clipboard: readonly Measurement[];
+  /** Of the several scales that a sheet offers. */
+  readonly scaleOffer: ScaleOffer | null;
   takeTool(tool: Tool): void;
   /** Makes it the active item, and shows it if it was hidden. */
   activate(item: Pick<LineItem, 'id' | 'kind'>): void;
@@ -44,6 +47,7 @@ export const newChoices = (kind: Kind) =>
     hiddenItemIds: new Set(),
     selection: NO_SELECTION,
     clipboard: [],
+    scaleOffer: null,
     set,
     takeTool(tool) {
       if (tool !== get().tool) {

@@ -8,7 +8,11 @@ import { showFailure } from '../../../shared/ui/kit';
 const PIXELS = 168;
 
 /** A small square picture of the plan about a point, once it is drawn. */
-export function useCutting(sheetId: string, [x, y]: SheetPoint, reach: number): string | null {
+export function useCutting(
+  sheetId: string,
+  [x, y]: SheetPoint,
+  reach: number,
+): string | null {
   const job = useJob(open => open);
   const shelf = useService(PLAN_SHELF);
   const [uri, setUri] = useState<string | null>(null);
@@ -30,7 +34,12 @@ export function useCutting(sheetId: string, [x, y]: SheetPoint, reach: number): 
     const { signal } = control;
     const drawn = shelf
       .use(sheet, plan =>
-        plan.renderRegion(sheet.pageIndex, { region, width: PIXELS, height: PIXELS, signal }),
+        plan.renderRegion(sheet.pageIndex, {
+          region,
+          width: PIXELS,
+          height: PIXELS,
+          signal,
+        }),
       )
       .catch(showFailure);
     drawn.then(picture => picture && !signal.aborted && setUri(picture.uri));

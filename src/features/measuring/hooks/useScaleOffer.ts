@@ -37,7 +37,8 @@ export function useScaleOffer() {
     offer,
     offers: reading.offers,
     reason: reasonFor(offer, reading),
-    isPlain: offer.isChecked && !reading.contradicted && reading.offers.length === 1,
+    isPlain:
+      offer.isChecked && !reading.contradicted && reading.offers.length === 1,
     pick: (scaleOffer: ScaleOffer) => choose({ scaleOffer }),
     accept() {
       if (edit('Set scale', () => acceptScale(sheet, offer))) {
@@ -53,7 +54,11 @@ export function useOfferMoment(): 'idle' | 'blocked' | 'calibrating' | null {
     if (tool === 'count' || selection.parts.length > 0) {
       return null;
     }
-    return tool === 'select' ? 'idle' : tool === 'calibrate' ? 'calibrating' : 'blocked';
+    return tool === 'select'
+      ? 'idle'
+      : tool === 'calibrate'
+        ? 'calibrating'
+        : 'blocked';
   });
   return useScaleOffer() && moment;
 }

@@ -15,7 +15,9 @@ export function SampleBox({ view, box }: { view: BoardView; box: Box }) {
   const matrix = matrixOf(view);
   return (
     <Rect
-      {...boxAround(cornersOf(box).map(corner => transformPoint(matrix, corner)))}
+      {...boxAround(
+        cornersOf(box).map(corner => transformPoint(matrix, corner)),
+      )}
       fill={INK.guide}
       fillOpacity={0.1}
       stroke={INK.guide}
@@ -52,10 +54,22 @@ export function MatchMarks({
   return (
     <>
       {off !== '' && (
-        <Path d={off} fill="none" stroke={INK.fault} strokeWidth={1.5} strokeDasharray="4 3" />
+        <Path
+          d={off}
+          fill="none"
+          stroke={INK.fault}
+          strokeWidth={1.5}
+          strokeDasharray="4 3"
+        />
       )}
       {on !== '' && (
-        <Path d={on} fill={colour} fillOpacity={0.2} stroke={INK.guide} strokeWidth={2} />
+        <Path
+          d={on}
+          fill={colour}
+          fillOpacity={0.2}
+          stroke={INK.guide}
+          strokeWidth={2}
+        />
       )}
     </>
   );

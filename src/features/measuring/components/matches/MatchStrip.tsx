@@ -3,7 +3,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { FlatList, Image, View } from 'react-native';
 import { INK } from '../../../../shared/ui/board';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
-import { Icon, IconButton, onSpace, Tappable, Text } from '../../../../shared/ui/kit';
+import {
+  Icon,
+  IconButton,
+  onSpace,
+  Tappable,
+  Text,
+} from '../../../../shared/ui/kit';
 import type { Proposal } from '../../domain/proposals';
 import { useCutting } from '../../hooks/useCutting';
 import { useOpenSheet } from '../../hooks/useOpenSheet';
@@ -29,7 +35,11 @@ function Thumbnail({
   const caption = useJob(
     job =>
       job.item(sentTo ?? '')?.name ??
-      (isHere ? (isOn ? 'Counted' : WHY_NOT[verdict]) : job.sheet(sheetId)?.name),
+      (isHere
+        ? isOn
+          ? 'Counted'
+          : WHY_NOT[verdict]
+        : job.sheet(sheetId)?.name),
   );
   return (
     <Tappable
@@ -82,7 +92,12 @@ export function MatchStrip({
         <Text weight="semibold" numberOfLines={1} className="flex-1">
           {title}
         </Text>
-        <IconButton label="Hide thumbnails" icon={ChevronDown} tone="soft" onPress={onClose} />
+        <IconButton
+          label="Hide thumbnails"
+          icon={ChevronDown}
+          tone="soft"
+          onPress={onClose}
+        />
       </View>
       <FlatList
         horizontal
@@ -91,7 +106,12 @@ export function MatchStrip({
         windowSize={3}
         contentContainerStyle={{ gap: 8, paddingHorizontal: 12 }}
         renderItem={({ item, index }) => (
-          <Thumbnail proposal={item} number={index + 1} radius={radius} onTap={() => onTap(item)} />
+          <Thumbnail
+            proposal={item}
+            number={index + 1}
+            radius={radius}
+            onTap={() => onTap(item)}
+          />
         )}
       />
     </Floating>

@@ -38,7 +38,9 @@ export function SearchSheetsDialog({
           <Checkbox
             label="All of them"
             value={leftOut.length === 0}
-            onChange={isOn => setLeftOut(isOn ? [] : sheets.map(({ id }) => id))}
+            onChange={isOn =>
+              setLeftOut(isOn ? [] : sheets.map(({ id }) => id))
+            }
           />
         </View>
       )}
@@ -51,7 +53,9 @@ export function SearchSheetsDialog({
             label={name}
             value={!leftOut.includes(id)}
             onChange={isOn =>
-              setLeftOut(isOn ? leftOut.filter(other => other !== id) : [...leftOut, id])
+              setLeftOut(
+                isOn ? leftOut.filter(other => other !== id) : [...leftOut, id],
+              )
             }
           />
         )}

@@ -14,9 +14,26 @@ export function OfferedDimension({ view }: { view: BoardView }) {
   const [a, b] = dimension.line.map(end => toScreen(view, end));
   return (
     <>
-      <Line x1={a.x} y1={a.y} x2={b.x} y2={b.y} stroke={INK.guide} strokeWidth={2.5} />
-      <Handles view={view} points={dimension.line} colour={INK.guide} radius={4} />
-      <Pill x={(a.x + b.x) / 2} y={(a.y + b.y) / 2} text={dimension.text} fill={INK.guide} />
+      <Line
+        x1={a.x}
+        y1={a.y}
+        x2={b.x}
+        y2={b.y}
+        stroke={INK.guide}
+        strokeWidth={2.5}
+      />
+      <Handles
+        view={view}
+        points={dimension.line}
+        colour={INK.guide}
+        radius={4}
+      />
+      <Pill
+        x={(a.x + b.x) / 2}
+        y={(a.y + b.y) / 2}
+        text={dimension.text}
+        fill={INK.guide}
+      />
     </>
   );
 }

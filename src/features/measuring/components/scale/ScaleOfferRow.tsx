@@ -3,7 +3,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Dialog, Icon, Tappable, Text } from '../../../../shared/ui/kit';
+import {
+  Button,
+  Dialog,
+  Icon,
+  Tappable,
+  Text,
+} from '../../../../shared/ui/kit';
 import { evidenceFor } from '../../domain/scaleReasons';
 import { useScaleOffer } from '../../hooks/useScaleOffer';
 
@@ -61,7 +67,8 @@ export function ScaleOfferRow({
       {isChoosing && (
         <Dialog title="Scales on this sheet" onClose={() => setChoosing(false)}>
           <Text tone="soft">
-            Choose the scale of the view that you will measure. For another view, duplicate the sheet.
+            Choose the scale of the view that you will measure. For another
+            view, duplicate the sheet.
           </Text>
           <View className="gap-2">
             {offers.map(one => (

@@ -1,9 +1,11 @@
 import Circle from 'lucide-react-native/icons/circle';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Square from 'lucide-react-native/icons/square';
 import type { Action, Face } from '../Face';
 import type { Tool } from '../useChoices';
 import { useCalibrating } from './useCalibrating';
 import { useCounting } from './useCounting';
+import { useMatching } from './useMatching';
 import { useSelecting } from './useSelecting';
 import { useTracing } from './useTracing';
 
@@ -42,5 +44,15 @@ export const TOOL_MODES: Record<
     useFace: () => useTracing({ kind: 'area', figure: 'points' }),
     modes: figures('area'),
   },
-  count: { useFace: useCounting, modes: [] },
+  count: {
+    useFace: useCounting,
+    modes: [
+      {
+        label: 'Find matches',
+        icon: ScanSearch,
+        key: 'm',
+        useFace: useMatching,
+      },
+    ],
+  },
 };

@@ -5,11 +5,18 @@ import { useState } from 'react';
 import type { LineItem } from '../../../../shared/domain/entities';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import { addMatches } from '../../application/addMatches';
+import { addShapes } from '../../application/addShapes';
 import { MoveToItemDialog } from '../../components/items/MoveToItemDialog';
 import { MatchMarks } from '../../components/matches/MatchMarks';
 import { MatchStrip } from '../../components/matches/MatchStrip';
 import { SearchSheetsDialog } from '../../components/matches/SearchSheetsDialog';
-import { nearestProposal, summaryOf, tapped, type Proposal } from '../../domain/proposals';
+import { itemFor } from '../../domain/activeItem';
+import {
+  nearestProposal,
+  summaryOf,
+  tapped,
+  type Proposal,
+} from '../../domain/proposals';
 import type { Face } from '../Face';
 import { useChoices } from '../useChoices';
 import { useOpenSheet, useReadings } from '../useOpenSheet';
@@ -28,7 +35,8 @@ export function useMatchReview(search: SymbolSearch): Face | null {
     choose: choices.set,
     activate: choices.activate,
   }));
-  const sheets = useJob(job => job.sheets);
+  const job = useJob(open => open);
+  const sheets = useJob(open => open.sheets);
   const [receiver, setReceiver] = useState<LineItem | null>(null);
   const [strip, setStrip] = useState<'doubtful' | 'all' | null>('doubtful');
   const [asking, setAsking] = useState<'item' | 'sheets' | null>(null);
@@ -42,7 +50,20 @@ export function useMatchReview(search: SymbolSearch): Face | null {
   const sentTo = receiver?.id ?? null;
 
   const flip = ({ centre }: Proposal) =>
-    search.revise(all => all.map(one => (one.centre === centre ? tapped(one, sentTo) : one)));
+    search.revise(all =>
+      all.map(one => (one.centre === centre ? tapped(one, sentTo) : one)),
+    );
+  const askWhereTo = () => {
+    // The active item is fixed first, or an item made in the dialog would take every match.
+    if (!item) {
+      add('New item', (now, to) => addShapes(now, to, []));
+    }
+    const keeper = itemFor(job, 'count', item?.id);
+    if (keeper) {
+      activate(keeper);
+      setAsking('item');
+    }
+  };
   const discard = () => {
     search.clear();
     setReceiver(null);
@@ -55,7 +76,7 @@ export function useMatchReview(search: SymbolSearch): Face | null {
     const isSettled =
       on.length === 0 ||
       isJustMeasuring ||
-      add('Find matches', (job, to) => addMatches(job, to, on), toast) !== null;
+      add('Find matches', (now, to) => addMatches(now, to, on), toast) !== null;
     if (isSettled) {
       discard();
     }
@@ -76,7 +97,13 @@ export function useMatchReview(search: SymbolSearch): Face | null {
         } else {
           search.revise(all => [
             ...all,
-            { centre: at, sheetId: sheet.id, verdict: 'sure', isOn: true, sentTo },
+            {
+              centre: at,
+              sheetId: sheet.id,
+              verdict: 'sure',
+              isOn: true,
+              sentTo,
+            },
           ]);
         }
       },
@@ -91,7 +118,11 @@ export function useMatchReview(search: SymbolSearch): Face | null {
     ),
     panel: strip && shown.length > 0 && (
       <MatchStrip
-        title={strip === 'all' ? 'All matches, least alike first' : 'Not sure. Tap those that count.'}
+        title={
+          strip === 'all'
+            ? 'All matches, least alike first'
+            : 'Not sure. Tap those that count.'
+        }
         proposals={shown}
         radius={radius}
         onTap={flip}
@@ -108,7 +139,7 @@ export function useMatchReview(search: SymbolSearch): Face | null {
       !isJustMeasuring && {
         label: receiver ? 'Stop sending' : 'Send some…',
         icon: Forward,
-        run: () => (receiver ? setReceiver(null) : setAsking('item')),
+        run: () => (receiver ? setReceiver(null) : askWhereTo()),
       },
       unsearched.length > 0 && {
         label: 'Other sheets',

@@ -16,7 +16,9 @@ export function useMatching(): Face {
   if (search.progress) {
     return {
       value: review?.value ?? 'Searching…',
-      hint: review ? 'So far. Cancel keeps these.' : 'Turned and mirrored ones too',
+      hint: review
+        ? 'So far. Cancel keeps these.'
+        : 'Turned and mirrored ones too',
       overlay: review?.overlay,
       panel: <SearchProgress {...search.progress} />,
       cancel: search.stop,
@@ -37,7 +39,14 @@ export function useMatching(): Face {
       overlay: view => (
         <>
           {box && <SampleBox view={view} box={box} />}
-          {corner && <Handles view={view} points={[corner]} colour={INK.guide} radius={3} />}
+          {corner && (
+            <Handles
+              view={view}
+              points={[corner]}
+              colour={INK.guide}
+              radius={3}
+            />
+          )}
         </>
       ),
       cancel: corner ? clear : undefined,

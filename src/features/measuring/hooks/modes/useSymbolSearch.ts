@@ -6,7 +6,11 @@ import { useJob } from '../../../../shared/ui/hooks/useJob';
 import { useService } from '../../../../shared/ui/hooks/useServices';
 import { showFailure } from '../../../../shared/ui/kit';
 import { SYMBOL_FINDER, type Match, type Pattern } from '../../../reading';
-import { notYetCounted, proposalsOf, type Proposal } from '../../domain/proposals';
+import {
+  notYetCounted,
+  proposalsOf,
+  type Proposal,
+} from '../../domain/proposals';
 import { useOpenSheet } from '../useOpenSheet';
 import { useToolState } from '../useToolState';
 
@@ -26,7 +30,10 @@ export function useSymbolSearch() {
   const job = useJob(open => open);
   const finder = useService(SYMBOL_FINDER);
   const [found, setFound, foundNow] = useToolState<Found | null>(null);
-  const [progress, setProgress] = useState<{ label: string; fraction: number } | null>(null);
+  const [progress, setProgress] = useState<{
+    label: string;
+    fraction: number;
+  } | null>(null);
   const [wasEmpty, setEmpty] = useState(false);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
@@ -90,7 +97,11 @@ export function useSymbolSearch() {
         if (result) {
           const { pattern, matches } = result;
           const radius = Math.hypot(pattern.box.width, pattern.box.height) / 2;
-          gather({ pattern, radius, proposals: [], skipped: 0, sheetIds: [] }, sheet.id, matches);
+          gather(
+            { pattern, radius, proposals: [], skipped: 0, sheetIds: [] },
+            sheet.id,
+            matches,
+          );
         }
       }),
     goOn: (sheets: readonly Sheet[], pattern: Pattern) =>

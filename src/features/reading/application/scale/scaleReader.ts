@@ -11,6 +11,8 @@ export const SCALE_READER = recipe('ScaleReader', services => ({
     const embedded = await services.get(PAGE_ENTRIES).scalesOf(sheet);
     return services
       .get(PLAN_SHELF)
-      .use(sheet, document => readScale({ sheet, document, work }, embedded, signal));
+      .use(sheet, document =>
+        readScale({ sheet, document, work }, embedded, signal),
+      );
   },
 }));

@@ -3,7 +3,13 @@ import type { WorkOptions } from '../BackgroundWork';
 import type { OpenSheet } from '../OpenSheet';
 import { learnSample, searchSheet } from './searchSheet';
 
-export async function findLike(open: OpenSheet, box: Box, options: WorkOptions = {}) {
+export async function findLike(
+  open: OpenSheet,
+  box: Box,
+  options: WorkOptions = {},
+) {
   const pattern = await learnSample(open, box, options.signal);
-  return pattern && { pattern, matches: await searchSheet(open, pattern, options) };
+  return (
+    pattern && { pattern, matches: await searchSheet(open, pattern, options) }
+  );
 }

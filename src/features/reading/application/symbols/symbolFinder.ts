@@ -9,7 +9,9 @@ import type { OpenSheet } from '../OpenSheet';
 export const SYMBOL_FINDER = recipe('SymbolFinder', services => {
   const work = services.get(BACKGROUND_WORK);
   const opening = <T>(sheet: Drawing, read: (open: OpenSheet) => Promise<T>) =>
-    services.get(PLAN_SHELF).use(sheet, document => read({ sheet, document, work }));
+    services
+      .get(PLAN_SHELF)
+      .use(sheet, document => read({ sheet, document, work }));
   return {
     /** Null when there is no symbol in the box. */
     async findLike(sheet: Drawing, box: Box, options: WorkOptions) {

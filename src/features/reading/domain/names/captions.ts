@@ -19,7 +19,7 @@ function reach(caption: Lettering, entry: Lettering): number {
   const to = asRead({ ...entry, upright: caption.upright });
   const [across, down] = gapsBetween(from, to);
   const size = (caption.size + entry.size) / 2;
-  if (entry.size < 0.8 * caption.size || to.x + to.width < from.x) {
+  if (entry.size < 0.6 * caption.size || to.x + to.width < from.x) {
     return Infinity;
   }
   if (down < -0.4 * caption.size) {
@@ -51,7 +51,13 @@ export function readEntries(all: readonly Lettering[]): Entry[] {
     if (caption) {
       captions.push({ ...lettering, caption });
     } else {
-      entries.push(splitOwnCaption(lettering) ?? { ...lettering, caption });
+      entries.push(
+        splitOwnCaption(lettering) ?? {
+          ...lettering,
+          text: lettering.text.replace(/^: ?/, ''),
+          caption,
+        },
+      );
     }
   }
   const claims = captions.flatMap(caption => {

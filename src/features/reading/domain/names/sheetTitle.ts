@@ -4,7 +4,7 @@ import { isSmallPrint, namesADrawing } from './titleBlockWords';
 
 const MOST_LINES = 4;
 const LONGEST = 100;
-/** As a share of the sheet's diagonal. */
+/** As a share of the diagonal of a full-size sheet: a title block is no smaller on small paper. */
 const FURTHEST_FROM_NUMBER = 0.35;
 const CAPTION_WEIGHT = { title: 4, page: 3, number: 0, rival: -3, other: -3 };
 const ENOUGH = 1.2;
@@ -46,7 +46,8 @@ export function findSheetTitle(
   { widthPx, heightPx }: SheetSize,
 ): string | null {
   const away = (entry: Entry) =>
-    spaceBetween(entry.box, number.box) / Math.hypot(widthPx, heightPx);
+    spaceBetween(entry.box, number.box) /
+    Math.max(Math.hypot(widthPx, heightPx), 450 * bodySize);
   const nearby = entries.filter(
     entry =>
       entry.box !== number.box &&
