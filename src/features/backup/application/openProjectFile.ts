@@ -71,6 +71,7 @@ function asNewcomer(
         others.map(other => other.name),
       ),
       isDemo: project.isDemo && !others.some(other => other.isDemo),
+      sheetCount: contents.sheets.length,
     },
   });
 }
