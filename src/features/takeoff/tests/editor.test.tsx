@@ -138,7 +138,7 @@ test.each([
     / 398.82 lb$/,
   ],
 ] as const)(
-  'a %s job comes out right through the editor',
+  '%s comes out right through the editor',
   async (_, size, wastePct, conversions, answer) => {
     await openEditor(size, { wastePct });
     await press('Conversions');
@@ -181,6 +181,7 @@ test('another unit holds the cost, and another dimension clears the price and sa
   await openEditor([10, 10], { unitCost: 2 });
   await press('Unit: SF');
   await press('m²');
+  await screen.findByRole('button', { name: 'Unit: m²' });
   expect(figures()).toHaveTextContent(/9.29 m².*\$200.00/);
   await press('Conversions');
   await convert(['Depth or thickness', 'Depth=4']);
@@ -216,6 +217,7 @@ test('a measurement takes a name and its own height, but not more door than wall
   await press('Edit Kitchen');
   await press('Add door');
   await enter('Door 1 count', '5');
+  await press('Save');
   expect(
     screen.getByText('These openings are larger than their wall.'),
   ).toBeOnTheScreen();
