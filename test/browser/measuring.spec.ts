@@ -8,31 +8,58 @@ import { button, expect, isPhone, pickFiles, press, test } from './support';
 
 /** `plain.pdf` has 36 px to the foot, and its living room is 16 × 14 ft. */
 const PLAIN = { widthPx: 2448, heightPx: 1584, scaleUnitsPerPx: 1 / 36 };
-const LIVING = [[318, 262], [894, 262], [894, 766], [318, 766]] as const;
+const LIVING = [
+  [318, 262],
+  [894, 262],
+  [894, 766],
+  [318, 766],
+] as const;
 
 async function openPlan(page: Page) {
   const project = aProject();
-  const sheets = ['Level 1', 'Level 2'].map((name, sortOrder) => sheetS(project, { ...PLAIN, name, sortOrder, nameIsTyped: true }));
-  const job = { project, sheets, lineItems: [anItem(project, { unitCost: 2 })], measurements: [] };
-  const buffer = Buffer.from(projectFileOf(job, await readFile('test/fixtures/saved-ways/plain.pdf')));
+  const sheets = ['Level 1', 'Level 2'].map((name, sortOrder) =>
+    sheetS(project, { ...PLAIN, name, sortOrder, nameIsTyped: true }),
+  );
+  const job = {
+    project,
+    sheets,
+    lineItems: [anItem(project, { unitCost: 2 })],
+    measurements: [],
+  };
+  const buffer = Buffer.from(
+    projectFileOf(job, await readFile('test/fixtures/saved-ways/plain.pdf')),
+  );
   await page.goto('/');
-  await pickFiles(button(page, 'Open project file'), { name: 'house.tallyrod', mimeType: '', buffer });
+  await pickFiles(button(page, 'Open project file'), {
+    name: 'house.tallyrod',
+    mimeType: '',
+    buffer,
+  });
+  await press(page.getByRole('tab', { name: 'Sheets' }));
   await press(page.getByTestId('sheet-tile').first());
   return openBoard(page, PLAIN.widthPx);
 }
 
-const shownFigure = async (page: Page) => parseFloat(await runningValue(page).innerText());
+const shownFigure = async (page: Page) =>
+  parseFloat(await runningValue(page).innerText());
 
-const near = ({ x, y }: { x: number; y: number }) => ({ x: expect.closeTo(x, -0.5), y: expect.closeTo(y, -0.5) });
+const near = ({ x, y }: { x: number; y: number }) => ({
+  x: expect.closeTo(x, -0.5),
+  y: expect.closeTo(y, -0.5),
+});
 
-test('fingers pinch, pan and place exactly through the loupe', async ({ page }) => {
+test('fingers pinch, pan and place exactly through the loupe', async ({
+  page,
+}) => {
   test.skip(!isPhone());
   const board = await openPlan(page);
   await press(button(page, 'Area'));
   await board.tap(LIVING[0], LIVING[1]);
 
   const [before, anchor] = [await board.box(), await board.spotOf([600, 600])];
-  await (await board.pinch([600, 600], 2))();
+  await (
+    await board.pinch([600, 600], 2)
+  )();
   expect((await board.box()).width / before.width).toBeCloseTo(2, 1);
   expect(await board.spotOf([600, 600])).toEqual(near(anchor));
 
@@ -59,93 +86,110 @@ test('fingers pinch, pan and place exactly through the loupe', async ({ page }) 
   await press(button(page, 'Zoom in'));
   const lift = await board.pinch([900, 700], 0.25);
   const wall = await board.spotOf([1731, 500]);
-  const picture = await page.screenshot({ clip: { x: wall.x - 3, y: wall.y, width: 6, height: 2 } });
+  const picture = await page.screenshot({
+    clip: { x: wall.x - 3, y: wall.y, width: 6, height: 2 },
+  });
   expect((await sharp(picture).stats()).channels[0].min).toBeLessThan(128);
   await lift();
 });
 
-test('mouse and keyboard do a whole takeoff', { tag: '@desktop' }, async ({ page }) => {
-  const board = await openPlan(page);
-  const { mouse, keyboard } = page;
-  const hover = async (point: readonly [number, number]) => {
-    const spot = await board.spotOf(point);
-    await mouse.move(spot.x, spot.y);
-    return spot;
-  };
+test(
+  'mouse and keyboard do a whole takeoff',
+  { tag: '@desktop' },
+  async ({ page }) => {
+    const board = await openPlan(page);
+    const { mouse, keyboard } = page;
+    const hover = async (point: readonly [number, number]) => {
+      const spot = await board.spotOf(point);
+      await mouse.move(spot.x, spot.y);
+      return spot;
+    };
 
-  await test.step('the wheel and each kind of pan keep the draft, and place nothing', async () => {
-    await press(button(page, 'Area'));
-    await keyboard.press('s');
-    await expect(page.getByRole('switch', { name: 'Snap' })).not.toBeChecked();
-    await board.tap(LIVING[0], LIVING[1], [1500, 1000]);
-    await keyboard.press('Backspace');
-    const [before, anchor] = [await board.box(), await hover([600, 500])];
-    await mouse.wheel(0, -150);
-    await expect.poll(async () => (await board.box()).width).toBeGreaterThan(before.width * 1.3);
-    for (const held of ['left', 'middle'] as const) {
-      const { x, y } = await hover([600, 500]);
-      await mouse.down({ button: held });
-      await mouse.move(x + 20, y + 30, { steps: 3 });
-      await mouse.up({ button: held });
-    }
-    expect(await board.spotOf([600, 500])).toEqual(near({ x: anchor.x + 40, y: anchor.y + 60 }));
-    await board.tap(LIVING[2]);
-    const last = await board.spotOf(LIVING[3]);
-    await mouse.dblclick(last.x, last.y);
-    await expect(page.getByText('224.00 SF · $448.00')).toBeVisible();
-  });
+    await test.step('the wheel and each kind of pan keep the draft, and place nothing', async () => {
+      await press(button(page, 'Area'));
+      await keyboard.press('s');
+      await expect(
+        page.getByRole('switch', { name: 'Snap' }),
+      ).not.toBeChecked();
+      await board.tap(LIVING[0], LIVING[1], [1500, 1000]);
+      await keyboard.press('Backspace');
+      const [before, anchor] = [await board.box(), await hover([600, 500])];
+      await mouse.wheel(0, -150);
+      await expect
+        .poll(async () => (await board.box()).width)
+        .toBeGreaterThan(before.width * 1.3);
+      for (const held of ['left', 'middle'] as const) {
+        const { x, y } = await hover([600, 500]);
+        await mouse.down({ button: held });
+        await mouse.move(x + 20, y + 30, { steps: 3 });
+        await mouse.up({ button: held });
+      }
+      expect(await board.spotOf([600, 500])).toEqual(
+        near({ x: anchor.x + 40, y: anchor.y + 60 }),
+      );
+      await board.tap(LIVING[2]);
+      const last = await board.spotOf(LIVING[3]);
+      await mouse.dblclick(last.x, last.y);
+      await expect(page.getByText('224.00 SF · $448.00')).toBeVisible();
+    });
 
-  await test.step('a snap and an angle lock show before they apply', async () => {
-    await keyboard.press('s');
-    await expect(page.getByRole('switch', { name: 'Snap' })).toBeChecked();
-    await press(button(page, 'Length'));
-    await hover([322, 265]);
-    await expect(page.getByTestId('snap-mark')).toBeAttached();
-    await board.tap([322, 265]);
-    await hover([718, 666]);
-    await expect(page.getByTestId('angle-guide')).toBeAttached();
-    await board.tap([891, 265]);
-    await keyboard.press('Enter');
-    await expect(page.getByText('16.00 LF · Unpriced')).toBeVisible();
-    await keyboard.press('Control+z');
-    await expect(page.getByText('16.00 LF · Unpriced')).toBeHidden();
-  });
+    await test.step('a snap and an angle lock show before they apply', async () => {
+      await keyboard.press('s');
+      await expect(page.getByRole('switch', { name: 'Snap' })).toBeChecked();
+      await press(button(page, 'Length'));
+      await hover([322, 265]);
+      await expect(page.getByTestId('snap-mark')).toBeAttached();
+      await board.tap([322, 265]);
+      await hover([718, 666]);
+      await expect(page.getByTestId('angle-guide')).toBeAttached();
+      await board.tap([891, 265]);
+      await keyboard.press('Enter');
+      await expect(page.getByText('16.00 LF · Unpriced')).toBeVisible();
+      await keyboard.press('Control+z');
+      await expect(page.getByText('16.00 LF · Unpriced')).toBeHidden();
+    });
 
-  await test.step('Space pans from a point, and without it the totals follow the point', async () => {
-    await keyboard.press('s');
-    await keyboard.press('v');
-    await keyboard.down('Space');
-    await board.drag(LIVING[2], [850, 700]);
-    await keyboard.up('Space');
-    const held = await board.hold(LIVING[2]);
-    await held.slideTo([894 + 144, 766]);
-    await expect(page.getByText('252.00 SF · $504.00')).toBeVisible();
-    await held.lift();
-    await keyboard.press('Control+c');
-  });
+    await test.step('Space pans from a point, and without it the totals follow the point', async () => {
+      await keyboard.press('s');
+      await keyboard.press('v');
+      await keyboard.down('Space');
+      await board.drag(LIVING[2], [850, 700]);
+      await keyboard.up('Space');
+      const held = await board.hold(LIVING[2]);
+      await held.slideTo([894 + 144, 766]);
+      await expect(page.getByText('252.00 SF · $504.00')).toBeVisible();
+      await held.lift();
+      await keyboard.press('Control+c');
+    });
 
-  await test.step('each sheet keeps its view and turn, through a reload too', async () => {
-    await keyboard.press('t');
-    const left = await board.box();
-    expect(left.height).toBeGreaterThan(left.width);
-    await keyboard.press(']');
-    await expect(button(page, 'Switch sheet: Level 2')).toBeVisible();
-    await keyboard.press('Control+v');
-    await expect(page.getByText('504.00 SF · $1,008.00')).toBeVisible();
-    await keyboard.press('[');
-    await expect(button(page, 'Switch sheet: Level 1')).toBeVisible();
-    await expect(page.getByText('Saved', { exact: true })).toBeVisible();
-    await page.reload();
-    await expect.poll(board.box).toMatchObject(near(left));
-  });
+    await test.step('each sheet keeps its view and turn, through a reload too', async () => {
+      await keyboard.press('t');
+      const left = await board.box();
+      expect(left.height).toBeGreaterThan(left.width);
+      await keyboard.press(']');
+      await expect(button(page, 'Switch sheet: Level 2')).toBeVisible();
+      await keyboard.press('Control+v');
+      await expect(page.getByText('504.00 SF · $1,008.00')).toBeVisible();
+      await keyboard.press('[');
+      await expect(button(page, 'Switch sheet: Level 1')).toBeVisible();
+      await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+      await page.reload();
+      await expect.poll(board.box).toMatchObject(near(left));
+    });
 
-  await test.step('no key fires in a field, and ? lists them', async () => {
-    await press(button(page, 'New item'));
-    await page.getByLabel('Name', { exact: true }).pressSequentially('cal]');
-    await keyboard.press('Escape');
-    await expect(button(page, 'Select')).toHaveAttribute('aria-pressed', 'true');
-    await expect(page.getByRole('dialog')).toBeHidden();
-    await keyboard.press('?');
-    await expect(page.getByRole('heading', { name: 'Keyboard shortcuts' })).toBeVisible();
-  });
-});
+    await test.step('no key fires in a field, and ? lists them', async () => {
+      await press(button(page, 'New item'));
+      await page.getByLabel('Name', { exact: true }).pressSequentially('cal]');
+      await keyboard.press('Escape');
+      await expect(button(page, 'Select')).toHaveAttribute(
+        'aria-pressed',
+        'true',
+      );
+      await expect(page.getByRole('dialog')).toBeHidden();
+      await keyboard.press('?');
+      await expect(
+        page.getByRole('heading', { name: 'Keyboard shortcuts' }),
+      ).toBeVisible();
+    });
+  },
+);

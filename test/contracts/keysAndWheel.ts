@@ -21,7 +21,9 @@ interface Subject {
 }
 
 export const keysAndWheelContract: Contract<Subject> = {
-  async 'gives a key to the newest listener first, and a turn of the wheel to its view'(subject) {
+  async 'gives a key to the newest listener first, and a turn of the wheel to its view'(
+    subject,
+  ) {
     await subject.press('a');
     await subject.press('z', true);
     await subject.turnWheelAt(30, 40);

@@ -7,7 +7,8 @@ describeContract('keys and wheel', keysAndWheelContract, () => {
   const heard = listenTo({ keys });
   return {
     press: (key: string, command = false) => keys.press(key, { command }),
-    turnWheelAt: (x: number, y: number) => keys.turnWheel({ at: { x, y }, slide: { x: 0, y: 0 }, magnify: 2 }),
+    turnWheelAt: (x: number, y: number) =>
+      keys.turnWheel({ at: { x, y }, slide: { x: 0, y: 0 }, magnify: 2 }),
     heard: () => heard,
   };
 });

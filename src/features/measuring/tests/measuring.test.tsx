@@ -1,7 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
-import { layOutBoard, runningValue, tapSheet, touchSheet } from '../../../../test/support/board';
-import { anItem, drawn, sheetS, SQUARE, UNSCALED } from '../../../../test/support/builders';
+import {
+  layOutBoard,
+  runningValue,
+  tapSheet,
+  touchSheet,
+} from '../../../../test/support/board';
+import {
+  anItem,
+  drawn,
+  sheetS,
+  SQUARE,
+  UNSCALED,
+} from '../../../../test/support/builders';
 import { enter, press } from '../../../../test/support/renderApp';
 import { openViewer } from './openViewer';
 
@@ -23,6 +34,7 @@ test('"Just measure" reads a length and saves nothing', async () => {
   const { desk } = await openViewer();
   await press(/Active item/);
   await press('Just measure');
+  await screen.findByText('Saves nothing');
   await tapSheet([0, 0], [400, 0]);
   await press('Done');
   expect(runningValue()).toHaveTextContent('20.00 LF');
@@ -37,7 +49,9 @@ test('an outline that crosses itself is refused, and its draft kept', async () =
   await tapSheet([0, 0], [100, 100], [100, 0], [0, 100]);
   await press('Done');
   expect(screen.getByText('An outline cannot cross itself.')).toBeOnTheScreen();
-  expect(screen.getByTestId('crossing-mark', { includeHiddenElements: true })).toBeTruthy();
+  expect(
+    screen.getByTestId('crossing-mark', { includeHiddenElements: true }),
+  ).toBeTruthy();
   expect(measured()).toEqual({});
 
   await press('Undo');
@@ -47,8 +61,14 @@ test('an outline that crosses itself is refused, and its draft kept', async () =
 
 test('leaving the tool or the sheet keeps a valid draft, and only Escape discards one', async () => {
   const { measured, key, desk, sheet } = await openViewer((project, first) => ({
-    sheets: [first, sheetS(project, { name: 'Sheet B', sortOrder: 1 })],
-    lineItems: [anItem(project, { name: 'Baseboard', kind: 'length' }), anItem(project)],
+    sheets: [
+      first,
+      sheetS(project, { name: 'Sheet B', nameIsTyped: true, sortOrder: 1 }),
+    ],
+    lineItems: [
+      anItem(project, { name: 'Baseboard', kind: 'length' }),
+      anItem(project),
+    ],
   }));
   await press('Length');
   await tapSheet([0, 0], [160, 0]);
@@ -115,6 +135,7 @@ test('the picker makes an item, and the location stays set while measuring for i
   await press('New item');
   await press('Count', 'radio');
   await enter('Name', 'Outlets');
+  await screen.findByText('Tap each one to count it');
   await tapSheet([10, 10]);
   await press('More');
   await press('Location');
@@ -122,7 +143,15 @@ test('the picker makes an item, and the location stays set while measuring for i
   await tapSheet([100, 10], [200, 10]);
 
   expect(desk.job.items.map(({ name }) => name)).toEqual(['Outlets']);
-  expect(desk.job.contents.measurements.map(({ location, value }) => [location, value])).toEqual([[null, 1], ['Level 2', 2]]);
+  expect(
+    desk.job.contents.measurements.map(({ location, value }) => [
+      location,
+      value,
+    ]),
+  ).toEqual([
+    [null, 1],
+    ['Level 2', 2],
+  ]);
 });
 
 test('once a pen has drawn, a finger places nothing until it is asked to', async () => {
@@ -140,7 +169,13 @@ test('a wheel keeps the draft, and its view is saved without being an edit', asy
   const { ports, sheet, desk } = await openViewer();
   await press('Length');
   await tapSheet([0, 0]);
-  await act(async () => ports.keys.turnWheel({ at: { x: 20, y: 40 }, slide: { x: 0, y: 0 }, magnify: 1.5 }));
+  await act(async () =>
+    ports.keys.turnWheel({
+      at: { x: 20, y: 40 },
+      slide: { x: 0, y: 0 },
+      magnify: 1.5,
+    }),
+  );
   await press('Zoom in');
   await tapSheet([400, 0]);
   expect(runningValue()).toHaveTextContent('20.00 LF');
@@ -156,7 +191,9 @@ test('a sheet whose plan file is gone keeps its shapes, and offers a replacement
     },
     { sourceFile: 'gone' },
   );
-  expect(screen.getByRole('button', { name: 'Replace drawing' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Replace drawing' }),
+  ).toBeOnTheScreen();
   await tapSheet([50, 50]);
   expect(runningValue()).toHaveTextContent('25.00 SF');
 });

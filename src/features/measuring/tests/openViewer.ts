@@ -2,7 +2,11 @@ import { act } from '@testing-library/react-native';
 import { readFile } from 'node:fs/promises';
 import { standInPorts } from '../../../../test/standins/standInPorts';
 import { layOutBoard } from '../../../../test/support/board';
-import { aProject, sheetS, type SeedJob } from '../../../../test/support/builders';
+import {
+  aProject,
+  sheetS,
+  type SeedJob,
+} from '../../../../test/support/builders';
 import { renderApp } from '../../../../test/support/renderApp';
 import type { KeyPress } from '../../../shared/application/ports/KeysAndWheel';
 import type { Project, Sheet } from '../../../shared/domain/entities';
@@ -15,7 +19,10 @@ export async function openViewer(
   const project = aProject();
   const sheet = sheetS(project, sheetFields);
   const ports = standInPorts();
-  await ports.files.write(sheetS(project).sourceFile, await readFile('test/fixtures/saved-ways/plain.pdf'));
+  await ports.files.write(
+    sheetS(project).sourceFile,
+    await readFile('test/fixtures/saved-ways/plain.pdf'),
+  );
   const app = await renderApp({
     ports,
     jobs: [{ project, sheets: [sheet], ...more(project, sheet) }],
@@ -26,8 +33,15 @@ export async function openViewer(
   return {
     ...app,
     sheet: () => desk.job.sheet(sheet.id)!,
-    key: (key: string, modifiers?: Partial<KeyPress>) => act(async () => ports.keys.press(key, modifiers)),
+    key: (key: string, modifiers?: Partial<KeyPress>) =>
+      act(async () => ports.keys.press(key, modifiers)),
     /** Each item's measured quantity by its name, to two places. */
-    measured: () => Object.fromEntries(desk.job.lines.map(({ item, measured }) => [item.name, Number(measured.toFixed(2))])),
+    measured: () =>
+      Object.fromEntries(
+        desk.job.lines.map(({ item, measured }) => [
+          item.name,
+          Number(measured.toFixed(2)),
+        ]),
+      ),
   };
 }

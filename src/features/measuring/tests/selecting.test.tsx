@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { dragOnSheet, runningValue, tapSheet, touchSheet } from '../../../../test/support/board';
+import {
+  dragOnSheet,
+  runningValue,
+  tapSheet,
+  touchSheet,
+} from '../../../../test/support/board';
 import { anItem, drawn } from '../../../../test/support/builders';
 import { press } from '../../../../test/support/renderApp';
 import type { Kind } from '../../../shared/domain/entities';
@@ -10,14 +15,31 @@ import { openViewer } from './openViewer';
 const ROOM = rectangle([0, 0], [400, 400]).points;
 
 /** An item for each shape. */
-const openWith = (...shapes: [name: string, kind: Kind, points: readonly SheetPoint[]][]) =>
+const openWith = (
+  ...shapes: [name: string, kind: Kind, points: readonly SheetPoint[]][]
+) =>
   openViewer((project, sheet) => {
-    const lineItems = shapes.map(([name, kind]) => anItem(project, { name, kind }));
-    return { lineItems, measurements: lineItems.map((item, i) => drawn(item, sheet, shapes[i][2])) };
+    const lineItems = shapes.map(([name, kind]) =>
+      anItem(project, { name, kind }),
+    );
+    return {
+      lineItems,
+      measurements: lineItems.map((item, i) =>
+        drawn(item, sheet, shapes[i][2]),
+      ),
+    };
   });
 
 test('totals follow a dragged point, which is one edit when it is dropped', async () => {
-  const { measured, desk } = await openWith(['Pipe', 'length', [[0, 0], [300, 0], [600, 0]]]);
+  const { measured, desk } = await openWith([
+    'Pipe',
+    'length',
+    [
+      [0, 0],
+      [300, 0],
+      [600, 0],
+    ],
+  ]);
   const finger = await touchSheet([300, 0]);
   await finger.slideTo([300, 400]);
   expect(runningValue()).toHaveTextContent('50.00 LF');
@@ -46,18 +68,45 @@ test('a drag that makes an outline cross itself is refused, and the middle of an
 });
 
 test('connecting runs of two items asks which keeps the run', async () => {
-  const { measured } = await openWith(['Curb', 'length', [[0, 0], [200, 0]]], ['Gutter', 'length', [[500, 0], [300, 0]]]);
+  const { measured } = await openWith(
+    [
+      'Curb',
+      'length',
+      [
+        [0, 0],
+        [200, 0],
+      ],
+    ],
+    [
+      'Gutter',
+      'length',
+      [
+        [500, 0],
+        [300, 0],
+      ],
+    ],
+  );
   await tapSheet([200, 0]);
   await press('Connect');
   await tapSheet([300, 0]);
   await press('Gutter');
+  await screen.findByText('25.00 LF so far');
   expect(measured()).toEqual({ Curb: 0, Gutter: 25 });
   expect(runningValue()).toHaveTextContent('25.00 LF');
 });
 
 test('a tap takes the marker under an area, and markers move to another item', async () => {
   const { measured } = await openWith(
-    ['Lights', 'count', [[200, 200], [600, 100], [700, 100], [900, 900]]],
+    [
+      'Lights',
+      'count',
+      [
+        [200, 200],
+        [600, 100],
+        [700, 100],
+        [900, 900],
+      ],
+    ],
     ['Tile', 'area', ROOM],
     ['Fans', 'count', [[1200, 900]]],
   );
@@ -91,7 +140,10 @@ test('shapes are duplicated, pasted, nudged and moved whole', async () => {
 });
 
 test('a hidden item cannot be selected, and stays in the bid', async () => {
-  const { measured, key } = await openWith(['Tile', 'area', ROOM], ['Lights', 'count', [[900, 900]]]);
+  const { measured, key } = await openWith(
+    ['Tile', 'area', ROOM],
+    ['Lights', 'count', [[900, 900]]],
+  );
   await press(/Active item/);
   await press('Show Tile', 'switch');
   await press('Close');
@@ -102,11 +154,23 @@ test('a hidden item cannot be selected, and stays in the bid', async () => {
 
 test('"No wall" between two finishes of a 12 × 20 ft room leaves 64 LF of base, not 88', async () => {
   const { measured } = await openViewer((project, sheet) => {
-    const [tile, carpet] = ['Tile', 'Carpet'].map(name => anItem(project, { name }));
-    const follows = [tile, carpet].map(({ id }) => ({ itemId: id, takes: 'base' as const }));
+    const [tile, carpet] = ['Tile', 'Carpet'].map(name =>
+      anItem(project, { name }),
+    );
+    const follows = [tile, carpet].map(({ id }) => ({
+      itemId: id,
+      takes: 'base' as const,
+    }));
     return {
-      lineItems: [tile, carpet, anItem(project, { name: 'Base', kind: 'length', follows })],
-      measurements: [drawn(tile, sheet, rectangle([0, 0], [200, 240]).points), drawn(carpet, sheet, rectangle([200, 0], [400, 240]).points)],
+      lineItems: [
+        tile,
+        carpet,
+        anItem(project, { name: 'Base', kind: 'length', follows }),
+      ],
+      measurements: [
+        drawn(tile, sheet, rectangle([0, 0], [200, 240]).points),
+        drawn(carpet, sheet, rectangle([200, 0], [400, 240]).points),
+      ],
     };
   });
   await tapSheet([200, 120]);

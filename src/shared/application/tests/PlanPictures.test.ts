@@ -17,14 +17,26 @@ function newCache() {
     return { uri, release: () => inMemory.delete(uri) };
   }
   const open = async () => ({ renderRegion }) as unknown as PlanDocument;
-  return { requests, inMemory, pictures: new PlanPictures(new PlanShelf({ open })) };
+  return {
+    requests,
+    inMemory,
+    pictures: new PlanPictures(new PlanShelf({ open })),
+  };
 }
 
 test('tiles cover the view at the density of the screen, and are not drawn while the overview will do', () => {
   const tiles = tilesOver(sheet, VIEW, 4);
-  expect(Math.min(...tiles.map(({ region }) => region.x * sheet.widthPx))).toBeLessThanOrEqual(300);
-  expect(Math.max(...tiles.map(({ region }) => (region.y + region.height) * sheet.heightPx))).toBeGreaterThanOrEqual(400);
-  tiles.forEach(({ width, region }) => expect(width / (region.width * sheet.widthPx)).toBeCloseTo(4));
+  expect(
+    Math.min(...tiles.map(({ region }) => region.x * sheet.widthPx)),
+  ).toBeLessThanOrEqual(300);
+  expect(
+    Math.max(
+      ...tiles.map(({ region }) => (region.y + region.height) * sheet.heightPx),
+    ),
+  ).toBeGreaterThanOrEqual(400);
+  tiles.forEach(({ width, region }) =>
+    expect(width / (region.width * sheet.widthPx)).toBeCloseTo(4),
+  );
   expect(tilesOver(sheet, VIEW, 0.5)).toEqual([]);
 });
 
@@ -32,7 +44,9 @@ test('work that nobody waits for is called off, and leaves nothing in memory', a
   const { pictures, requests, inMemory } = newCache();
   pictures.hold(tilesOver(sheet, VIEW, 4))();
   await drawing();
-  expect(new Set(requests.map(({ signal }) => signal?.aborted))).toEqual(new Set([true]));
+  expect(new Set(requests.map(({ signal }) => signal?.aborted))).toEqual(
+    new Set([true]),
+  );
   expect(inMemory.size).toBe(0);
 });
 

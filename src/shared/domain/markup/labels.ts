@@ -56,7 +56,7 @@ export function areaAnchor(
 
 /** About how wide a label's text is in semibold Inter. Neither SVG on phones nor a printer can be asked. */
 export const textWidth = (text: string, fontSize: number): number =>
-  (text.length - 0.5 * (text.match(/[ .,'"·il1/-]/g)?.length ?? 0)) *
+  (text.length - 0.45 * (text.match(/[ .,'"·il/-]/g)?.length ?? 0)) *
   0.64 *
   fontSize;
 

@@ -186,7 +186,14 @@ export class Press {
 
   private pointerAt(spot: ScreenPoint, device: Device): Pointer | null {
     const view = this.around.view();
-    return view && { at: toSheet(view, spot), zoom: view.zoom, device };
+    if (!view) {
+      return null;
+    }
+    // Touches come as 32-bit floats, whose noise would export a 100 SF square as 99.9999.
+    const [x, y] = toSheet(view, spot).map(
+      value => Math.round(value * 100) / 100 + 0,
+    );
+    return { at: [x, y], zoom: view.zoom, device };
   }
 }
 
