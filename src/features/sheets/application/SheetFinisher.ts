@@ -21,8 +21,8 @@ import { readSheetText } from '../../reading';
 const THUMBNAIL_SIDE = 720;
 const NO_SHEETS: readonly Sheet[] = [];
 
-const keyOf = ({ id, sourceFile, pageIndex }: Sheet) =>
-  `${id} ${sourceFile} ${pageIndex}`;
+const keyOf = ({ id, sourceFile, pageIndex, password }: Sheet) =>
+  `${id} ${sourceFile} ${pageIndex} ${password}`;
 
 /**
  * Draws the thumbnails and reads the text of the open project's sheets, behind the user's work.

@@ -17,13 +17,14 @@ import { readPair, type DrawingPair } from './readPair';
 
 const PATCH_SIDE = 80;
 const REACH = 10;
-/** Of a tap, in screen pixels. */
-const USUAL_MISS = 4;
 const FINEST_STEP = 0.25;
+/* Of a tap, in screen pixels. */
+const USUAL_MISS = 3;
+const WORST_MISS = 12;
 
 /**
  * The transform from two taps on each drawing, where a screen pixel was `coarseness` pixels of the new one.
- * The lines around the taps then correct their misses, in ever finer steps, wherever they match.
+ * The lines around the taps correct their misses, in ever finer steps. Where they do not match, the taps stand.
  */
 export async function lineUp(
   shelf: PlanShelf,
@@ -33,32 +34,31 @@ export async function lineUp(
   coarseness: number,
 ): Promise<Transform> {
   const likelyScales = [enlargementOf(pageOnPage(before, after)), 1, 0.5, 2];
-  const align = ([first, second]: readonly Segment[], slack: number) =>
-    alignByPoints(
-      [first[0], second[0]],
-      [first[1], second[1]],
-      likelyScales,
-      slack,
-    );
-  let matches = from.map((point, i): Segment => [point, to[i]]);
-  let doubts = from.map(() => USUAL_MISS * coarseness);
-  let toNew = align(matches, Math.max(...doubts));
+  const tapped = (miss: number) =>
+    alignByPoints(from, to, likelyScales, miss * coarseness);
   // Patches that overlapped would say the same thing twice, and nothing of turn or scale.
   const firstStep = Math.min(1.5 * coarseness, distance(...to) / PATCH_SIDE);
-  for (let step = firstStep; step >= FINEST_STEP; step /= 1.6) {
-    const pair = { before, after, toNew };
-    // A patch starts with few pixels, which forgives a wrong turn, and gains them as the fit improves.
-    const side = PATCH_SIDE * step * Math.min(3, Math.sqrt(firstStep / step));
-    const found = await Promise.all(
-      from.map(point => matchNear(shelf, pair, point, side, step)),
-    );
-    if (found.some(Boolean)) {
-      matches = matches.map((match, i) => found[i] ?? match);
-      doubts = doubts.map((doubt, i) => (found[i] ? step : doubt));
-      toNew = align(matches, Math.max(...doubts));
+
+  // Most revisions have only shifted, so that is tried before any turn or odd scale.
+  for (let toNew of [tapped(WORST_MISS), tapped(0)]) {
+    let doubt = Infinity;
+    for (let step = firstStep; step >= FINEST_STEP; step /= 1.6) {
+      const pair = { before, after, toNew };
+      // A patch starts with few pixels, which forgives a wrong turn, and gains them as the fit improves.
+      const side = PATCH_SIDE * step * Math.min(3, Math.sqrt(firstStep / step));
+      const [a, b] = await Promise.all(
+        from.map(point => matchNear(shelf, pair, point, side, step)),
+      );
+      if (a && b) {
+        toNew = alignByPoints([a[0], b[0]], [a[1], b[1]], likelyScales, step);
+        doubt = step;
+      }
+    }
+    if (doubt < firstStep / 3) {
+      return toNew;
     }
   }
-  return toNew;
+  return tapped(USUAL_MISS);
 }
 
 /** A point near `onOld`, and where the new drawing has it. */
@@ -81,7 +81,7 @@ async function matchNear(
   const pixels =
     (onPage(x, pair.after.widthPx) * onPage(y, pair.after.heightPx)) /
     step ** 2;
-  // With the old plan file gone there is nothing to match, and the taps stand.
+  // With the old plan file gone there is nothing to match.
   const overlay = await readPair(shelf, pair, around, pixels).catch(() => null);
   const slide = overlay && bestSlide(overlay, REACH);
   if (!slide) {

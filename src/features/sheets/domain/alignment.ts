@@ -69,7 +69,7 @@ export function alignByPoints(
   const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
   const isSquare =
     Math.min(Math.abs(cos), Math.abs(sin)) <=
-    Math.min(0.05, (2 * slack) / after);
+    Math.min(0.1, (2 * slack) / after);
   const [a, b] = [cos, sin].map(
     part => scale * (isSquare ? Math.round(part) : part),
   );

@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
@@ -88,7 +89,7 @@ test('deleting 57 of 60 sheets is one confirmation and one undo step', async () 
   await waitFor(() =>
     expect(screen.getAllByTestId('sheet-tile')).toHaveLength(3),
   );
-  fireEvent.press(screen.getAllByLabelText('Undo')[0]);
+  await act(async () => fireEvent.press(screen.getAllByLabelText('Undo')[0]));
   expect(desk.job.sheets).toHaveLength(60);
   expect(desk.lastStep).toBeUndefined();
 });
