@@ -23,6 +23,13 @@ const FAILURES_NAMED = 3;
 
 const loadImporter = () => import('../application/importPlans');
 
+/** The time that the user spends picking is enough to load all that the import will need. */
+const loadAhead = () =>
+  Promise.allSettled([
+    loadImporter(),
+    import('../../../shared/application/pdf/readPages'),
+  ]);
+
 function explainEach(failures: Imported['failures']): Refusal {
   const lines = failures
     .slice(0, FAILURES_NAMED)
@@ -83,7 +90,7 @@ export function usePlanImport(): PlanImport {
 
   const pick = useCallback<PlanImport['pick']>(
     projectId =>
-      Promise.all([choose('plans'), loadImporter()]).then(
+      Promise.all([choose('plans'), loadAhead()]).then(
         ([files]) => bringIn(files, projectId),
         showFailure,
       ),
