@@ -5,3 +5,9 @@ export type { ScaleOffer, ScaleReading } from './domain/scale/offerScales';
 export { SYMBOL_FINDER } from './application/symbols/symbolFinder';
 export type { Match } from './domain/symbols/judge';
 export type { Pattern } from './domain/symbols/learnSymbol';
+export {
+  RoomFinder,
+  type FoundRoom,
+  type RoomAnswer,
+} from './application/rooms/RoomFinder';
+export { DRAWING_SNAPS } from './application/snapping/DrawingSnaps';

@@ -16,7 +16,7 @@ const SHORTCUTS: Record<
     ['Finish', 'Enter', 'Double-click'],
     ['Discard', 'Escape'],
     ['Take back the last point', 'Backspace'],
-    ['Rectangle, circle', 'R', 'O'],
+    ['Room, rectangle, circle', 'W', 'R', 'O'],
     ['Arc, cut-out', 'B', 'X'],
     ['Snap on or off', 'S'],
   ],

@@ -1,8 +1,11 @@
+import { useEffect } from 'react';
 import {
   distance,
   type SheetPoint,
 } from '../../../shared/domain/geometry/points';
 import type { Hands, Pointer } from '../../../shared/ui/board';
+import { useService } from '../../../shared/ui/hooks/useServices';
+import { DRAWING_SNAPS } from '../../reading';
 import { closest } from '../domain/nearest';
 import { boxAbout } from '../domain/ShapeIndex';
 import { freeAim, snap, type Aim, type SnapSource } from '../domain/snap';
@@ -19,7 +22,8 @@ export function useSnap(): (
   neighbours: readonly SheetPoint[],
   editedId?: string,
 ) => Aim {
-  const { shapesIn } = useOpenSheet();
+  const { sheet, shapesIn } = useOpenSheet();
+  const snaps = useService(DRAWING_SNAPS);
   const [isOn] = useSnapSwitch();
   return ({ at, zoom }, neighbours, editedId) => {
     const measuredPoints: SnapSource = (near, reach) =>
@@ -32,7 +36,11 @@ export function useSnap(): (
         point => distance(point, near),
         reach,
       );
-    return isOn ? snap(at, zoom, [measuredPoints], neighbours) : freeAim(at);
+    const drawing: SnapSource = (near, reach) =>
+      snaps.nearest(sheet, near, reach);
+    return isOn
+      ? snap(at, zoom, [measuredPoints, drawing], neighbours)
+      : freeAim(at);
   };
 }
 
@@ -46,6 +54,16 @@ export function useAim(
     aim: Aim;
     pointer: Pointer;
   } | null>(null);
+  const snaps = useService(DRAWING_SNAPS);
+  // The drawing under a resting pointer may be read only after it came to rest.
+  useEffect(() =>
+    snaps.subscribe(() => {
+      const pointer = shownNow()?.pointer;
+      if (pointer) {
+        show({ aim: snapped(pointer, neighbours), pointer });
+      }
+    }),
+  );
   return {
     aim: shown?.aim ?? null,
     hands: {

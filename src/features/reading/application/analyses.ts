@@ -1,3 +1,6 @@
+import { findSnapPoints } from '../domain/snapping/findSnapPoints';
+import { surveyWalls } from '../domain/rooms/survey';
+import { traceRoom } from '../domain/rooms/traceRoom';
 import { measureDimension } from '../domain/scale/measureDimension';
 import { offerScales } from '../domain/scale/offerScales';
 import { readScaleText } from '../domain/scale/readScaleText';
@@ -7,6 +10,9 @@ import { learnSymbol } from '../domain/symbols/learnSymbol';
 
 /** Everything that can run in the background. Each takes one plain value and gives one, as both cross to a worker. */
 export const ANALYSES = {
+  findSnapPoints,
+  surveyWalls,
+  traceRoom,
   readScaleText,
   measureDimension,
   offerScales,

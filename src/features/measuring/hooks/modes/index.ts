@@ -1,11 +1,13 @@
 import Circle from 'lucide-react-native/icons/circle';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Square from 'lucide-react-native/icons/square';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { Action, Face } from '../Face';
 import type { Tool } from '../useChoices';
 import { useCalibrating } from './useCalibrating';
 import { useCounting } from './useCounting';
 import { useMatching } from './useMatching';
+import { useRooms } from './useRooms';
 import { useSelecting } from './useSelecting';
 import { useTracing } from './useTracing';
 
@@ -42,7 +44,10 @@ export const TOOL_MODES: Record<
   },
   area: {
     useFace: () => useTracing({ kind: 'area', figure: 'points' }),
-    modes: figures('area'),
+    modes: [
+      { label: 'Room', icon: WandSparkles, key: 'w', useFace: useRooms },
+      ...figures('area'),
+    ],
   },
   count: {
     useFace: useCounting,

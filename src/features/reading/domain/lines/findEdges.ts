@@ -10,7 +10,6 @@ export interface Edge extends Line {
 
 /** In pixels. */
 const STRAY = 0.65;
-const SETTLED_AFTER = 4;
 
 /** A mark holds the border's place within its pixel, in hundredths from this, signed by the side that the ink is on. */
 const CENTRED = 64;
@@ -102,9 +101,11 @@ function follower(
       let missed = 0;
       for (let u = (way > 0 ? last : first) + way; ; u += way) {
         const expected = base + slope * u;
-        const settled = count >= SETTLED_AFTER;
+
         if (
-          missed > (settled ? longestBreak : 0) ||
+          missed > longestBreak ||
+          // Lettering gives many short borders, which must not add up to an edge.
+          last - first + missed > 1.5 * count - 1 ||
           u0 + u < 0 ||
           u0 + u >= sizeU ||
           expected < 1 ||
@@ -137,7 +138,7 @@ function follower(
     }
     const run = last - first + 1;
     const tooSteep = Math.abs(slope) > (upright ? 0.98 : 1.04);
-    if (tooSteep || run * Math.hypot(1, slope) < shortest || count < run / 3) {
+    if (tooSteep || run * Math.hypot(1, slope) < shortest) {
       return null;
     }
     for (let i = 0; i < count; i++) {

@@ -1,28 +1,21 @@
-import type { Edge } from '../lines/findEdges';
 import type { Ink } from '../lines/Ink';
-import {
-  across,
-  agreement,
-  beside,
-  indexLines,
-  spotOn,
-  type Line,
-} from '../lines/Line';
+import { across, agreement, beside, indexLines, spotOn } from '../lines/Line';
 import type { Work } from '../Work';
 import { crossSection, median, type Section } from './crossSection';
+import type { WeighedEdge } from './patterns';
 import { SIZES } from './sizes';
-
-/** A rectangle: a line, and all within `thickness` to its right. */
-export interface Strip extends Line {
-  readonly thickness: number;
-}
+import type { Strip } from './Strip';
 
 /** What lies between two facing edges a wall's thickness apart. It may be a wall, or a sofa's back. */
 export interface Band extends Strip {
-  readonly body: 'solid' | 'hatched' | 'hollow';
+  /** "Lined" is filled with lines along it, as a window or a wall's layers are. */
+  readonly body: 'solid' | 'hatched' | 'lined' | 'hollow' | 'cluttered';
+  readonly fill: number;
   /** The lighter and the heavier of its two outlines. */
   readonly pen: number;
   readonly heavierPen: number;
+  /** How many of its two faces may belong to a floor pattern. */
+  readonly patterned: number;
 }
 
 const CUT_EVERY = 0.07;
@@ -37,7 +30,8 @@ function drawnAlike(a: Section, b: Section): boolean {
   if (isSolid(a) || isSolid(b)) {
     return isSolid(a) === isSolid(b);
   }
-  const [penA, penB] = [lighterPen(a), lighterPen(b)];
+  const penA = lighterPen(a);
+  const penB = lighterPen(b);
   return penA <= 1.5 * penB && penB <= 1.5 * penA;
 }
 
@@ -45,8 +39,12 @@ function drawnAlike(a: Section, b: Section): boolean {
 function changesIn(cuts: readonly Section[]): number[] {
   const starts = [0];
   let model: Section | undefined;
-  for (let i = 0; i + 2 < cuts.length; i++) {
-    if (drawnAlike(cuts[i], cuts[i + 1]) && drawnAlike(cuts[i], cuts[i + 2])) {
+  for (let i = 0; i + 3 < cuts.length; i++) {
+    if (
+      drawnAlike(cuts[i], cuts[i + 1]) &&
+      drawnAlike(cuts[i], cuts[i + 2]) &&
+      drawnAlike(cuts[i], cuts[i + 3])
+    ) {
       if (model && !drawnAlike(model, cuts[i + 1])) {
         starts.push(i);
       }
@@ -56,51 +54,72 @@ function changesIn(cuts: readonly Section[]): number[] {
   return [...starts, cuts.length];
 }
 
-/** Blocks of ink with clear paper between, which lettering never is. */
-function isStriped(cuts: readonly Section[]): boolean {
-  const solid = cuts.filter(isSolid).length;
-  const even = cuts.filter(cut => cut.shade - cut.fill < 0.06).length;
-  const flips = cuts.filter(
-    (cut, i) => i > 0 && isSolid(cut) !== isSolid(cuts[i - 1]),
-  ).length;
-  return (
-    flips >= Math.max(3, cuts.length / 4) &&
-    solid > 0.3 * cuts.length &&
-    even > 0.7 * cuts.length
-  );
+function bodyOf(
+  cuts: readonly Section[],
+  { pixel, faintest }: Ink,
+): Band['body'] {
+  if (cuts.filter(isSolid).length > 0.7 * cuts.length) {
+    return 'solid';
+  }
+  const depth = median(cuts.map(({ inside }) => inside.length));
+  /** The share of the cuts that meet ink, at each depth. */
+  const inked: number[] = Array(depth).fill(0);
+  let blank = 0;
+  let unmarked = 0;
+  for (const { inside } of cuts) {
+    blank++;
+    for (let i = 0; i < depth; i++) {
+      if (inside[Math.floor(((i + 0.5) * inside.length) / depth)] > faintest) {
+        inked[i] += 1 / cuts.length;
+        blank = 0;
+      }
+    }
+    unmarked += Number(blank > 2);
+  }
+  const lines = inked.flatMap((share, i) => (share > 0.8 ? [i] : []));
+  if (lines.length > 0) {
+    const widestMargin = Math.max(lines[0], depth - lines[lines.length - 1]);
+    return widestMargin * pixel < 0.11 ? 'lined' : 'cluttered';
+  }
+  const isEven = inked.filter(share => share > 0.15).length > 0.75 * depth;
+  if (isEven && unmarked < 0.16 * cuts.length && cuts.length > 5) {
+    return 'hatched';
+  }
+  return median(inked) > 0.3 ? 'cluttered' : 'hollow';
 }
 
-function bandsBetween(ink: Ink, face: Edge, back: Edge): Band[] {
+function bandsBetween(ink: Ink, face: WeighedEdge, back: WeighedEdge): Band[] {
   const { from, to } = beside(face, back);
   const count = Math.max(3, Math.round((to - from) / CUT_EVERY));
   const step = (to - from) / count;
   const depthAt = (far: number) => across(back, spotOn(face, far));
   const cuts = Array.from({ length: count }, (_, i) => {
-    const far = from + (i + 0.5) * step;
+    // Uneven steps never fall in time with a hatch.
+    const far = from + (i + 0.2 + ((i * 0.618) % 1) * 0.6) * step;
     return crossSection(ink, face, far, depthAt(far));
   });
-  const changes = isStriped(cuts) ? [0, count] : changesIn(cuts);
+  const changes = changesIn(cuts);
 
   return changes.slice(1).flatMap((end, i): Band[] => {
     const run = cuts.slice(changes[i], end);
-    const typical = (key: keyof Section) => median(run.map(cut => cut[key]));
-    const solid =
-      run.filter(isSolid).length > 0.6 * run.length || isStriped(run);
+    const typical = (key: Exclude<keyof Section, 'inside'>) =>
+      median(run.map(cut => cut[key]));
+    const body = bodyOf(run, ink);
     const pens = [typical('nearPen'), typical('farPen')];
     const pen = Math.min(...pens);
     const outlined = run.filter(cut => lighterPen(cut) > pen / 2).length;
     const isRuled =
       pen > 0 &&
-      outlined >= UNBROKEN * run.length &&
+      outlined >= 0.65 * run.length &&
       Math.min(face.cover, back.cover) >= UNBROKEN;
     const start = from + changes[i] * step;
     const length = run.length * step;
     const inset = typical('nearInset');
     const thickness = depthAt(start + length / 2) - inset - typical('farInset');
-    if (!(solid || isRuled) || thickness < SIZES.thinnestWall) {
+    if (!(body === 'solid' || isRuled) || thickness < SIZES.thinnestWall) {
       return [];
     }
-    const drawnInside = typical('shade') - typical('fill') > 0.06;
+
     const { x, y } = spotOn(face, start, inset);
     return [
       {
@@ -110,24 +129,33 @@ function bandsBetween(ink: Ink, face: Edge, back: Edge): Band[] {
         dy: face.dy,
         length,
         thickness,
-        body: solid ? 'solid' : drawnInside ? 'hatched' : 'hollow',
+        body,
+        fill: typical('fill'),
         pen,
         heavierPen: Math.max(...pens),
+        patterned: Number(face.nearPattern) + Number(back.nearPattern),
       },
     ];
   });
 }
 
-export function* findBands(ink: Ink, edges: readonly Edge[]): Work<Band[]> {
+export function* findBands(
+  ink: Ink,
+  edges: readonly WeighedEdge[],
+): Work<Band[]> {
   const near = indexLines(edges);
   const bands: Band[] = [];
-  const done = new Set<Edge>();
+  const done = new Set<WeighedEdge>();
   // The longer edge of a pair gives the truer direction.
   for (const face of [...edges].sort((a, b) => b.length - a.length)) {
     done.add(face);
     for (const back of near(face, SIZES.thinnestWall, SIZES.thickestWall)) {
       const cosine = agreement(face, back);
-      if (cosine > -0.99 || done.has(back)) {
+      if (
+        cosine > -0.99 ||
+        done.has(back) ||
+        (face.nearPattern && back.nearPattern && face.weight < 0.8 * ink.pixel)
+      ) {
         continue;
       }
       const { from, to, offset } = beside(face, back);

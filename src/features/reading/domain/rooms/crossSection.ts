@@ -5,8 +5,8 @@ import type { Line } from '../lines/Line';
 export interface Section {
   /** How much darker than the floor its lightest part is. */
   readonly fill: number;
-  /** The same for the average of its middle. */
-  readonly shade: number;
+  /** The ink between its outlines, pixel by pixel, over that of the floor. */
+  readonly inside: readonly number[];
   /** The outline of each face, as the width of a black line with as much ink. */
   readonly nearPen: number;
   readonly farPen: number;
@@ -24,8 +24,7 @@ export function median(values: readonly number[]): number {
 }
 
 /** Reads a face from a profile that starts on the floor outside it. */
-function outlineOf(profile: readonly number[], step: number) {
-  const floor = Math.min(profile[0], profile[1]);
+function outlineOf(profile: readonly number[], floor: number, step: number) {
   const limit = Math.min(profile.length / 2, MARGIN + 2 + WIDEST_PEN / step);
   let peak = MARGIN;
   while (peak < limit && profile[peak + 1] > profile[peak] + 0.02) {
@@ -40,7 +39,7 @@ function outlineOf(profile: readonly number[], step: number) {
     foot++;
   }
   if (profile[peak] - profile[foot] < 0.2 * (profile[peak] - floor)) {
-    return { floor, pen: 0, inset: 0, foot: MARGIN + 1 };
+    return { pen: 0, inset: 0, foot: MARGIN + 1 };
   }
   let total = 0;
   let moment = 0;
@@ -50,7 +49,7 @@ function outlineOf(profile: readonly number[], step: number) {
     moment += ink * (i - MARGIN);
   }
   const inset = total > 0 ? (moment / total) * step : 0;
-  return { floor, pen: total * step, inset, foot };
+  return { pen: total * step, inset, foot };
 }
 
 /** Cuts from `face`, `far` along it, to the edge that lies `depth` to its right. */
@@ -68,19 +67,25 @@ export function crossSection(
   for (let i = -MARGIN; i <= steps + MARGIN; i++) {
     profile.push(ink.at(x - face.dy * i * step, y + face.dx * i * step));
   }
-  const near = outlineOf(profile, step);
-  const other = outlineOf(profile.reverse(), step);
-  const floor = Math.max(near.floor, other.floor);
+  // A fitting's line may run hard by the face, with the floor beyond it.
+  const floorBeyond = (from: number, way: number) => {
+    let floor = Math.min(profile[from], profile[from - way]);
+    for (let i = 1; i <= 4 && floor > 0.05; i++) {
+      const aside = (from - MARGIN + way * i) * step;
+      floor = Math.min(floor, ink.at(x - face.dy * aside, y + face.dx * aside));
+    }
+    return floor;
+  };
+  const nearFloor = floorBeyond(0, -1);
+  const farFloor = floorBeyond(profile.length - 1, 1);
+  const near = outlineOf(profile, nearFloor, step);
+  const other = outlineOf(profile.reverse(), farFloor, step);
+  const floor = Math.max(nearFloor, farFloor);
   const last = Math.max(other.foot, profile.length - 1 - near.foot);
-  let lightest = Infinity;
-  let total = 0;
-  for (let i = other.foot; i <= last; i++) {
-    lightest = profile[i] < lightest ? profile[i] : lightest;
-    total += profile[i];
-  }
+  const inside = profile.slice(other.foot, last + 1).map(here => here - floor);
   return {
-    fill: lightest - floor,
-    shade: total / (last - other.foot + 1) - floor,
+    fill: Math.min(...inside),
+    inside,
     nearPen: near.pen,
     farPen: other.pen,
     nearInset: near.inset,

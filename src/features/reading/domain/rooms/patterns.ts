@@ -1,21 +1,35 @@
 import type { Edge } from '../lines/findEdges';
 import type { Ink } from '../lines/Ink';
-import { agreement, beside, indexLines, spotOn } from '../lines/Line';
+import { agreement, beside, indexLines } from '../lines/Line';
 import type { Work } from '../Work';
 import { median } from './crossSection';
 import { SIZES } from './sizes';
 
-/** How much ink lies just inside an edge, whichever pixels its line happens to fall on. */
-function weightOf(ink: Ink, edge: Edge): number {
-  return median(
-    [0.13, 0.3, 0.52, 0.71, 0.9].map(share => {
-      let total = 0;
-      for (let depth = 0; depth < 3; depth++) {
-        const { x, y } = spotOn(edge, edge.length * share, depth * ink.pixel);
-        total += ink.at(x, y);
+export interface WeighedEdge extends Edge {
+  /** The width of a black line with as much ink as the one that it borders. */
+  readonly weight: number;
+  /** It is like the pattern next to it, so it may be that pattern's last line. */
+  nearPattern: boolean;
+}
+
+function weightOf(ink: Ink, { x, y, dx, dy, length }: Edge): number {
+  const weightAt = (share: number) => {
+    let total = 0;
+    for (let depth = 0, before = 0; depth < 6; depth++) {
+      const far = length * share;
+      const aside = depth * ink.pixel;
+      const here = ink.at(x + dx * far - dy * aside, y + dy * far + dx * aside);
+      if (depth > 2 && here > before + 0.02) {
+        break;
       }
-      return total;
-    }),
+      total += before = here;
+    }
+    return total * ink.pixel;
+  };
+  return median(
+    (length < 1 ? [0.2, 0.53, 0.8] : [0.13, 0.3, 0.52, 0.71, 0.9]).map(
+      weightAt,
+    ),
   );
 }
 
@@ -23,39 +37,62 @@ function weightOf(ink: Ink, edge: Edge): number {
 export function* withoutPatterns(
   ink: Ink,
   edges: readonly Edge[],
-): Work<Edge[]> {
-  const weighed: (Edge & { weight: number })[] = [];
+): Work<WeighedEdge[]> {
+  const weighed: WeighedEdge[] = [];
   for (const edge of edges) {
-    weighed.push({ ...edge, weight: weightOf(ink, edge) });
+    const { x, y, dx, dy, length, cover } = edge;
+    weighed.push({
+      x,
+      y,
+      dx,
+      dy,
+      length,
+      cover,
+      weight: weightOf(ink, edge),
+      nearPattern: false,
+    });
     yield;
   }
   const near = indexLines(weighed);
   const reach = 2 * SIZES.thickestWall;
-  const kept: Edge[] = [];
+  const kept: WeighedEdge[] = [];
   for (const edge of weighed) {
-    const offsets: number[] = [];
-    for (const other of near(edge, -reach, reach)) {
+    const alike: { other: WeighedEdge; offset: number }[] = [];
+    for (const other of edge.length < SIZES.narrowestDoor
+      ? []
+      : near(edge, -reach, reach)) {
       const likeness = other.weight / edge.weight;
-      if (likeness > 0.7 && likeness < 1.4 && agreement(edge, other) > 0.999) {
+      if (likeness > 0.6 && likeness < 1.6 && agreement(edge, other) > 0.999) {
         const { from, to, offset } = beside(edge, other);
-        if (to - from > 0.4 * edge.length) {
-          offsets.push(offset);
+        if (to - from > 0.5 * Math.min(edge.length, other.length)) {
+          alike.push({ other, offset });
         }
       }
     }
     const has = (wanted: number) =>
-      offsets.some(offset => Math.abs(offset - wanted) < 1.2 * ink.pixel);
-    const repeats = offsets.some(
-      pitch =>
-        Math.abs(pitch) > 2 * ink.pixel &&
-        has(-pitch) &&
-        has(2 * pitch) &&
-        // The layers of a wall can make four even lines.
-        (Math.abs(pitch) > SIZES.thickestPartition ||
-          has(3 * pitch) ||
-          has(-2 * pitch)),
-    );
-    if (!repeats) {
+      alike.some(
+        ({ offset, other }) =>
+          Math.abs(offset - wanted) < 1.2 * ink.pixel &&
+          other.length > 0.3 * edge.length,
+      );
+    const [pitch] = alike
+      .map(({ offset }) => offset)
+      .filter(offset => offset > 2 * ink.pixel && has(-offset))
+      .sort((a, b) => a - b)
+      .filter(step => {
+        const beyond = (way: number) =>
+          [2, 3, 4, Infinity].findIndex(times => !has(way * times * step));
+        // The layers of a wall can make five even lines.
+        return (
+          3 + beyond(1) + beyond(-1) > (step > SIZES.thickestPartition ? 3 : 5)
+        );
+      });
+    if (pitch) {
+      alike.forEach(
+        ({ other, offset }) =>
+          (other.nearPattern ||= Math.abs(offset) < 3.2 * pitch),
+      );
+    } else {
       kept.push(edge);
     }
     yield;

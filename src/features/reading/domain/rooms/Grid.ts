@@ -1,0 +1,48 @@
+import { boundsOf } from '../lines/Line';
+import { passage, type Strip } from './Strip';
+
+/** Square cells over part of a sheet, numbered row by row. */
+export class Grid {
+  readonly columns: number;
+
+  readonly rows: number;
+
+  constructor(
+    width: number,
+    height: number,
+    readonly cell: number,
+  ) {
+    this.columns = Math.ceil(width / cell);
+    this.rows = Math.ceil(height / cell);
+  }
+
+  /** Visits the cells within `margin` of a strip, a row at a time; `to` is past the last. */
+  eachRun(
+    strip: Strip,
+    margin: number,
+    visit: (from: number, to: number) => void,
+  ): void {
+    const { cell, columns } = this;
+    const { minY, maxY } = boundsOf(
+      strip,
+      -margin,
+      strip.thickness + margin,
+      margin,
+    );
+    const lastRow = Math.min(this.rows - 1, Math.floor(maxY / cell));
+    const scan = { x: 0, y: 0, dx: 1, dy: 0, length: 0 };
+    for (
+      let row = Math.max(0, Math.floor(minY / cell));
+      row <= lastRow;
+      row++
+    ) {
+      scan.y = (row + 0.5) * cell;
+      const through = passage(scan, strip, margin);
+      if (through && through.leave > 0) {
+        const from = Math.max(0, Math.round(through.enter / cell));
+        const to = Math.min(columns, Math.round(through.leave / cell));
+        visit(row * columns + from, row * columns + to);
+      }
+    }
+  }
+}

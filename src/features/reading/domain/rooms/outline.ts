@@ -1,0 +1,88 @@
+import { signedArea } from '../../../../shared/domain/geometry/points';
+import { apart, beside, lineBetween, spotOn, type Spot } from '../lines/Line';
+import { cornersBetween, type Face } from './faces';
+import { SIZES } from './sizes';
+import { areParallel, centreLine } from './Strip';
+import { LIKELY, PROBABLE, type Barrier } from './Barrier';
+import type { BorderStep } from './FloorGrid';
+
+export interface Outline {
+  readonly corners: readonly Spot[];
+  readonly area: number;
+  readonly openEdges: readonly number[];
+  readonly doorways: readonly (readonly [Spot, Spot])[];
+  /** The share of it, lines that the user drew aside, that runs along a wall. */
+  readonly walled: number;
+  /** The length of it that rests on little evidence. */
+  readonly guessed: number;
+  /** The area inside it that is not floor. */
+  readonly islands: number;
+}
+
+const areaOf = (ring: readonly Spot[]) =>
+  signedArea(ring.map(({ x, y }) => [x, y]));
+
+function doorwaysOn(from: Spot, to: Spot, doors: readonly Barrier[]) {
+  const edge = lineBetween(from, to);
+  const spans = doors
+    .filter(door => areParallel(edge, door))
+    .map(door => ({ ...beside(edge, centreLine(door)), door }))
+    .filter(
+      span =>
+        Math.abs(span.offset) < span.door.thickness / 2 + 0.1 &&
+        span.to - span.from > 0.8 * SIZES.narrowestDoor,
+    )
+    // One doorway is found from both its sides; the tighter fit is the true one.
+    .sort((a, b) => a.to - a.from - (b.to - b.from));
+  return spans
+    .filter((span, i) =>
+      spans
+        .slice(0, i)
+        .every(
+          other =>
+            Math.min(span.to, other.to) - Math.max(span.from, other.from) < 0.1,
+        ),
+    )
+    .map(span => [spotOn(edge, span.from), spotOn(edge, span.to)] as const);
+}
+
+export function outlineOf(
+  faces: readonly Face[],
+  border: readonly BorderStep[],
+  barriers: readonly Barrier[],
+  floorArea: number,
+): Outline {
+  const corners: Spot[] = [];
+  const openEdges: number[] = [];
+  faces.forEach((face, i) => {
+    corners.push(...cornersBetween(faces[(i || faces.length) - 1], face));
+    if (face.isOpen) {
+      openEdges.push(corners.length - 1);
+    }
+  });
+  const edges = corners.map(
+    (from, i) => [from, corners[(i + 1) % corners.length]] as const,
+  );
+  const closed = edges.filter((_, i) => !openEdges.includes(i));
+  const perimeter = edges.reduce(
+    (total, [from, to]) => total + apart(from, to),
+    0,
+  );
+  const met = border.flatMap(({ barrier }) =>
+    barrier && barrier.kind !== 'line' ? [barrier] : [],
+  );
+  const shareOf = (isCounted: (barrier: Barrier) => boolean) =>
+    met.filter(isCounted).length / met.length;
+  const doors = barriers.filter(({ kind }) => kind === 'doorway');
+  return {
+    corners,
+    area: areaOf(corners),
+    openEdges,
+    doorways: closed.flatMap(([from, to]) => doorwaysOn(from, to, doors)),
+    walled: shareOf(
+      ({ kind, points }) => kind === 'wall' && points >= PROBABLE,
+    ),
+    guessed: perimeter * shareOf(({ points }) => points <= LIKELY),
+    islands: areaOf(border) - floorArea,
+  };
+}

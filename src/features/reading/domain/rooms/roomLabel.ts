@@ -1,0 +1,101 @@
+import type { SheetPoint } from '../../../../shared/domain/geometry/points';
+import { spansAt } from '../../../../shared/domain/markup/rings';
+import { toBase } from '../../../../shared/domain/units/units';
+import { centreOf, gapsBetween, type Lettering } from '../Lettering';
+
+/** Letters of any alphabet that has capitals, without the property escapes that Hermes lacks. */
+const WORD = /[A-Za-zÀ-ɏͰ-ԯ]{3}|\b(WC|RM|CL|BR)\b/;
+const ROOM_WORD =
+  /room|\b(bed|bath|kitchen|living|dining|office|closet|hall|corridor|entry|foyer|lobby|garage|laundry|utility|pantry|stor|toilet|wc|den|study|lounge|stair|suite|mech|elec|porch)/i;
+const ROOM_NUMBER = /^#?[A-Z]{0,2}-?\d{1,4}(\.\d{1,2})?[A-Z]?$/;
+/** Finish codes, sizes, heights and the like. */
+const NOT_A_NAME =
+  /[A-Za-z]-\w*\d|\d\s*['"x×]|[=@:]|\b(typ|see|ceiling|clg|aff)\b/i;
+const PRINTED_AREA = /(\d[\d.,]*)\s*(m[²2]|N?\.?S\.?F\b|SQ\.? ?FT|ft[²2])/i;
+
+/** A printed area is rounded, and may be taken to another face of the wall. */
+const AREA_SLACK = 0.05;
+
+const isName = ({ text }: Lettering) =>
+  WORD.test(text) &&
+  !NOT_A_NAME.test(text) &&
+  !PRINTED_AREA.test(text) &&
+  text.split(' ').length <= 4;
+
+/** Lines of text one above another, in reading order. */
+function stackAround(
+  first: Lettering,
+  others: readonly Lettering[],
+): Lettering[] {
+  const stack = new Set([first]);
+  const downward = first.upright ? 0 : 1;
+  for (const line of stack) {
+    for (const other of others) {
+      const gaps = gapsBetween(line.box, other.box);
+      if (gaps[downward] < first.size && gaps[1 - downward] < 0) {
+        stack.add(other);
+      }
+    }
+  }
+  return [...stack].sort(
+    (a, b) => centreOf(a.box)[downward] - centreOf(b.box)[downward],
+  );
+}
+
+function nameAmong(inside: readonly Lettering[]): string {
+  const standing = (line: Lettering) =>
+    line.size *
+    (ROOM_WORD.test(line.text) ? 2 : 1) *
+    (stackAround(line, inside).some(({ text }) => PRINTED_AREA.test(text))
+      ? 1.5
+      : 1);
+  const [main] = inside
+    .filter(isName)
+    .sort((a, b) => standing(b) - standing(a));
+  if (!main) {
+    return '';
+  }
+  const alike = inside.filter(
+    line =>
+      ROOM_NUMBER.test(line.text) ||
+      (isName(line) && Math.abs(line.size / main.size - 1) < 0.15),
+  );
+  return stackAround(main, alike)
+    .slice(0, 4)
+    .map(({ text }) => text)
+    .join(' ');
+}
+
+/** How far, as a share, a printed area is from a measured one in square metres, beyond its own rounding. */
+function misfit([, digits, unit]: RegExpExecArray, area: number): number {
+  const isMetric = /^m/i.test(unit);
+  const value = Number(
+    isMetric ? digits.replace(',', '.') : digits.replace(/,/g, ''),
+  );
+  const each = isMetric ? 1 : toBase({ value: 1, unit: 'ft' }) ** 2;
+  const rounding = Number.isInteger(value) ? each : 0;
+  return (Math.abs(value * each - area) - rounding) / area;
+}
+
+/** The name that is printed in an outline, and whether an area printed there says that the outline is wrong. */
+export function readRoomLabel(
+  lettering: readonly Lettering[],
+  outline: readonly SheetPoint[],
+  area: number,
+) {
+  const inside = lettering.filter(({ box }) => {
+    const [x, y] = centreOf(box);
+    return spansAt([outline], y).some(([left, right]) => x > left && x < right);
+  });
+  const printed = inside.flatMap(line => {
+    const match = PRINTED_AREA.exec(line.text);
+    return match ? [{ line, fits: misfit(match, area) < AREA_SLACK }] : [];
+  });
+  const fitting = printed.find(({ fits }) => fits);
+  return {
+    name:
+      (fitting && nameAmong(stackAround(fitting.line, inside))) ||
+      nameAmong(inside),
+    disagrees: printed.length > 0 && !fitting,
+  };
+}

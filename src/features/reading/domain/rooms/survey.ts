@@ -1,0 +1,88 @@
+import type { GreyImage } from '../../../../shared/domain/page';
+import { findEdges } from '../lines/findEdges';
+import { Ink } from '../lines/Ink';
+import { indexLines } from '../lines/Line';
+import type { Work } from '../Work';
+import { findBands } from './bands';
+import {
+  barrierOn,
+  CERTAIN,
+  LIKELY,
+  NEARLY_CERTAIN,
+  PROBABLE,
+  type Barrier,
+} from './Barrier';
+import type { Strip } from './Strip';
+import { withoutClutter } from './clutter';
+import { Grid } from './Grid';
+import { closeOpenings, isLeaf } from './openings';
+import { withoutPatterns } from './patterns';
+import { SIZES } from './sizes';
+import { findSwings } from './swings';
+import { gradeWalls, joinedUp } from './walls';
+
+/** The walls and openings in part of a sheet, in metres from its top left, read in three ways. */
+export interface Survey {
+  readonly width: number;
+  readonly height: number;
+  readonly pixel: number;
+
+  readonly usual: readonly Barrier[];
+  /** With doubtful walls too. */
+  readonly lenient: readonly Barrier[];
+  /** Good walls, whether or not they part two rooms. */
+  readonly crowded: readonly Barrier[];
+  /** Where each drawn door would be when shut. */
+  readonly doors: readonly Strip[];
+}
+
+/** An edge carries on behind a line that crosses it, but not past the mouth of a partition. */
+const LONGEST_BREAK = 0.1;
+
+const atLeast = (points: number, barriers: readonly Barrier[]) =>
+  barriers.filter(barrier => barrier.points >= points);
+
+export function* surveyWalls({
+  image,
+  pixel,
+}: {
+  image: GreyImage;
+  pixel: number;
+}): Work<Survey> {
+  const ink = new Ink(image, pixel);
+  const allEdges = yield* findEdges(ink, SIZES.shortestWall, LONGEST_BREAK);
+  const edges = yield* withoutPatterns(ink, allEdges);
+  const bands = yield* findBands(ink, edges);
+  const graded = yield* gradeWalls(bands, edges, pixel);
+  const swings = yield* findSwings(ink, edges, graded);
+  const edgesNear = indexLines(edges.filter(edge => !edge.nearPattern));
+
+  const walls = graded.map(wall =>
+    isLeaf(wall, swings)
+      ? barrierOn(wall, 'wall', Math.min(wall.points, LIKELY))
+      : wall,
+  );
+  // Doubtful walls stop the search for an opening's far side, so the best walls are also tried alone.
+  const found = [
+    ...(yield* closeOpenings(atLeast(LIKELY, walls), swings, edgesNear)),
+    ...(yield* closeOpenings(atLeast(CERTAIN, walls), swings, edgesNear)),
+    ...walls.sort((a, b) => a.points - b.points || a.length - b.length),
+  ];
+  const joined = yield* joinedUp(atLeast(CERTAIN, found));
+  const barriers = found.map(barrier =>
+    barrier.points < CERTAIN || joined.has(barrier)
+      ? barrier
+      : barrierOn(barrier, barrier.kind, NEARLY_CERTAIN),
+  );
+  const [width, height] = [image.width * pixel, image.height * pixel];
+  const grid = new Grid(width, height, Math.max(0.07, 4 * pixel));
+  return {
+    width,
+    height,
+    pixel,
+    usual: yield* withoutClutter(grid, atLeast(LIKELY, barriers)),
+    lenient: yield* withoutClutter(grid, barriers),
+    crowded: atLeast(PROBABLE, walls).filter(({ length }) => length > 1),
+    doors: swings.map(({ shut }) => ({ ...shut, thickness: 0 })),
+  };
+}

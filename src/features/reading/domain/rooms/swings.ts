@@ -1,0 +1,146 @@
+import type { Ink } from '../lines/Ink';
+import {
+  agreement,
+  apart,
+  endOf,
+  lineBetween,
+  spotOn,
+  type Line,
+  type Spot,
+} from '../lines/Line';
+import type { Work } from '../Work';
+import { SIZES } from './sizes';
+import { holds, indexStrips, type Strip } from './Strip';
+
+/** A door, as it is drawn and as it would be when shut. Both lines start at the hinge. */
+export interface Swing {
+  readonly leaf: Line;
+  readonly shut: Line;
+}
+
+const DEGREE = Math.PI / 180;
+const STEP = 6 * DEGREE;
+const HINGE_TO_WALL = 0.3;
+
+/** How far from `radius` a line runs round `centre` at this angle, in pixels; null if none does. */
+function arcAt(ink: Ink, centre: Spot, radius: number, angle: number) {
+  const dx = Math.cos(angle) * ink.pixel;
+  const dy = Math.sin(angle) * ink.pixel;
+  let x = centre.x + (dx * radius) / ink.pixel;
+  let y = centre.y + (dy * radius) / ink.pixel;
+  let peak = -Infinity;
+  let stray = 0;
+  for (let out = -4; out <= 2; out++) {
+    const here = ink.at(x + dx * out, y + dy * out);
+    if (here > peak) {
+      peak = here;
+      stray = out;
+    }
+  }
+  x += dx * stray;
+  y += dy * stray;
+  const ground = Math.max(
+    ink.at(x + 3 * dx, y + 3 * dy),
+    ink.at(x - 3 * dx, y - 3 * dy),
+  );
+  const halfway = (peak + ground) / 2;
+  return peak - ground > 0.6 * ink.faintest &&
+    ink.at(x - 3 * dy, y + 3 * dx) > halfway &&
+    ink.at(x + 3 * dy, y - 3 * dx) > halfway
+    ? Math.abs(stray + 1)
+    : null;
+}
+
+/** From 0 to 1, how well an arc is drawn from the leaf's tip through `sweep`. */
+function arcFit(ink: Ink, leaf: Line, sweep: number, needed: number): number {
+  const steps = Math.round(Math.abs(sweep) / STEP);
+  const start = Math.atan2(leaf.dy, leaf.dx);
+  let spare = (1 - needed) * (steps - 1);
+  let fit = 0;
+  for (let i = 1; i < steps; i++) {
+    const stray = arcAt(ink, leaf, leaf.length, start + (sweep * i) / steps);
+    if (stray !== null) {
+      fit += 1 - stray / 6;
+    } else if (--spare < 0) {
+      return 0;
+    }
+  }
+  return fit / (steps - 1);
+}
+
+/** Finds doors by their leaf and the arc from its tip. */
+export function* findSwings(
+  ink: Ink,
+  edges: readonly Line[],
+  walls: readonly Strip[],
+): Work<Swing[]> {
+  const near = indexStrips(walls);
+  const found: (Swing & { fit: number })[] = [];
+
+  const tryLeaf = (fromTip: Line, way: number) => {
+    const leafOf = (width: number) =>
+      lineBetween(spotOn(fromTip, width), fromTip);
+    // The leaf's line often runs on along the jamb, so the hinge may be short of its end.
+    const widest = Math.min(SIZES.widestDoor, fromTip.length + 0.06);
+    const narrowest = Math.max(SIZES.narrowestDoor, fromTip.length - 0.4);
+    if (!arcFit(ink, leafOf((widest + narrowest) / 2), way * 5 * STEP, 0.5)) {
+      return;
+    }
+    const around = near(fromTip, -HINGE_TO_WALL, HINGE_TO_WALL, HINGE_TO_WALL);
+    for (let width = widest; width >= narrowest; width -= 2 * ink.pixel) {
+      const leaf = leafOf(width);
+      const [wall] = around
+        .filter(strip => holds(strip, leaf, HINGE_TO_WALL))
+        .sort((a, b) => b.length * b.thickness - a.length * a.thickness);
+      if (!wall) {
+        continue;
+      }
+      // A shut door is in line with, or square to, the wall at its hinge.
+      const open = Math.atan2(leaf.dy, leaf.dx);
+      const turn = way * (Math.atan2(wall.dy, wall.dx) - open) + 4 * Math.PI;
+      const sweep = ((turn - 25 * DEGREE) % (90 * DEGREE)) + 25 * DEGREE;
+      const fit = arcFit(ink, leaf, way * sweep, 0.6);
+      if (fit > 0.5) {
+        const angle = open + way * sweep;
+        const shut = { ...leaf, dx: Math.cos(angle), dy: Math.sin(angle) };
+        found.push({ leaf, shut, fit });
+      }
+    }
+  };
+
+  for (const edge of edges) {
+    if (
+      edge.length >= SIZES.narrowestDoor &&
+      edge.length <= SIZES.widestDoor + 0.4
+    ) {
+      for (const fromTip of [edge, lineBetween(endOf(edge), edge)]) {
+        tryLeaf(fromTip, 1);
+        tryLeaf(fromTip, -1);
+      }
+      yield;
+    }
+  }
+
+  // A door shuts against a wall, or against its twin.
+  const latches = ({ shut }: Swing) =>
+    near(shut, -HINGE_TO_WALL, HINGE_TO_WALL, 2 * HINGE_TO_WALL).some(wall =>
+      holds(wall, spotOn(shut, shut.length + 0.15), HINGE_TO_WALL),
+    ) ||
+    found.some(
+      twin =>
+        agreement(shut, twin.shut) < -0.99 &&
+        apart(endOf(shut), endOf(twin.shut)) < HINGE_TO_WALL,
+    );
+  const swings: Swing[] = [];
+  for (const swing of found.sort((a, b) => b.fit - a.fit)) {
+    if (
+      swings.every(
+        ({ leaf }) => apart(endOf(leaf), endOf(swing.leaf)) > 0.12,
+      ) &&
+      latches(swing)
+    ) {
+      swings.push(swing);
+    }
+  }
+  return swings;
+}
