@@ -1,0 +1,52 @@
+import { largeJob } from '../support/largeJob';
+import {
+  button,
+  catchDownload,
+  expect,
+  pickFiles,
+  press,
+  test,
+} from './support';
+import { openJob, shown, tab } from './trials/steps';
+
+test('a backup restores beside what is there, with the same total', async ({
+  page,
+}) => {
+  const job = largeJob({ shapes: 50 });
+  await page.goto('/');
+  await openJob(page, job);
+  await press(tab(page, 'Bid'));
+  const total = await page.getByTestId('bid-total').innerText();
+  await press(button(page, 'Back'));
+
+  await press(button(page, 'Settings'));
+  await expect(shown(page, /^Never$/)).toBeVisible();
+  await expect(shown(page, /^[\d.]+ MB$/)).toBeVisible();
+  const backup = await catchDownload(button(page, 'Back up everything'));
+  expect(backup.name).toMatch(/^Tallyrod backup [\d-]{10}\.tallyrod$/);
+  await expect(shown(page, /^Never$/)).toBeHidden();
+
+  await pickFiles(button(page, 'Restore a backup'), backup.path);
+  await press(button(page, 'Keep mine'));
+  await expect(shown(page, 'Restored 1 project')).toBeVisible();
+  await press(button(page, 'Back'));
+  await expect(button(page, job.project.name)).toBeVisible();
+  await press(button(page, `${job.project.name} (copy)`));
+  await press(tab(page, 'Bid'));
+  await expect(page.getByTestId('bid-total')).toHaveText(total);
+});
+
+test(
+  'a second tab waits, and starts when the first closes',
+  { tag: '@desktop' },
+  async ({ page, context }) => {
+    const job = largeJob({ shapes: 1 });
+    await page.goto('/');
+    await openJob(page, job);
+    const second = await context.newPage();
+    await second.goto('/');
+    await expect(shown(second, 'Tallyrod is open elsewhere')).toBeVisible();
+    await page.close();
+    await expect(button(second, job.project.name)).toBeVisible();
+  },
+);
