@@ -5,8 +5,8 @@ import {
   lengthSlot,
   numberSlot,
   optional,
-  parseRise,
   parseTally,
+  riseSlot,
   wordsSlot,
   type SlotGroup,
 } from '../../../shared/domain/forms/slots';
@@ -95,9 +95,7 @@ export function stepForm(
       };
     }
     case 'pitch': {
-      const rise = numberSlot('Rise', step.rise, parseRise, {
-        suffix: 'in 12',
-      });
+      const rise = riseSlot('Rise', step.rise);
       const along = choiceSlot('Runs along', step.along, [
         { value: 'slope', label: 'Rake or rafter' },
         { value: 'hip', label: 'Hip or valley' },

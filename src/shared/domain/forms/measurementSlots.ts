@@ -15,8 +15,8 @@ import {
   lengthSlot,
   numberSlot,
   optional,
-  parseRise,
   parseTally,
+  riseSlot,
   type Slot,
   type SlotGroup,
 } from './slots';
@@ -103,10 +103,7 @@ export function overrideSlots(
   const all: [keyof Overrides, Slot][] = [
     ['height', lengthSlot('Height', overrides.height, long)],
     ['depth', lengthSlot('Depth', overrides.depth, short)],
-    [
-      'rise',
-      numberSlot('Pitch', overrides.rise, parseRise, { suffix: 'in 12' }),
-    ],
+    ['rise', riseSlot('Pitch', overrides.rise)],
     ['dropCount', numberSlot('Drops', overrides.dropCount, parseTally)],
     ['drop', lengthSlot('Drop length', overrides.drop, long)],
   ];

@@ -123,10 +123,36 @@ export const parseTally = where(
   'Enter a whole number, 0 or more.',
 );
 
-/** Roofers write a pitch as 6/12 or 6:12, which is a rise of 6 and not a half. */
+const parseAngle = where(
+  parseNumber,
+  angle => angle >= 0 && angle <= 75,
+  'Enter 0° to 75°.',
+);
+
+/** Roofers write a pitch as 6/12 or 6:12, which is a rise of 6 and not a half, or else in degrees. */
 export const parseRise = where<number>(
-  (text, mark) =>
-    parseNumber(text.trim().replace(/(?:[/:]|in) ?12$/i, ''), mark),
+  (text, mark) => {
+    const degrees = /^(.*?)(?:°|deg(?:rees)?)\s*$/i.exec(text);
+    if (!degrees) {
+      return parseNumber(text.trim().replace(/(?:[/:]|in) ?12$/i, ''), mark);
+    }
+    const angle = parseAngle(degrees[1], mark);
+    return angle.ok
+      ? accepted(12 * Math.tan((angle.value * Math.PI) / 180))
+      : angle;
+  },
   rise => rise >= 0 && rise <= 48,
   'Enter a rise from 0 to 48.',
 );
+
+export const riseSlot = (
+  name: string,
+  value: number | undefined,
+): Slot<number> => ({
+  name,
+  value,
+  parse: parseRise,
+  keys: 'length',
+  suffix: 'in 12',
+  hint: 'Or an angle, such as 30 deg.',
+});

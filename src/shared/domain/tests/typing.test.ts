@@ -84,6 +84,12 @@ describe('numbers', () => {
     expect(valueOf(parseRise(text, '.'))).toBe(6);
   });
 
+  test('a pitch can be an angle', () => {
+    expect(valueOf(parseRise('45°', '.'))).toBeCloseTo(12, 9);
+    expect(valueOf(parseRise('30 deg', '.'))).toBeCloseTo(6.9282, 4);
+    expect(parseRise('190°', '.').ok).toBe(false);
+  });
+
   test('what any locale writes is read back', () => {
     fc.assert(
       fc.property(

@@ -55,6 +55,8 @@ export function ValueField<T>({
   );
   const pending = useRef<(() => void) | null>(null);
   useEffect(() => () => pending.current?.(), []);
+  // A refused text must not hide a value that Undo or another control has set since.
+  useEffect(() => setDraft(now => (now?.problem ? null : now)), [text]);
 
   const commit = () => pending.current?.();
   const type = (typed: string) => {
