@@ -1,4 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { autoBindSteps, loadFeature } from 'jest-cucumber';
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
@@ -25,7 +31,11 @@ const user: Estimator = {
   },
   pressTile: index =>
     act(async () =>
-      fireEvent.press(screen.getAllByTestId('sheet-tile')[index]),
+      fireEvent.press(
+        within(screen.getAllByTestId('sheet-tile')[index]).getAllByRole(
+          'button',
+        )[0],
+      ),
     ),
   type: async (label, text) =>
     fireEvent.changeText(await screen.findByLabelText(label), text),
@@ -54,6 +64,10 @@ const user: Estimator = {
   eventually: waitFor,
 };
 
-autoBindSteps(loadFeature('test/acceptance/checks.feature'), ({ defineStep }) =>
-  stepsFor(user).forEach(([sentence, step]) => defineStep(sentence, step)),
+autoBindSteps(
+  [loadFeature('test/acceptance/checks.feature')],
+  [
+    ({ defineStep }) =>
+      stepsFor(user).forEach(([sentence, step]) => defineStep(sentence, step)),
+  ],
 );

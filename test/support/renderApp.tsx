@@ -5,6 +5,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import { readdirSync } from 'node:fs';
 import { Linking } from 'react-native';
 import App from '../../App';
 import { DESK, type Desk } from '../../src/shared/application/Desk';
@@ -14,6 +15,11 @@ import { useServices } from '../../src/shared/ui/hooks/useServices';
 import { useNotices } from '../../src/shared/ui/kit/notices';
 import { standInPorts, type StandInPorts } from '../standins/standInPorts';
 import { seedJobs, type SeedJob } from './builders';
+
+// On a cold cache Babel takes longer over a lazy screen than a test waits for it.
+readdirSync('src/features', { recursive: true, encoding: 'utf8' })
+  .filter(path => path.endsWith('Screen.tsx'))
+  .forEach(path => require(`../../src/features/${path}`));
 
 interface Start {
   readonly ports?: StandInPorts;
