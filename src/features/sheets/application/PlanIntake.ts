@@ -134,6 +134,7 @@ class PlanIntake {
         `This PDF has ${plan.pageCount} pages, and a file can have up to ${LIMITS.pagesInFile}. Split it and import the parts.`,
       );
     }
+    const reading = this.entries.of(source);
     const sizes = await Promise.all(
       Array.from({ length: plan.pageCount }, (_, page) => plan.pageSize(page)),
     );
@@ -146,7 +147,7 @@ class PlanIntake {
     });
     // A page looks the same whatever its /UserUnit, so drawing need not wait for that.
     onOpen?.(drawing(0));
-    const entries = await this.entries.of(source);
+    const entries = await reading;
     return sizes.map((_, page) => drawing(page, entries[page]?.userUnit));
   }
 

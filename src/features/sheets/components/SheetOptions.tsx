@@ -43,7 +43,7 @@ export function SheetOptions({
           <ValueField
             label="Repeats"
             prefix="×"
-            hint="For a typical floor or unit"
+            hint="For typical units"
             className="flex-1"
             text={String(sheet.repeats)}
             parse={parseWholeNumber}

@@ -88,7 +88,7 @@ function SheetSet({ sheets }: { sheets: ReturnType<typeof useSheets> }) {
           <Field
             label="Search sheets"
             hideLabel
-            placeholder="Search name or text"
+            placeholder="Name or text"
             icon={Search}
             autoCorrect={false}
             returnKeyType="search"

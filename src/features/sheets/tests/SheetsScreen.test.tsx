@@ -12,6 +12,8 @@ import {
   squareJob,
   type SeedJob,
 } from '../../../../test/support/builders';
+import { layOutBoard } from '../../../../test/support/board';
+import { standInPorts } from '../../../../test/standins/standInPorts';
 import { savedWay } from '../../../../test/support/planFiles';
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
 
@@ -46,6 +48,29 @@ test('a wrong password is asked for again, and the right one is kept', async () 
   expect(await app.ports.records.list('sheets')).toMatchObject([
     { password: 'bidset' },
   ]);
+});
+
+test('a locked plan that came without its password asks again, once for all its sheets', async () => {
+  const project = aProject();
+  const sheets = [sheetS(project), sheetS(project, { name: 'Detail' })];
+  const ports = standInPorts();
+  await ports.files.write(sheets[0].sourceFile, savedWay('needs-password.pdf'));
+  const { desk } = await renderApp({
+    ports,
+    jobs: [{ project, sheets }],
+    at: `/projects/${project.id}/sheets/${sheets[0].id}`,
+  });
+  await layOutBoard();
+  await press('Enter password');
+  await enter('Password', 'bidset');
+  await waitFor(() =>
+    expect(desk.job.sheets.map(sheet => sheet.password)).toEqual([
+      'bidset',
+      'bidset',
+    ]),
+  );
+  await layOutBoard();
+  await waitFor(() => expect(screen.queryByText('Enter password')).toBeNull());
 });
 
 test('a sheet is repeated, marked as reference, renamed and deleted from its options', async () => {

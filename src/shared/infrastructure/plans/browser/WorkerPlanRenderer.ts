@@ -47,12 +47,17 @@ export class WorkerPlanRenderer implements PlanRenderer {
     const home = inBackground ? laneFor(nameOf(0), back) : front;
     // A photo is decoded as it opens, so its thumbnail should come from the same worker.
     const opening = inBackground ? { page: nameOf(0) } : { urgent: true };
+    let sizes: Promise<{ width: number; height: number }[]> | undefined;
 
     return {
       ...(await home.run(worker => worker.describe(source), opening)),
 
-      pageSize: page =>
-        home.run(worker => worker.pageSize(source, page), { urgent: true }),
+      pageSize: async page =>
+        (
+          await (sizes ??= home.run(worker => worker.pageSizes(source), {
+            urgent: true,
+          }))
+        )[page],
 
       async renderRegion(page, { signal, region, width, height }) {
         const bmp = await home.run(

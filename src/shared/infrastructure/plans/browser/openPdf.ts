@@ -4,8 +4,8 @@ import { PdfFile, type ByteSource } from '../pdfium/PdfFile';
 import { startPdfium, type Pdfium } from '../pdfium/Pdfium';
 import { bmpOf, paperOf, type OpenPlan } from './OpenPlan';
 
-const BLOCK_BYTES = 256 * 1024;
-const BLOCKS_KEPT = 16;
+const BLOCK_BYTES = 64 * 1024;
+const BLOCKS_KEPT = 64;
 
 let started: Promise<Pdfium> | undefined;
 

@@ -72,8 +72,12 @@ const planWorker = {
     return { sourceType, pageCount };
   },
 
-  async pageSize(source: PlanFile, page: number) {
-    return (await planOf(source)).pageSize(page);
+  /** All at once, since an import wants every one, and a trip to the worker for each adds up. */
+  async pageSizes(source: PlanFile) {
+    const plan = await planOf(source);
+    return Array.from({ length: plan.pageCount }, (_, page) =>
+      plan.pageSize(page),
+    );
   },
 
   async drawBmp(source: PlanFile, page: number, cut: Cut) {
