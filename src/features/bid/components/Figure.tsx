@@ -21,9 +21,9 @@ export function Figure({
 }: Props) {
   const weight = strong ? 'semibold' : 'regular';
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
       {colour && <Dot colour={colour} />}
-      <View className="flex-1">
+      <View className="min-w-24 flex-1">
         <Text variant="row" weight={weight}>
           {label}
         </Text>

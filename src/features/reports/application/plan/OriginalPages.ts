@@ -8,6 +8,8 @@ import {
   PDFPage,
 } from '@cantoo/pdf-lib';
 import type { Drawing } from '../../../../shared/domain/entities';
+import { boxAround, type Box } from '../../../../shared/domain/geometry/points';
+import { cornersOf } from '../../../../shared/domain/markup/paths';
 import { quarterTurns, shownBox } from './pageSpace';
 
 const { of: name } = PDFName;
@@ -23,6 +25,19 @@ const LEFT_BEHIND = [
   'TrimBox',
   'ArtBox',
 ];
+
+/** A link would bring its target page along, and a note that was cropped away could land on the legend. */
+function belongsOn(shown: Box, note: PDFDict | undefined): boolean {
+  const rect = note?.lookupMaybe(name('Rect'), PDFArray)?.asRectangle();
+  if (!rect || note?.get(name('Subtype')) === name('Link')) {
+    return false;
+  }
+  const both = boxAround([...cornersOf(shown), ...cornersOf(rect)]);
+  return (
+    both.width < shown.width + Math.abs(rect.width) &&
+    both.height < shown.height + Math.abs(rect.height)
+  );
+}
 
 /** Copies pages of one plan file into the marked-up plan as they are, with nothing decoded or drawn again. */
 export class OriginalPages {
@@ -53,7 +68,8 @@ export class OriginalPages {
   /** Null if the page is not the shape that was measured, as markup would then land elsewhere. */
   add({ pageIndex, widthPx, heightPx }: Drawing): PDFPage | null {
     const original = this.source.getPage(pageIndex);
-    const { width, height } = shownBox(original);
+    const shown = shownBox(original);
+    const { width, height } = shown;
     const shape = quarterTurns(original) % 2 ? height / width : width / height;
     if (!(Math.abs(shape / (widthPx / heightPx) - 1) < 0.005)) {
       return null;
@@ -61,10 +77,8 @@ export class OriginalPages {
     LEFT_BEHIND.forEach(key => original.node.delete(name(key)));
     const notes = original.node.Annots();
     for (let at = (notes?.size() ?? 0) - 1; at >= 0; at--) {
-      if (
-        notes?.lookupMaybe(at, PDFDict)?.get(name('Subtype')) === name('Link')
-      ) {
-        notes.remove(at);
+      if (!belongsOn(shown, notes?.lookupMaybe(at, PDFDict))) {
+        notes?.remove(at);
       }
     }
     const leaf = this.copier.copy(original.node);

@@ -1,7 +1,12 @@
 import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
 import { PLAN_SHELF } from '../../../../shared/application/PlanShelf';
 import { FILE_STORE } from '../../../../shared/application/ports/FileStore';
+import {
+  LockedPlanError,
+  UnreadablePlanError,
+} from '../../../../shared/application/ports/PlanRenderer';
 import { PX_PER_POINT, type Sheet } from '../../../../shared/domain/entities';
+import { Refusal } from '../../../../shared/domain/errors';
 import { USUAL_SIDE } from '../../domain/plan/planFrame';
 import type { ExportOrder } from '../ExportOrder';
 import { OriginalPages } from './OriginalPages';
@@ -49,7 +54,15 @@ export class Underlays {
       .get(PLAN_SHELF)
       .use(sheet, document =>
         document.renderPage(sheet.pageIndex, PICTURE_SIDE, path),
-      );
+      )
+      .catch((error: unknown) => {
+        throw error instanceof LockedPlanError ||
+          error instanceof UnreadablePlanError
+          ? new Refusal(
+              `The drawing of “${sheet.name}” couldn't be opened. Open that sheet to unlock or replace it, then export again.`,
+            )
+          : error;
+      });
     // pdf-lib reads a JPEG from the start of its buffer, so it gets a buffer of its own.
     const picture = await this.plan.embedJpg(
       new Uint8Array(await services.get(FILE_STORE).read(path)),

@@ -48,8 +48,7 @@ async function printMarkup(
       .get(PRINTER)
       .print(documentHtml(sections, size), size, path, {
         signal,
-        onProgress: part =>
-          show(0.2 + (0.4 * (done + part * places.length)) / pages.length),
+        onProgress: part => show((done + part * places.length) / pages.length),
       });
     const embedded = await plan.embedPdf(
       await services.get(FILE_STORE).read(path),
@@ -61,9 +60,17 @@ async function printMarkup(
   return printed;
 }
 
-function addLegendPage(plan: PDFDocument, printed: PDFEmbeddedPage): void {
-  const page: PDFPage = plan.addPage([printed.width, printed.height]);
-  page.drawPage(printed);
+async function addDrawings(
+  markups: readonly SheetMarkup[],
+  plan: PDFDocument,
+  order: ExportOrder,
+): Promise<PDFPage[]> {
+  const underlays = new Underlays(plan, order);
+  const pages: PDFPage[] = [];
+  for (const { sheet } of markups) {
+    await order.reach(pages.push(await underlays.add(sheet)) / markups.length);
+  }
+  return pages;
 }
 
 /** The marked-up plan: each measured sheet's own page, under its shapes and labels and beside its legend. */
@@ -79,13 +86,41 @@ export async function writePlan(order: ExportOrder): Promise<void> {
   const plan = await PDFDocument.create({ updateMetadata: false });
   plan.setTitle(`${estimate.project.name}: marked-up plan`);
   plan.setCreator('Tallyrod');
-  const printed = await printMarkup(markups, plan, order);
-  const underlays = new Underlays(plan, order);
+  // The drawings are copied while the printer works, and each of the two moves its half of the bar.
+  const halves = [0, 0];
+  const half = (index: number): ExportOrder => {
+    const overall = (fraction: number) => {
+      halves[index] = fraction;
+      return 0.2 + 0.3 * (halves[0] + halves[1]);
+    };
+    return {
+      ...order,
+      show: fraction => order.show(overall(fraction)),
+      reach: fraction => reach(overall(fraction)),
+    };
+  };
+  const both = [
+    printMarkup(markups, plan, half(0)),
+    addDrawings(markups, plan, half(1)),
+  ] as const;
+  // If one fails the other must end first, or it would write a file after the tidying.
+  await Promise.allSettled(both);
+  const [printed, drawings] = await Promise.all(both);
+
+  let place = 0;
   for (const [index, markup] of markups.entries()) {
-    await reach(0.6 + (0.35 * index) / markups.length);
-    const [over, ...legends] = printed.splice(0, markup.pages.length);
-    await layOver(await underlays.add(markup.sheet), over, markup);
-    legends.forEach(legend => addLegendPage(plan, legend));
+    await reach(0.8 + (0.15 * index) / markups.length);
+    const [over, ...legends] = printed.slice(
+      place,
+      place + markup.pages.length,
+    );
+    await layOver(drawings[index], over, markup);
+    legends.forEach((legend, more) =>
+      plan
+        .insertPage(place + 1 + more, [legend.width, legend.height])
+        .drawPage(legend),
+    );
+    place += markup.pages.length;
   }
   await reach(0.95);
   await services

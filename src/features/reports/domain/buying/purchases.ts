@@ -36,7 +36,7 @@ function sizeOf({ item }: Line, { project, notation }: Estimate): string {
     return step.type === 'coverage' &&
       step.unit === item.unit &&
       PACK_UNITS.some(({ code }) => code === item.unit)
-      ? `covers ${notation.amount(amountInSystem(step.covers, project.unitSystem))}`
+      ? `${notation.amount(amountInSystem(step.covers, project.unitSystem))} each`
       : [];
   });
   return sizes.join(', ');

@@ -21,6 +21,7 @@ import type { DrawnItem, SheetTakeoff } from './sheetTakeoff';
 const QUANTITY = { size: 7, bold: true };
 const NAME = { size: 5.5 };
 const PAD = 2;
+const MARKER_ROOM = 8;
 
 /** Labels over more of the sheet would hide the drawing, so on a crowded one the largest shapes get them. */
 const MOST_COVERED = 0.08;
@@ -86,17 +87,32 @@ function wantedLabels(
   return labels;
 }
 
+/** Labels with no words, which take the markers' spots first so that no real one hides a marker. */
+const markerSpots = (
+  { items }: SheetTakeoff,
+  frame: PlanFrame,
+): ReturnType<typeof labelFor>[] =>
+  items
+    .filter(({ line }) => line.item.kind === 'count')
+    .flatMap(({ pieces }) => pieces.flatMap(piece => piece.measurement.points))
+    .map(point => ({
+      lines: [],
+      colour: INKS.text,
+      anchor: transformPoint(frame.fromSheet, point),
+      width: MARKER_ROOM,
+      height: MARKER_ROOM,
+    }));
+
 /** A label for each run and area, and the boxes that they take. */
 export function quantityLabels(
   takeoff: SheetTakeoff,
   frame: PlanFrame,
   notation: Notation,
 ): { marks: Mark[]; boxes: Box[] } {
-  const labels = placeLabels(wantedLabels(takeoff, frame, notation), {
-    ...frame,
-    x: 0,
-    y: 0,
-  });
+  const labels = placeLabels(
+    [...markerSpots(takeoff, frame), ...wantedLabels(takeoff, frame, notation)],
+    { ...frame, x: 0, y: 0 },
+  ).filter(({ lines }) => lines.length > 0);
   const tags = new Map<string, string>();
   const words = labels.flatMap(({ box, lines, colour }) => {
     const tag = shapePath({ points: cornersOf(box), closed: true, arcs: [] });

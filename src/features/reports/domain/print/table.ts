@@ -33,7 +33,7 @@ function headerOf(title: string, columns: Columns, room: number): Block {
     height: 15,
     holdsNext: true,
     marks: [
-      box(0, 14.2, room, 0.8, INKS.text),
+      box(0, 13.6, room, 0.8, INKS.text),
       textAt(title.toUpperCase(), SIDE, 2, LABEL),
       ...columns.map(([name, width]) =>
         figureAt(name.toUpperCase(), (right += width), 2, LABEL),
