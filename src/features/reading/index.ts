@@ -4,7 +4,7 @@ export { SCALE_READER } from './application/scale/scaleReader';
 export type { ScaleOffer, ScaleReading } from './domain/scale/offerScales';
 export { SYMBOL_FINDER } from './application/symbols/symbolFinder';
 export type { Match } from './domain/symbols/judge';
-export type { Pattern } from './domain/symbols/learnSymbol';
+export type { Pattern } from './domain/symbols/Pattern';
 export {
   RoomFinder,
   type FoundRoom,

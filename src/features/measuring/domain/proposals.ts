@@ -7,7 +7,7 @@ import { counted } from '../../../shared/domain/words';
 import type { Match } from '../../reading';
 
 /** A match as the user has left it so far. */
-export interface Proposal extends Pick<Match, 'centre' | 'verdict'> {
+export interface Proposal extends Pick<Match, 'centre' | 'verdict' | 'tag'> {
   readonly sheetId: string;
   readonly isOn: boolean;
   /** An item other than the active one that it goes to. */
@@ -20,9 +20,10 @@ export const proposalsOf = (
   sheetId: string,
 ): Proposal[] =>
   matches
-    .map(({ centre, verdict }) => ({
+    .map(({ centre, verdict, tag }) => ({
       centre,
       verdict,
+      tag,
       sheetId,
       isOn: verdict === 'sure',
       sentTo: null,
@@ -84,6 +85,12 @@ export function summaryOf(
     [skipped, 'already counted'],
   ];
   const said = parts.filter(([count]) => count > 0).map(part => part.join(' '));
+  const tags = [
+    ...new Set(on.flatMap(one => (one.sentTo ? [] : one.tag || []))),
+  ].sort();
+  if (tags.length > 1 && tags.length <= on.length / 2) {
+    said.unshift(`Tags differ: ${tags.slice(0, 4).join(', ')}`);
+  }
   if (said.length > 0) {
     return said.join(' · ');
   }

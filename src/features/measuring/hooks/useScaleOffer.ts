@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useOverview } from '../../../shared/ui/board';
 import { CACHED } from '../../../shared/ui/cached';
-import { useEdit } from '../../../shared/ui/hooks/useJob';
+import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { useService } from '../../../shared/ui/hooks/useServices';
 import { SCALE_READER, type ScaleOffer } from '../../reading';
 import { acceptScale } from '../application/acceptScale';
@@ -50,8 +50,10 @@ export function useScaleOffer() {
 
 /** What the tool in hand is doing while a scale is on offer; null where the offer would be in its way. */
 export function useOfferMoment(): 'idle' | 'blocked' | 'calibrating' | null {
-  const moment = useChoices(({ tool, selection }) => {
-    if (tool === 'count' || selection.parts.length > 0) {
+  const { sheet } = useOpenSheet();
+  const hasCounts = useJob(job => job.measurementsOn(sheet.id).length > 0);
+  const moment = useChoices(({ tool }) => {
+    if (tool === 'count' || (tool === 'select' && hasCounts)) {
       return null;
     }
     return tool === 'select'

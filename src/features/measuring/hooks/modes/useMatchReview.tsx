@@ -45,7 +45,9 @@ export function useMatchReview(search: SymbolSearch): Face | null {
   }
   const { pattern, proposals, radius, skipped, sheetIds } = search.found;
   const unsearched = sheets.filter(({ id }) => !sheetIds.includes(id));
-  const doubtful = proposals.filter(({ verdict }) => verdict !== 'sure');
+  const doubtful = proposals
+    .filter(({ verdict }) => verdict !== 'sure')
+    .reverse();
   const shown = strip === 'all' ? proposals : doubtful;
   const sentTo = receiver?.id ?? null;
 
@@ -101,6 +103,7 @@ export function useMatchReview(search: SymbolSearch): Face | null {
               centre: at,
               sheetId: sheet.id,
               verdict: 'sure',
+              tag: '',
               isOn: true,
               sentTo,
             },

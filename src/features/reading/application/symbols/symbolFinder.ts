@@ -2,7 +2,7 @@ import { PLAN_SHELF } from '../../../../shared/application/PlanShelf';
 import { recipe } from '../../../../shared/application/token';
 import type { Drawing } from '../../../../shared/domain/entities';
 import type { Box } from '../../../../shared/domain/geometry/points';
-import type { Pattern } from '../../domain/symbols/learnSymbol';
+import type { Pattern } from '../../domain/symbols/Pattern';
 import { BACKGROUND_WORK, type WorkOptions } from '../BackgroundWork';
 import type { OpenSheet } from '../OpenSheet';
 

@@ -29,6 +29,9 @@ export const TURN = 64;
 /** Edges this many steps apart, or fewer, face the same way. */
 export const SWAY = 4;
 
+/** The smallest step in tone that is ever taken for an edge. */
+export const FAINTEST = 16;
+
 const STEPS = Array.from({ length: TURN }, (_, i) => (2 * Math.PI * i) / TURN);
 export const COS = STEPS.map(Math.cos);
 export const SIN = STEPS.map(Math.sin);

@@ -1,3 +1,4 @@
+import { boxAround, type Box } from '../../../../shared/domain/geometry/points';
 import { COS, SIN, TURN, type Edge } from './EdgeMap';
 
 /** A convex shape, as how far it reaches from the origin in each of sixteen directions. */
@@ -5,6 +6,9 @@ export type Outline = readonly number[];
 
 const SIDES = 16;
 const STEP = TURN / SIDES;
+
+export const boxOf = (edges: readonly Edge[]): Box =>
+  boxAround(edges.map(({ x, y }) => [x, y]));
 
 export const outlineOf = (edges: readonly Edge[]): Outline =>
   Array.from({ length: SIDES }, (_, side) =>

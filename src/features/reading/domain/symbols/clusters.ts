@@ -1,12 +1,13 @@
 import type { Work } from '../Work';
 import type { Edge } from './EdgeMap';
 
-/** Gathers edges, given in order from the top, that are joined through others within `reach`. */
+/** Gathers edges that are joined through others within `reach`. */
 export function* clustersOf<T extends Edge>(
-  edges: readonly T[],
+  given: readonly T[],
   reach: number,
   areJoined: (a: T, b: T) => boolean = () => true,
 ): Work<T[][]> {
+  const edges = [...given].sort((a, b) => a.y - b.y);
   const leader = edges.map((_, i) => i);
   const find = (start: number) => {
     let i = start;

@@ -10,17 +10,29 @@ import {
   type Edge,
   type EdgeMap,
 } from './EdgeMap';
-import { boxOf } from './isolate';
-import type { Pattern } from './learnSymbol';
-import { beyond } from './Outline';
+
+import type { Pattern } from './Pattern';
+import { beyond, boxOf } from './Outline';
 import { isPassing } from './passingLines';
 import { posed, reversed, type Pose } from './Pose';
 import { settle, shareFound } from './settle';
+
+export interface Likeness {
+  /** 0 for a perfect likeness. */
+  readonly difference: number;
+  /** The same, for the symbol's outermost strokes alone. */
+  readonly ofRim: number;
+  /** 1 for each edge of the pattern's body that is there. */
+  readonly seen: Uint8Array;
+}
 
 /** The band round a symbol in which stray ink is still looked at, as a share of its size. */
 const FRINGE = 0.2;
 /** Fewer edges than this together are grain, or the corner where two strokes cross. */
 const SMALLEST_MARK = 8;
+
+/** In a thicket of lines anything could be hidden, so only this share of a symbol is allowed to be. */
+const MOST_COVERED = 0.15;
 
 /** What each kind of difference weighs, beside a stroke that is plainly missing. */
 const WEIGHT = {
@@ -91,7 +103,7 @@ export function* compare(
   map: EdgeMap,
   pattern: Pattern,
   pose: Pose,
-): Work<number> {
+): Work<Likeness> {
   const { size, tag } = pattern;
   const outside = outsideOf(pattern, pose);
   const body = posed(pattern.body, pose);
@@ -148,12 +160,31 @@ export function* compare(
   const isCovered = (edge: Edge) =>
     touches(edge, passing) ||
     (isInk(edge) && (outside(edge.x, edge.y) > -2 || touches(edge, covering)));
-  const lacking = body
-    .filter((edge, i) => !isThere(edge, i))
-    .reduce(
-      (sum, edge) => sum + (isCovered(edge) ? WEIGHT.covered : 1),
-      WEIGHT.otherTag * (1 - tagged.share) * tag.length,
-    );
+  const missing = body.filter((edge, i) => !isThere(edge, i));
+  const covered = Math.min(
+    missing.filter(isCovered).length,
+    MOST_COVERED * body.length,
+  );
+  const lacking =
+    missing.length -
+    (1 - WEIGHT.covered) * covered +
+    WEIGHT.otherTag * (1 - tagged.share) * tag.length;
+  yield;
+  // A part that is filled in is a mark too, though it adds few edges and hides some.
+  const inkedOver = [
+    ...missing,
+    ...posed(tag, tagged.pose).filter(e => !edgeNear(map, e.x, e.y, e.facing)),
+  ].filter(
+    e =>
+      isInk(e) &&
+      map.strength[pixelAt(map, e.x, e.y)] < bold / 3 &&
+      !isCovered(e),
+  ).length;
+  added += inkedOver < SMALLEST_MARK ? 0 : WEIGHT.mark * inkedOver;
+  const isRim = ({ x, y }: Edge) => outside(x, y) > -2.5;
+  const rimLacks =
+    missing.filter(e => isRim(e) && !isCovered(e)).length /
+    body.filter(isRim).length;
   yield;
 
   // A grid or a hatch holds every small square and triangle, made of lines that run on past it.
@@ -163,8 +194,10 @@ export function* compare(
       .map(e => ({ ...e, strength: edgeNear(map, e.x, e.y, e.facing) }))
       .filter(e => e.strength > 0 && isPassing(map, e, size, outside)).length /
     few.length;
-  return (
-    (lacking + added) / (body.length + tag.length) +
-    Math.max(0, borrowed - 0.45)
-  );
+  const ofGrid = Math.max(0, borrowed - 0.4);
+  return {
+    difference: (lacking + added) / (body.length + tag.length) + ofGrid,
+    ofRim: rimLacks + ofGrid,
+    seen: Uint8Array.from(body, (edge, i) => Number(isThere(edge, i))),
+  };
 }

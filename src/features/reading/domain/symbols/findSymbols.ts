@@ -1,26 +1,27 @@
-import type {
-  Box,
-  SheetPoint,
-} from '../../../../shared/domain/geometry/points';
+import type { SheetPoint } from '../../../../shared/domain/geometry/points';
 import type { Patch } from '../Patch';
 import type { Work } from '../Work';
-import { compare } from './compare';
-import { mapEdges } from './EdgeMap';
-import type { Pattern } from './learnSymbol';
-import { posed } from './Pose';
+import { compare, type Likeness } from './compare';
+import { mapEdges, type EdgeMap } from './EdgeMap';
+import type { Pattern } from './Pattern';
+import { posed, type Pose } from './Pose';
 import { settle, shareFound } from './settle';
 import { packPlanes, shortlist, type Lead } from './shortlist';
+import { marginFor } from './size';
 
 /** A place that looks something like the symbol. */
-export interface Sighting {
+export interface Sighting extends Likeness {
   readonly centre: SheetPoint;
-  /** 0 for a perfect likeness. */
-  readonly difference: number;
+  /** The pixels around it, for a second look. */
+  readonly cutting: Patch;
 }
 
 const POSES_TRIED = 4;
 const LEAST_FOUND = 0.7;
-const MOST_DIFFERENT = 0.5;
+const GOOD_FIT = 0.9;
+const MOST_DIFFERENT = 0.7;
+/** In one patch. A very plain symbol is half seen all over a page of text. */
+const MOST_POOR_FITS = 150;
 
 /** Gathers leads that point to one place, the best of each place first. */
 function* byPlace(leads: readonly Lead[], apart: number): Work<Lead[][]> {
@@ -50,47 +51,80 @@ function* byPlace(leads: readonly Lead[], apart: number): Work<Lead[][]> {
   return places;
 }
 
-/** Looks through a patch for symbols centred in `within`. The patterns are one symbol at several sizes. */
-export function* findSymbols(given: {
-  patch: Patch;
-  within: Box;
-  patterns: readonly Pattern[];
-}): Work<Sighting[]> {
-  const { patch, within, patterns } = given;
-  const [{ faintest, inkIsLight }] = patterns;
-  const map = yield* mapEdges(patch.image, faintest, inkIsLight);
-  const planes = yield* packPlanes(map);
-  const onSheet = ({ x, y }: { x: number; y: number }): SheetPoint => [
-    patch.box.x + (x + 0.5) / patch.zoom,
-    patch.box.y + (y + 0.5) / patch.zoom,
-  ];
+function cutOut(
+  { image, box, zoom }: Patch,
+  { x, y }: Pose,
+  reach: number,
+): Patch {
+  const [left, top] = [x, y].map(at => Math.max(0, Math.round(at - reach)));
+  const width = Math.min(2 * reach, image.width - left);
+  const height = Math.min(2 * reach, image.height - top);
+  const pixels = new Uint8Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const from = (top + row) * image.width + left;
+    pixels.set(image.pixels.subarray(from, from + width), row * width);
+  }
+  return {
+    image: { width, height, pixels },
+    box: {
+      x: box.x + left / zoom,
+      y: box.y + top / zoom,
+      width: width / zoom,
+      height: height / zoom,
+    },
+    zoom,
+  };
+}
+
+function* examine(
+  patch: Patch,
+  map: EdgeMap,
+  pattern: Pattern,
+  leads: readonly Lead[],
+): Work<Sighting[]> {
   const sightings: Sighting[] = [];
-  for (const pattern of patterns) {
-    const leads = yield* shortlist(planes, map, pattern);
-    const apart = Math.max(2, pattern.size / 10);
-    for (const place of yield* byPlace(leads, apart)) {
-      const [x, y] = onSheet(place[0]);
-      const [across, down] = [x - within.x, y - within.y];
-      if (
-        Math.min(across, within.width - across, down, within.height - down) <
-        -apart / patch.zoom
-      ) {
-        continue;
-      }
-      const fits = place
-        .map(lead => settle(map, pattern.probes.slice(0, 48), lead))
-        .map(pose => ({
-          pose,
-          share: shareFound(map, posed(pattern.probes, pose)),
-        }))
-        .sort((a, b) => b.share - a.share);
-      yield;
-      if (fits[0].share >= LEAST_FOUND) {
-        const difference = yield* compare(map, pattern, fits[0].pose);
-        if (difference < MOST_DIFFERENT) {
-          sightings.push({ centre: onSheet(fits[0].pose), difference });
-        }
-      }
+  let poorFits = 0;
+  for (const place of yield* byPlace(leads, Math.max(2, pattern.size / 10))) {
+    const [{ pose, share }] = place
+      .map(lead => settle(map, pattern.probes.slice(0, 48), lead))
+      .map(fit => ({
+        pose: fit,
+        share: shareFound(map, posed(pattern.probes, fit)),
+      }))
+      .sort((a, b) => b.share - a.share);
+    yield;
+    if (share < GOOD_FIT && ++poorFits > MOST_POOR_FITS) {
+      break;
+    }
+    const likeness =
+      share < LEAST_FOUND ? null : yield* compare(map, pattern, pose);
+    if (likeness && likeness.difference < MOST_DIFFERENT) {
+      sightings.push({
+        ...likeness,
+        centre: [
+          patch.box.x + (pose.x + 0.5) / patch.zoom,
+          patch.box.y + (pose.y + 0.5) / patch.zoom,
+        ],
+        cutting: cutOut(patch, pose, marginFor(pattern)),
+      });
+    }
+  }
+  return sightings;
+}
+
+/** Looks through some patches of a sheet, and gives the sightings of each pattern. */
+export function* findSymbols(given: {
+  patches: readonly Patch[];
+  patterns: readonly Pattern[];
+}): Work<Sighting[][]> {
+  const [{ faintest, sample }] = given.patterns;
+  const sightings = given.patterns.map((): Sighting[] => []);
+  for (const patch of given.patches) {
+    const map = yield* mapEdges(patch.image, faintest, sample.inkIsLight);
+    const planes = yield* packPlanes(map);
+    for (const [i, pattern] of given.patterns.entries()) {
+      const leads = yield* shortlist(planes, map, pattern);
+      sightings[i].push(...(yield* examine(patch, map, pattern, leads)));
     }
   }
   return sightings;

@@ -5,45 +5,21 @@ import {
 } from '../../../../shared/domain/geometry/points';
 import { centreOf, cornersOf, spaceBetween } from '../Lettering';
 import type { Work } from '../Work';
-import { clustersOf } from './clusters';
-import { COS, edgesInRow, SIN, type Edge, type EdgeMap } from './EdgeMap';
-import { beyond, outlineOf } from './Outline';
+import { edgesInRow, type Edge, type EdgeMap } from './EdgeMap';
+import { boxOf } from './Outline';
 import { isPassing } from './passingLines';
 import { sizeOf } from './size';
+import { piecesOf } from './strokes';
 
-interface Isolated {
-  readonly body: Edge[];
-  /** Loose marks inside the body. They are often letters, which stay upright when the body turns. */
-  readonly tag: Edge[];
-}
-
-const NEIGHBOURS = 1.9;
-const THICKEST_STROKE = 5;
-
-export const boxOf = (edges: readonly Edge[]): Box =>
-  boxAround(edges.map(({ x, y }) => [x, y]));
-
-/** Next to each other along a stroke, or back to back across it. */
-function areJoined(a: Edge, b: Edge): boolean {
-  const dx = b.x - a.x;
-  const dy = b.y - a.y;
-  const apart = Math.sqrt(dx * dx + dy * dy);
-  const aToB = (dx * COS[a.facing] + dy * SIN[a.facing]) / apart;
-  const bToA = -(dx * COS[b.facing] + dy * SIN[b.facing]) / apart;
-  return apart < NEIGHBOURS
-    ? !(aToB > 0.7 && bToA > 0.7)
-    : apart < THICKEST_STROKE && aToB < -0.7 && bToA < -0.7;
-}
+/** How far a point lies outside a box; negative inside. */
+export const outsideBox = (box: Box, x: number, y: number): number =>
+  Math.max(box.x - x, x - box.x - box.width, box.y - y, y - box.y - box.height);
 
 /** Picks out what the user meant by a box, leaving the walls, wires and labels that it also caught. */
-export function* isolate(map: EdgeMap, box: Box): Work<Isolated | null> {
+export function* isolate(map: EdgeMap, box: Box): Work<Edge[]> {
   const size = sizeOf(box);
   const middle = centreOf(box);
-  const outside = (x: number, y: number) =>
-    Math.max(
-      Math.abs(x - middle[0]) - box.width / 2,
-      Math.abs(y - middle[1]) - box.height / 2,
-    );
+  const outside = (x: number, y: number) => outsideBox(box, x, y);
   const around = Math.round(0.3 * size);
   const own: Edge[] = [];
   for (let y = -around; y <= box.height + around; y++) {
@@ -60,11 +36,7 @@ export function* isolate(map: EdgeMap, box: Box): Work<Isolated | null> {
   const bold = strengths.sort((a, b) => b - a)[
     Math.floor(strengths.length / 4)
   ];
-  const pieces = (yield* clustersOf(
-    own.filter(e => e.strength > 0.3 * bold),
-    THICKEST_STROKE,
-    areJoined,
-  ))
+  const pieces = (yield* piecesOf(own.filter(e => e.strength > 0.3 * bold)))
     .map(whole => ({ whole, edges: whole.filter(isBoxed) }))
     .filter(({ edges }) => edges.length > 2)
     .map(({ whole, edges }) => {
@@ -97,19 +69,5 @@ export function* isolate(map: EdgeMap, box: Box): Work<Isolated | null> {
     kept.push(...(grew ? pieces.splice(next, 1) : []));
     yield;
   }
-  return kept.length > 0 ? splitTag(kept.map(piece => piece.edges)) : null;
-}
-
-function splitTag(pieces: readonly Edge[][]): Isolated {
-  const all = pieces.flat();
-  const outline = outlineOf(all);
-  const depth = 0.1 * sizeOf(boxOf(all));
-  const inner = pieces.filter(piece =>
-    piece.every(({ x, y }) => beyond(outline, x, y) < -depth),
-  );
-  const tag = inner.flat();
-  const body = pieces.filter(piece => !inner.includes(piece)).flat();
-  return tag.length < 0.45 * all.length
-    ? { body, tag }
-    : { body: all, tag: [] };
+  return kept.flatMap(piece => piece.edges);
 }

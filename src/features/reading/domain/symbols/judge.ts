@@ -3,83 +3,93 @@ import {
   type Box,
   type SheetPoint,
 } from '../../../../shared/domain/geometry/points';
-import type { Lettering } from '../Lettering';
+import type { TextRun } from '../../../../shared/domain/page';
+import { centreOf, letteringOf, type SheetSize } from '../Lettering';
 import type { Work } from '../Work';
-import type { Sighting } from './findSymbols';
+import type { Likeness } from './compare';
+import { isInLegend, tagAt, wordAt } from './wordsNear';
 
 export interface Match {
   readonly centre: SheetPoint;
   /** Only a sure match counts before the user has looked at it. */
   readonly verdict: 'sure' | 'doubtful' | 'legend';
   readonly difference: number;
+  /** What is written in it, where the sheet has a text layer. */
+  readonly tag: string;
 }
 
 /** A match is sure within this much of the likeness that the sheet's good matches reach. */
-const SURE_WITHIN = 0.13;
+const SURE_WITHIN = 0.14;
 /** A scan blurs every symbol, but only this much is put down to that. */
-const MOST_BLUR = 0.1;
+const MOST_BLUR = 0.09;
 const DOUBTFUL_WITHIN = 0.38;
+/** Past this many, or as many as are sure, doubtful ones are chance and not worth the user's time. */
+const MOST_DOUBTFUL = 40;
 
-/** A legend sets each symbol to the left of its description, in a column of such descriptions. */
-function isInLegend(
-  [x, y]: SheetPoint,
-  size: number,
-  descriptions: readonly Lettering[],
-): boolean {
-  return descriptions.some(
-    ({ box }) =>
-      box.x > x &&
-      box.x - x < 2 * size + 5 * box.height &&
-      Math.abs(box.y + box.height / 2 - y) < 0.4 * size + box.height / 2 &&
-      new Set(
-        descriptions
-          .filter(
-            other =>
-              Math.abs(other.box.x - box.x) < 0.3 * box.height &&
-              Math.abs(other.box.y - box.y) < 5 * (size + box.height),
-          )
-          .map(other => other.text),
-      ).size >= 4,
+/** Door and room tags each have a number of their own, which is no difference of kind. */
+function areNumbered(tags: readonly string[], own: string): boolean {
+  const numbers = tags.filter(tag => /\d/.test(tag));
+  return (
+    numbers.length > 5 &&
+    numbers.filter(tag => tag === own).length === 1 &&
+    new Set(numbers).size > 0.7 * numbers.length
   );
 }
 
-/** Keeps the best sighting at each place and says how far to trust it. The most alike come first. */
+/** Says how far to trust each sighting. The most alike come first. */
 export function* judgeSightings(given: {
-  sightings: readonly Sighting[];
+  sightings: readonly (Omit<Likeness, 'seen'> & { centre: SheetPoint })[];
   symbol: Box;
-  lettering: readonly Lettering[];
+  runs: readonly TextRun[];
+  sheet: SheetSize;
 }): Work<Match[]> {
-  const { width, height } = given.symbol;
-  const size = Math.max(width, height);
-  const apart = Math.max(0.6 * Math.min(width, height), 0.3 * size);
-  const kept: Sighting[] = [];
-  for (const sighting of [...given.sightings].sort(
-    (a, b) => a.difference - b.difference,
-  )) {
-    if (kept.every(({ centre }) => distance(centre, sighting.centre) > apart)) {
-      kept.push(sighting);
-    }
+  const { symbol } = given;
+  const size = Math.max(symbol.width, symbol.height);
+  const lettering = letteringOf(given.runs, given.sheet);
+  const home = centreOf(symbol);
+  const ownWord = wordAt(home, symbol, lettering);
+  const read = [];
+  for (const sighting of given.sightings) {
+    const tag = tagAt(sighting.centre, symbol, lettering);
+    const word = wordAt(sighting.centre, symbol, lettering);
+    read.push({ ...sighting, tag, isLetter: word !== '' && word !== ownWord });
     yield;
   }
-  // The best of all is the sample itself.
-  const good = kept
-    .slice(1)
-    .filter(({ difference }) => difference < SURE_WITHIN + MOST_BLUR);
+  const isNumbered = areNumbered(
+    read.map(({ tag }) => tag),
+    tagAt(home, symbol, lettering),
+  );
+  const ranked = read
+    .map(one =>
+      isNumbered && /\d/.test(one.tag)
+        ? { ...one, difference: one.ofRim }
+        : one,
+    )
+    .sort((a, b) => a.difference - b.difference);
+
+  const others = ranked.filter(
+    one => distance(one.centre, home) > size / 2 && !one.isLetter,
+  );
+  const within = (most: number) => others.filter(one => one.difference < most);
+  const good = within(
+    SURE_WITHIN + (within(MOST_BLUR).length > 0 ? 0 : MOST_BLUR),
+  );
   const blur = Math.min(
     MOST_BLUR,
-    good[Math.floor(good.length / 3)]?.difference ?? 0,
+    good[Math.floor(good.length / 2)]?.difference ?? 0,
   );
-  const descriptions = given.lettering.filter(
-    ({ text, upright }) =>
-      !upright && text.length > 5 && /\p{L}{4}/u.test(text),
-  );
+
   const matches: Match[] = [];
-  for (const { centre, difference } of kept) {
-    if (difference < blur + SURE_WITHIN) {
-      const isKey = isInLegend(centre, size, descriptions);
-      matches.push({ centre, difference, verdict: isKey ? 'legend' : 'sure' });
-    } else if (difference < blur + DOUBTFUL_WITHIN) {
-      matches.push({ centre, difference, verdict: 'doubtful' });
+  let room = Math.max(MOST_DOUBTFUL, good.length);
+  for (const { centre, difference, tag, isLetter } of ranked) {
+    if (difference < blur + SURE_WITHIN && !isLetter) {
+      const verdict = isInLegend(centre, size, lettering) ? 'legend' : 'sure';
+      matches.push({ centre, difference, tag, verdict });
+    } else if (
+      difference < blur + (isLetter ? SURE_WITHIN / 2 : DOUBTFUL_WITHIN) &&
+      room-- > 0
+    ) {
+      matches.push({ centre, difference, tag, verdict: 'doubtful' });
     }
     yield;
   }

@@ -1,6 +1,6 @@
 import type { Work } from '../Work';
 import { SWAY, TURN, type Edge, type EdgeMap } from './EdgeMap';
-import type { Pattern } from './learnSymbol';
+import type { Pattern } from './Pattern';
 import { posed, type Pose } from './Pose';
 
 /**
