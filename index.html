@@ -20,6 +20,7 @@
       content="#0F172A"
       media="(prefers-color-scheme: dark)"
     />
+    <meta name="color-scheme" content="light dark" />
     <link rel="icon" href="./assets/icon.svg" />
     <link rel="apple-touch-icon" href="/icon-maskable-512.png" />
     <title>Tallyrod</title>

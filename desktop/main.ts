@@ -1,4 +1,9 @@
-import { openBrowserPorts } from './ports';
-import { startInBrowser } from './startInBrowser';
+import { openDatabase } from './database';
 
-startInBrowser(openBrowserPorts);
+// The database opens in its worker while the screens' code is still loading.
+openDatabase();
+
+Promise.all([import('./startInBrowser'), import('./ports')]).then(
+  ([{ startInBrowser }, { openBrowserPorts }]) =>
+    startInBrowser(openBrowserPorts),
+);

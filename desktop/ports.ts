@@ -8,17 +8,17 @@ import { droppedFiles } from '../src/shared/infrastructure/incoming/browser/drop
 import { WindowKeysAndWheel } from '../src/shared/infrastructure/keys/browser/WindowKeysAndWheel';
 import { browserPickers } from '../src/shared/infrastructure/pickers/browser/browserPickers';
 import { WorkerPlanRenderer } from '../src/shared/infrastructure/plans/browser/WorkerPlanRenderer';
-import { openBrowserRecords } from '../src/shared/infrastructure/records/browser/browserRecords';
 import { deviceRegion } from '../src/shared/infrastructure/region/deviceRegion';
 import { downloads } from '../src/shared/infrastructure/sharing/browser/downloads';
 import { storedValues } from '../src/shared/infrastructure/values/storedValues';
+import { openDatabase } from './database';
 
 const files = new BrowserFiles();
 const incomingFiles = droppedFiles();
 
 export async function openBrowserPorts(): Promise<AppPorts> {
   return {
-    records: await openBrowserRecords('database'),
+    records: await openDatabase(),
     smallValues: storedValues(),
     files,
     assets: browserAssets,

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import type { AppPorts } from '../src/app/bootstrap/AppPorts';
-import { holdLock } from '../src/shared/infrastructure/workers/browser/holdLock';
+import { awaitTurn } from './database';
 import { DropHint } from './DropHint';
 import { KeepData } from './KeepData';
 import './page.css';
 import { Unavailable } from './Unavailable';
 
-const ONE_WINDOW = 'window';
+/** After a reload, the last page takes a moment to let go. */
+const GRACE_MS = 400;
 
 /** Runs the app in this window, once no other has it open. `extras` stand beside the screens. */
 export async function startInBrowser(
@@ -19,11 +20,12 @@ export async function startInBrowser(
   if (!window.isSecureContext) {
     return root.render(<Unavailable reason="insecure" />);
   }
-  const { held = [] } = await navigator.locks.query();
-  if (held.some(lock => lock.name === ONE_WINDOW)) {
-    root.render(<Unavailable reason="elsewhere" />);
-  }
-  await holdLock(ONE_WINDOW);
+  const notice = setTimeout(
+    () => root.render(<Unavailable reason="elsewhere" />),
+    GRACE_MS,
+  );
+  await awaitTurn();
+  clearTimeout(notice);
   root.render(
     <App openPorts={openPorts} basePath={location.pathname}>
       <KeepData />

@@ -17,20 +17,27 @@ const EDITED = largeJob({ items: 1, shapes: 1 });
 const RESTORED = largeJob({ shapes: 500 });
 const THREE_PAGES = 'test/fixtures/saved-ways/three-mixed-pages.pdf';
 
+function killIfAlive(id: number) {
+  try {
+    process.kill(id, 'SIGKILL');
+  } catch (error) {
+    expect(error).toMatchObject({ code: 'ESRCH' });
+  }
+}
+
 async function launch(profile: string) {
   const context = await chromium.launchPersistentContext(profile);
   const [page] = context.pages();
   await page.goto('/');
   const devTools = await context.browser()!.newBrowserCDPSession();
-  const { processInfo } = await devTools.send('SystemInfo.getProcessInfo');
-  const { id } = processInfo.find(({ type }) => type === 'browser')!;
   return {
     page,
     /** Ends all the browser's processes at once, and gives the moment. */
     async kill(): Promise<number> {
+      const { processInfo } = await devTools.send('SystemInfo.getProcessInfo');
       const closed = context.waitForEvent('close');
       const moment = performance.now();
-      process.kill(-id, 'SIGKILL');
+      processInfo.forEach(({ id }) => killIfAlive(id));
       await closed;
       return moment;
     },

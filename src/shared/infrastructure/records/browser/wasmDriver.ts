@@ -1,7 +1,23 @@
-import startSqlite from '@sqlite.org/sqlite-wasm';
+import startSqlite, { type PreparedStatement } from '@sqlite.org/sqlite-wasm';
 import { StorageFullError } from '../../../domain/errors';
 import { holdLock } from '../../workers/browser/holdLock';
 import type { SqlDriver, SqlValue } from '../SqlDriver';
+
+/** Binding is the slow part, and a value stays bound, so only those that differ from the last run's are bound again. */
+function runEach(
+  statement: PreparedStatement,
+  runs: readonly SqlValue[][],
+): void {
+  let bound: SqlValue[] = [];
+  for (const params of runs) {
+    params.forEach(
+      (value, index) =>
+        value !== bound[index] && statement.bind(index + 1, value),
+    );
+    statement.stepReset();
+    bound = params;
+  }
+}
 
 /** SQLite on the browser's private files. It works only in a worker, and in one worker at a time. */
 export async function openWasmDriver(folder: string): Promise<SqlDriver> {
@@ -54,7 +70,7 @@ export async function openWasmDriver(folder: string): Promise<SqlDriver> {
           for (const { sql, runs } of statements) {
             const statement = db.prepare(sql);
             try {
-              runs.forEach(params => statement.bind(params).stepReset());
+              runEach(statement, runs);
             } finally {
               statement.finalize();
             }
