@@ -21,8 +21,9 @@ function ReadingRow({
 }) {
   const notation = useNotation();
   const itemName = useJob(job => job.item(reading.lineItemId)?.name ?? '');
-  const unit = useJob(job => plainUnit(reading.kind, job.project.unitSystem));
-  const notes = measurementNotes(reading, notation);
+  const system = useJob(job => job.project.unitSystem);
+  const unit = plainUnit(reading.kind, system);
+  const notes = measurementNotes(reading, system, notation);
   return (
     <Card className="mb-2">
       <Row

@@ -29,6 +29,7 @@ export function LinkedMeasurements({ line: { item, source } }: { line: Line }) {
   const { projectId, id: itemId } = item;
   const routes = useRoutes();
   const notation = useNotation();
+  const system = useJob(job => job.project.unitSystem);
   const sheets = useJob(job => job.sheets);
   const [shown, setShown] = useState(FIRST_SHOWN);
   const [editingId, setEditingId] = useState<string | null>(null);
@@ -47,7 +48,7 @@ export function LinkedMeasurements({ line: { item, source } }: { line: Line }) {
         detail={[
           notation.quantity(fromBase(size, source.unit), source.unit),
           sheet?.name ?? 'Typed',
-          ...measurementNotes({ ...measurement, repeats }, notation),
+          ...measurementNotes({ ...measurement, repeats }, system, notation),
         ].join(' · ')}
         onPress={
           sheet

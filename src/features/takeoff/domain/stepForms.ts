@@ -95,7 +95,11 @@ export function stepForm(
       };
     }
     case 'pitch': {
-      const rise = riseSlot('Rise', step.rise);
+      const rise = riseSlot(
+        system === 'metric' ? 'Angle' : 'Rise',
+        step.rise,
+        system,
+      );
       const along = choiceSlot('Runs along', step.along, [
         { value: 'slope', label: 'Rake or rafter' },
         { value: 'hip', label: 'Hip or valley' },

@@ -103,7 +103,7 @@ export function overrideSlots(
   const all: [keyof Overrides, Slot][] = [
     ['height', lengthSlot('Height', overrides.height, long)],
     ['depth', lengthSlot('Depth', overrides.depth, short)],
-    ['rise', riseSlot('Pitch', overrides.rise)],
+    ['rise', riseSlot('Pitch', overrides.rise, job.project.unitSystem)],
     ['dropCount', numberSlot('Drops', overrides.dropCount, parseTally)],
     ['drop', lengthSlot('Drop length', overrides.drop, long)],
   ];

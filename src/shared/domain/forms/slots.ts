@@ -7,7 +7,12 @@ import {
   where,
   type Parser,
 } from '../numbers/parseNumber';
-import type { Amount, TapeUnit, UnitSystem } from '../units/units';
+import {
+  degreesOf,
+  type Amount,
+  type TapeUnit,
+  type UnitSystem,
+} from '../units/units';
 
 export type SlotValue = string | number | boolean | Amount | null;
 
@@ -28,6 +33,8 @@ export interface Slot<T extends SlotValue = SlotValue> {
     readonly label: string;
     readonly colour?: string;
   }[];
+  /** For a number that is typed in another measure than it is stored in. */
+  readonly shownAs?: (value: number) => number;
   readonly suffix?: string;
   readonly hint?: string;
   readonly placeholder?: SlotValue;
@@ -145,14 +152,26 @@ export const parseRise = where<number>(
   'Enter a rise from 0 to 48.',
 );
 
+/** A bare number is a rise in 12 in an imperial project, and degrees in a metric one. */
 export const riseSlot = (
   name: string,
   value: number | undefined,
+  system: UnitSystem,
 ): Slot<number> => ({
   name,
   value,
-  parse: parseRise,
   keys: 'length',
-  suffix: 'in 12',
-  hint: 'Or an angle, such as 30 deg.',
+  ...(system === 'imperial'
+    ? {
+        parse: parseRise,
+        suffix: 'in 12',
+        hint: 'Or an angle, such as 30 deg.',
+      }
+    : {
+        parse: (text, mark) =>
+          parseRise(/^[\d\s.,-]*$/.test(text) ? `${text}°` : text, mark),
+        shownAs: degreesOf,
+        suffix: 'degrees',
+        hint: 'Or a rise, such as 6:12.',
+      }),
 });

@@ -1,4 +1,10 @@
-import { amountIn, unitOf, type Amount, type UnitSystem } from '../units/units';
+import {
+  amountIn,
+  degreesOf,
+  unitOf,
+  type Amount,
+  type UnitSystem,
+} from '../units/units';
 import { roundTo } from './decimal';
 
 /** The one formatter: every screen and export writes its figures through it, in the device's locale. */
@@ -77,6 +83,13 @@ export class Notation {
     return system === 'imperial'
       ? feetAndInches(amountIn(length, 'ft'), partsOfInch)
       : `${this.number(amountIn(length, 'm'), 0, 3)} m`;
+  }
+
+  /** 6:12, or 26.6° */
+  pitch(rise: number, system: UnitSystem): string {
+    return system === 'imperial'
+      ? `${this.number(rise, 0, 2)}:12`
+      : `${this.number(degreesOf(rise), 0, 1)}°`;
   }
 
   private write(

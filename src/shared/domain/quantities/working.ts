@@ -70,7 +70,7 @@ export function describeStep(
     case 'section':
       return `× ${size(step.width)} × ${used('depth', step.depth, size)}`;
     case 'pitch':
-      return `× ${used('rise', step.rise, rise => `${notation.number(pitchFactor(rise, step.along), 3, 3)} (${number(rise)}:12${step.along === 'hip' ? ' hip' : ''})`)}`;
+      return `× ${used('rise', step.rise, rise => `${notation.number(pitchFactor(rise, step.along), 3, 3)} (${notation.pitch(rise, system)}${step.along === 'hip' ? ' hip' : ''})`)}`;
     case 'drops': {
       const drops = `${used('dropCount', step.count, number)} × ${used('drop', step.length, size)}`;
       return dimension === 'count'

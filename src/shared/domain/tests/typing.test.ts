@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { ft, US } from '../../../../test/support/Estimate';
-import { parseRise } from '../forms/slots';
+import { parseRise, riseSlot } from '../forms/slots';
 import { Notation } from '../numbers/Notation';
 import { lengthParser } from '../numbers/parseLength';
 import {
@@ -88,6 +88,15 @@ describe('numbers', () => {
     expect(valueOf(parseRise('45°', '.'))).toBeCloseTo(12, 9);
     expect(valueOf(parseRise('30 deg', '.'))).toBeCloseTo(6.9282, 4);
     expect(parseRise('190°', '.').ok).toBe(false);
+  });
+
+  test('a metric project types and shows a pitch in degrees', () => {
+    const { parse } = riseSlot('Pitch', undefined, 'metric');
+    const rises = ['30', '6:12'].map(text => valueOf(parse(text, '.'))!);
+    expect(rises.map(rise => US.pitch(rise, 'metric'))).toEqual([
+      '30°',
+      '26.6°',
+    ]);
   });
 
   test('what any locale writes is read back', () => {

@@ -110,6 +110,10 @@ export const fromBase = (base: number, unit: string): number =>
 export const amountIn = (amount: Amount, unit: string): number =>
   amount.unit === unit ? amount.value : fromBase(toBase(amount), unit);
 
+/** The angle of a roof that rises so much in 12. */
+export const degreesOf = (rise: number): number =>
+  (Math.atan(rise / 12) * 180) / Math.PI;
+
 const PLAIN_UNITS: Record<UnitSystem, Record<Dimension, string>> = {
   imperial: {
     length: 'LF',

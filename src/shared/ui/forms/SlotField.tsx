@@ -66,7 +66,7 @@ export function SlotField({ form, slot, className, ref, ...field }: Props) {
     );
   }
 
-  const placeholder = slotText(slot.placeholder, notation);
+  const placeholder = slotText(slot, 'placeholder', notation);
   const isBare = NO_UNIT.test(text || placeholder);
   const length =
     slot.bareUnit && lengthParser(slot.bareUnit)(text, notation.decimalMark);

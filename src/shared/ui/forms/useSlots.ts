@@ -1,10 +1,5 @@
 import { useState } from 'react';
-import {
-  SlotRefusal,
-  type Slot,
-  type SlotValue,
-  type Take,
-} from '../../domain/forms/slots';
+import { SlotRefusal, type Slot, type Take } from '../../domain/forms/slots';
 import type { Notation } from '../../domain/numbers/Notation';
 import { useNotation } from '../hooks/useServices';
 
@@ -21,11 +16,13 @@ export interface SlotForm {
 }
 
 export function slotText(
-  value: SlotValue | undefined,
+  slot: Slot,
+  part: 'value' | 'placeholder',
   notation: Notation,
 ): string {
+  const value = slot[part];
   if (typeof value === 'number') {
-    return notation.editable(value);
+    return notation.editable(slot.shownAs?.(value) ?? value);
   }
   return value && typeof value === 'object'
     ? notation.editableLength(value)
@@ -67,7 +64,7 @@ export function useSlots(): SlotForm {
 
   return {
     refusal,
-    textOf: slot => texts[slot.name] ?? slotText(slot.value, notation),
+    textOf: slot => texts[slot.name] ?? slotText(slot, 'value', notation),
     type(slot, text) {
       setTexts(now => ({ ...now, [slot.name]: text }));
       setRefusal(null);
