@@ -91,6 +91,44 @@ const zones = [
   ]),
 ];
 
+// Node and Chromium have all of these, so no test would notice one.
+const NOT_ON_HERMES = {
+  globals:
+    'Atomics Blob Buffer CompressionStream crypto DecompressionStream document DOMParser FinalizationRegistry indexedDB Iterator localStorage navigator ReadableStream SharedArrayBuffer structuredClone Temporal WebAssembly window Worker',
+  methods:
+    'difference formatRange formatToParts intersection isDisjointFrom isSubsetOf isSupersetOf isWellFormed symmetricDifference throwIfAborted toBase64 toHex toReversed toSorted toSpliced toWellFormed',
+  statics:
+    'AbortSignal.abort AbortSignal.any AbortSignal.timeout Array.fromAsync Intl.DisplayNames Intl.DurationFormat Intl.ListFormat Intl.Locale Intl.PluralRules Intl.RelativeTimeFormat Intl.Segmenter Intl.supportedValuesOf Promise.try Promise.withResolvers RegExp.escape Uint8Array.fromBase64 Uint8Array.fromHex',
+};
+const message = 'Hermes, the engine on phones, lacks this.';
+const banned = (kind, entryFor) =>
+  NOT_ON_HERMES[kind].split(' ').map(name => ({ ...entryFor(name), message }));
+
+const hermesRules = {
+  'no-restricted-globals': ['error', ...banned('globals', name => ({ name }))],
+  'no-restricted-properties': [
+    'error',
+    ...banned('methods', property => ({ property })),
+    ...banned('statics', name => {
+      const [object, property] = name.split('.');
+      return { object, property };
+    }),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+      message: 'Hermes has no iterator helpers. Spread into an array first.',
+    },
+    {
+      selector:
+        'NewExpression[callee.object.name="Intl"] Property[key.name=/^(notation|signDisplay|roundingMode)$/]',
+      message,
+    },
+  ],
+};
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
@@ -113,6 +151,11 @@ module.exports = {
   overrides: [
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: TESTS, env: { jest: true, node: true } },
+    {
+      files: ['App.tsx', 'index.js', 'modules/**', 'phone/**', 'src/**'],
+      excludedFiles: [...TESTS, '**/browser/**'],
+      rules: hermesRules,
+    },
     {
       files: ['*.ts', '*.tsx', 'index.js'],
       excludedFiles: TESTS,

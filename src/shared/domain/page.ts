@@ -13,6 +13,10 @@ export interface TextRun {
   readonly box: Box;
 }
 
+/** For a box in fractions of the page. A crop box hides words without removing them. */
+export const isOnPage = ({ x, y, width, height }: Box): boolean =>
+  x < 1 && y < 1 && x + width > 0 && y + height > 0;
+
 /** A scale that the drawing program wrote into a PDF, for part of a page. */
 export interface EmbeddedScale {
   readonly unitsPerPx: number;

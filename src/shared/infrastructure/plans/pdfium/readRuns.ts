@@ -1,5 +1,5 @@
 import { boxAround, type Box } from '../../../domain/geometry/points';
-import type { TextRun } from '../../../domain/page';
+import { isOnPage, type TextRun } from '../../../domain/page';
 import { groupLetters, type Letter } from './groupLetters';
 import {
   doublesAt,
@@ -34,10 +34,6 @@ export function readRuns(api: Pdfium, page: number): TextRun[] {
       .filter(({ box }) => isOnPage(box));
   });
 }
-
-/** A crop box hides words without removing them. */
-const isOnPage = ({ x, y, width, height }: Box) =>
-  x < 1 && y < 1 && x + width > 0 && y + height > 0;
 
 function rectangleAt(api: Pdfium, pointer: number): Box {
   const [left, top, right, bottom] = floatsAt(api, pointer, 4);

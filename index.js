@@ -1,0 +1,6 @@
+import './phone/missingGlobals';
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import { PhoneApp } from './phone/PhoneApp';
+
+AppRegistry.registerComponent(name, () => PhoneApp);
