@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
+import { dependencies, version } from '../../../../package.json';
 import { outsideFile } from '../../../../test/standins/MemoryFiles';
 import { squareJob } from '../../../../test/support/builders';
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
@@ -80,4 +81,15 @@ test('company details and the logo are kept, and a broken logo changes nothing',
     },
   ]);
   expect(await ports.files.list('scratch')).toEqual([]);
+});
+
+test('About gives the version, and the licence of every library that ships', async () => {
+  await renderApp({ at: '/settings/about' });
+  await screen.findByText(`Version ${version}`);
+  // `npm run licences` brings the list up to date.
+  expect(
+    Object.keys(dependencies).filter(name => !screen.queryByText(name)),
+  ).toEqual([]);
+  fireEvent.press(screen.getByText('@fontsource/inter'));
+  expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen();
 });
