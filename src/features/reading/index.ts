@@ -1,7 +1,7 @@
 export { BACKGROUND_WORK } from './application/BackgroundWork';
 export { readSheetText } from './domain/names/readSheetText';
 export { SCALE_READER } from './application/scale/scaleReader';
-export type { ScaleOffer, ScaleReading } from './domain/scale/offerScales';
+export type { ScaleOffer, ScaleReading } from './domain/scale/ScaleOffer';
 export { SYMBOL_FINDER } from './application/symbols/symbolFinder';
 export type { Match } from './domain/symbols/judge';
 export type { Pattern } from './domain/symbols/Pattern';

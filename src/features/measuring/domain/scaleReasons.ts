@@ -5,6 +5,7 @@ export function evidenceFor({
   source,
   dimension,
   guessedUnit,
+  isChecked,
 }: ScaleOffer): string {
   if (!dimension) {
     return `${source === 'file' ? 'Saved in the PDF' : "From the sheet's note"}. No dimension confirms it.`;
@@ -13,18 +14,23 @@ export function evidenceFor({
     return `Right if ${dimension.text} is in ${unitOf(guessedUnit).name}.`;
   }
   const more = dimension.others > 0 ? ` and ${dimension.others} more` : '';
-  return `Checked against ${dimension.text}${more}.`;
+  return isChecked
+    ? `Checked against ${dimension.text}${more}.`
+    : `From ${dimension.text}${more} alone, so not sure.`;
 }
 
 /** Why a scale is offered, and what the user should know before taking it. */
 export function reasonFor(
   offer: ScaleOffer,
-  { offers, contradicted }: ScaleReading,
+  { offers, contradicted, looksReduced }: ScaleReading,
 ): string {
   return [
     evidenceFor(offer),
     contradicted &&
       `The note says ${contradicted}, but the dimensions disagree.`,
+    looksReduced &&
+      !offer.dimension &&
+      'This looks like a reduced print, so check it.',
     offers.length > 1 &&
       !offer.guessedUnit &&
       `This sheet has ${offers.length} scales: choose one.`,

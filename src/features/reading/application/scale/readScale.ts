@@ -1,7 +1,7 @@
 import type { EmbeddedScale } from '../../../../shared/domain/page';
 import type { Measured } from '../../domain/scale/agreements';
 import { stripFor } from '../../domain/scale/measureDimension';
-import type { ScaleReading } from '../../domain/scale/offerScales';
+import type { ScaleReading } from '../../domain/scale/ScaleOffer';
 import type { StatedScale } from '../../domain/scale/scaleNotes';
 import { showsText } from '../../domain/scale/showsText';
 import type { OpenSheet } from '../OpenSheet';
@@ -62,5 +62,10 @@ export async function readScale(
       break;
     }
   }
-  return work.run('offerScales', { stated, measured, sheet }, { signal });
+  const weighed = await work.run(
+    'offerScales',
+    { stated, measured, sheet },
+    { signal },
+  );
+  return { ...weighed, looksReduced: said.looksReduced };
 }

@@ -4,7 +4,7 @@ import type { Match } from '../../domain/symbols/judge';
 import type { Pattern } from '../../domain/symbols/Pattern';
 import type { WorkOptions } from '../BackgroundWork';
 import type { OpenSheet } from '../OpenSheet';
-import { learnSample } from './learnSample';
+import { learnSample, withText, type Searched } from './learnSample';
 import { findOtherSize } from './otherSize';
 import { matchesAmong, searchSheet } from './searchSheet';
 import { sweep } from './sweep';
@@ -19,7 +19,7 @@ const MOSTLY_KEPT = 0.85;
 
 /** Sweeps the sheet, and looks again once the matches have shown what in the box was not the symbol. */
 async function findAndRefine(
-  open: OpenSheet,
+  open: Searched,
   first: Pattern,
   options: WorkOptions,
 ): Promise<Finding> {
@@ -47,24 +47,29 @@ async function findAndRefine(
 
 /** The symbol in a box, and its matches on the same sheet; null when the box holds no symbol. */
 export async function findLike(
-  open: OpenSheet,
+  sheet: OpenSheet,
   box: Box,
   options: WorkOptions = {},
 ): Promise<Finding | null> {
+  const open = await withText(sheet);
   const first = await learnSample(open, box, options.signal);
   if (!first) {
     return null;
   }
   const finding = await findAndRefine(open, first, options);
   const alike = finding.matches.filter(({ verdict }) => verdict !== 'doubtful');
+  // A legend is often drawn at a size of its own. With no text to show that it is one, another size is only a doubt.
+  const isLegend = alike[0]?.verdict === 'legend';
   const pattern =
-    alike.length < 2 ? await findOtherSize(open, box, first, options) : null;
+    alike.length < 2 && (isLegend || open.runs.length === 0)
+      ? await findOtherSize(open, box, first, options)
+      : null;
   if (!pattern) {
     return finding;
   }
-  // A legend is often drawn at a size of its own. Anywhere else, another size may be another thing.
+
   const resized = await searchSheet(open, pattern, options);
-  return alike[0]?.verdict === 'legend'
+  return isLegend
     ? { pattern, matches: [...resized, ...alike] }
     : {
         pattern: finding.pattern,

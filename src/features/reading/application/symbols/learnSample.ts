@@ -1,4 +1,6 @@
 import type { Box } from '../../../../shared/domain/geometry/points';
+import type { TextRun } from '../../../../shared/domain/page';
+import { placeBox, spaceBetween } from '../../domain/Lettering';
 import type { Pattern } from '../../domain/symbols/Pattern';
 import { grown, sizeOf } from '../../domain/symbols/size';
 import type { OpenSheet } from '../OpenSheet';
@@ -12,20 +14,33 @@ const SHEET_PIXELS = 28_000_000;
 /** In sheet pixels. */
 const SMALLEST_BOX = 3;
 
+/** A sheet to search, with its text layer if it has one. */
+export interface Searched extends OpenSheet {
+  readonly runs: readonly TextRun[];
+}
+
+export const withText = async (open: OpenSheet): Promise<Searched> => ({
+  ...open,
+  runs: await open.document.readText(open.sheet.pageIndex),
+});
+
 export async function learnAt(
-  { work, document, sheet }: OpenSheet,
+  { work, document, sheet, runs }: Searched,
   box: Box,
   zoom: number,
   signal?: AbortSignal,
 ): Promise<Pattern | null> {
   const around = grown(box, sizeOf(box) + 12 / zoom);
   const patch = await readGrey(document, sheet, around, zoom, signal);
-  return work.run('learnSymbol', { patch, box }, { signal });
+  const words = runs
+    .map(run => placeBox(run.box, sheet))
+    .filter(word => spaceBetween(word, box) === 0);
+  return work.run('learnSymbol', { patch, box, words }, { signal });
 }
 
 /** What to look for, from the box that the user drew; null when there is no symbol in it. */
 export async function learnSample(
-  open: OpenSheet,
+  open: Searched,
   box: Box,
   signal?: AbortSignal,
 ): Promise<Pattern | null> {

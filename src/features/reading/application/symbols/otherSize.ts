@@ -2,8 +2,8 @@ import { distance, type Box } from '../../../../shared/domain/geometry/points';
 import { centreOf } from '../../domain/Lettering';
 import { squareOn, type Pattern } from '../../domain/symbols/Pattern';
 import type { WorkOptions } from '../BackgroundWork';
-import type { OpenSheet } from '../OpenSheet';
-import { learnAt } from './learnSample';
+
+import { learnAt, type Searched } from './learnSample';
 import { sweep } from './sweep';
 
 /** From two thirds to twice the sample's size, in steps that move its rim by about a pixel. */
@@ -15,7 +15,7 @@ const LIKE_ENOUGH = 0.15;
 
 /** The sample at the size, other than its own, at which the sheet has its best match. */
 export async function findOtherSize(
-  open: OpenSheet,
+  open: Searched,
   box: Box,
   { zoom, radius, box: symbol }: Pattern,
   options: WorkOptions,
@@ -35,7 +35,7 @@ export async function findOtherSize(
   const best = swept.map(sightings =>
     sightings
       .filter(({ centre }) => distance(centre, [x, y]) > radius / zoom)
-      .reduce((least, one) => Math.min(least, one.difference), Infinity),
+      .reduce((least, one) => Math.min(least, one.unlikeness), Infinity),
   );
   const least = Math.min(...best);
   return least < LIKE_ENOUGH ? patterns[best.indexOf(least)] : null;

@@ -4,18 +4,19 @@ import type { Match } from '../../domain/symbols/judge';
 import type { Pattern } from '../../domain/symbols/Pattern';
 import type { WorkOptions } from '../BackgroundWork';
 import type { OpenSheet } from '../OpenSheet';
+import { withText, type Searched } from './learnSample';
 import { sweep } from './sweep';
 
 export async function matchesAmong(
-  { work, document, sheet }: OpenSheet,
+  { work, sheet, runs }: Searched,
   { box: symbol }: Pattern,
   all: readonly Sighting[],
   signal?: AbortSignal,
 ): Promise<Match[]> {
   const sightings = bestAtEachPlace(all, symbol).map(
-    ({ centre, difference, ofRim }) => ({ centre, difference, ofRim }),
+    ({ centre, unlikeness, ofRim }) => ({ centre, unlikeness, ofRim }),
   );
-  const runs = await document.readText(sheet.pageIndex);
+
   return work.run(
     'judgeSightings',
     { sightings, symbol, runs, sheet },
@@ -29,5 +30,5 @@ export async function searchSheet(
   options: WorkOptions,
 ): Promise<Match[]> {
   const [sightings] = await sweep(open, [pattern], options);
-  return matchesAmong(open, pattern, sightings, options.signal);
+  return matchesAmong(await withText(open), pattern, sightings, options.signal);
 }

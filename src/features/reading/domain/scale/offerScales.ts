@@ -1,14 +1,4 @@
-import type { SheetScale } from '../../../../shared/domain/entities';
-import {
-  boxAround,
-  type Segment,
-} from '../../../../shared/domain/geometry/points';
-import { STANDARD_SCALES } from '../../../../shared/domain/scales';
-import {
-  fromBase,
-  unitOf,
-  type TapeUnit,
-} from '../../../../shared/domain/units/units';
+import { boxAround } from '../../../../shared/domain/geometry/points';
 import type { SheetSize } from '../Lettering';
 import type { Work } from '../Work';
 import {
@@ -17,86 +7,88 @@ import {
   type Agreement,
   type Measured,
 } from './agreements';
-import { mismatch, PAPER_METRES_PER_PX, WRONG } from './paper';
+import { mismatch, WRONG } from './paper';
 import type { StatedScale } from './scaleNotes';
+import {
+  offerOf,
+  sheetUnitFor,
+  standardNear,
+  type ScaleOffer,
+  type ScaleReading,
+} from './ScaleOffer';
 import { settleUnit } from './settleUnit';
 
-export interface ScaleOffer {
-  /** As a drawing would print it. */
-  readonly name: string;
-  readonly scale: SheetScale;
-  readonly source: 'file' | 'note' | 'dimensions';
-  /** The longest printed dimension that agrees with it, and how many more do. */
-  readonly dimension: { text: string; line: Segment; others: number } | null;
-  /** Dimensions agree with it, and their unit is not a guess. */
-  readonly isChecked: boolean;
-  /** What bare numbers were taken to be in, where nothing on the sheet says. */
-  readonly guessedUnit: TapeUnit | null;
+interface Candidate {
+  readonly ratio: number;
+  readonly offer: ScaleOffer;
 }
 
-export interface ScaleReading {
-  /** The likeliest first. More than one is a choice for the user. */
-  readonly offers: readonly ScaleOffer[];
-  /** The name of a scale that the sheet states and its dimensions contradict. */
-  readonly contradicted: string | null;
+interface Dimensioned extends Candidate {
+  readonly isSound: boolean;
+  readonly isStandard: boolean;
+  readonly isDetail: boolean;
 }
-
-type Ratio = Pick<StatedScale, 'ratio' | 'unit'>;
 
 /** Dimensions this near a stated or standard scale are that scale. */
 const SAME = 0.004;
-
-/** Dimensions check a scale only if together they are long enough to fix it this closely. */
+/** Dimensions give a scale only if together they are long enough to fix it this closely. */
 const PRECISION = 0.006;
 /** A view smaller than this share of the sheet is a detail, and not what the sheet is for. */
 const DETAIL = 0.3;
 
-const standardNear = ({ ratio, unit }: Ratio, within: number) =>
-  STANDARD_SCALES.find(
-    scale =>
-      (scale.family === 'Metric') === (unit === 'm') &&
-      mismatch(scale.ratio, ratio) < within,
-  );
-
-function nameOf(scale: Ratio): string {
-  const rounded = (value: number) => Number(value.toPrecision(4));
-  return (
-    standardNear(scale, 1e-4)?.name ??
-    (scale.unit === 'm'
-      ? `1:${rounded(scale.ratio)}`
-      : `1" = ${rounded(scale.ratio / 12)}'`)
-  );
-}
-
-const offerOf = (scale: Ratio, source: ScaleOffer['source']): ScaleOffer => ({
-  name: nameOf(scale),
-  scale: {
-    scaleUnit: scale.unit,
-    scaleUnitsPerPx: fromBase(scale.ratio * PAPER_METRES_PER_PX, scale.unit),
-  },
-  source,
-  dimension: null,
-  isChecked: false,
-  guessedUnit: null,
-});
+const tickedIn = ({ witnesses }: Agreement) =>
+  witnesses.filter(({ hasEnds }) => hasEnds);
 
 /** Enough to be no accident. A stated scale needs less, and so does one that most dimensions give. */
-function isSound(
-  { witnesses }: Agreement,
+function isNoAccident(
+  agreement: Agreement,
   isStated: boolean,
-  shareOfSheet: number,
+  isMajority: boolean,
 ): boolean {
-  const ticked = witnesses.filter(({ hasEnds }) => hasEnds);
+  const { witnesses } = agreement;
+  const ticked = tickedIn(agreement);
+  const isBare = witnesses.every(({ printed }) => printed.isBare);
   const support = Math.max(
     differentLengths(ticked),
     Math.floor(differentLengths(witnesses) / 2),
+    ticked.length > 3 && (isStated || !isBare) ? 2 : 0,
   );
-  const needed = Math.max(
-    (shareOfSheet > 0.5 ? 2 : 4) / (isStated ? 2 : 1),
-    witnesses.every(w => w.printed.isBare) ? 2 : 1,
-  );
-  const error = 1 / Math.hypot(...witnesses.map(w => 1 / w.error));
-  return error < PRECISION && support >= needed;
+  const needed = (isMajority ? 2 : 4) / (isStated ? 2 : 1);
+  return support >= Math.max(needed, isBare ? 2 : 1);
+}
+
+function fromDimensions(
+  agreements: readonly Agreement[],
+  stated: readonly StatedScale[],
+  { widthPx, heightPx }: SheetSize,
+): Dimensioned[] {
+  const allTicked = agreements.flatMap(tickedIn).length;
+  return agreements.flatMap(agreement => {
+    const { witnesses } = agreement;
+    const [{ printed, line }] = witnesses;
+    const error = 1 / Math.hypot(...witnesses.map(w => 1 / w.error));
+    const isMajority = tickedIn(agreement).length > allTicked / 2;
+    const view = boxAround(witnesses.flatMap(w => w.line));
+    const meanings =
+      error < PRECISION ? settleUnit(agreement, agreements, stated) : [];
+    return meanings.flatMap(({ ratio, unit: printedUnit }) => {
+      const unit = sheetUnitFor(printedUnit);
+      const note = stated.find(other => mismatch(other.ratio, ratio) < SAME);
+      const exact = note ?? standardNear({ ratio, unit }, SAME / 2);
+      const isSound = isNoAccident(agreement, note !== undefined, isMajority);
+      const offer = {
+        ...offerOf({ ratio: exact?.ratio ?? ratio, unit }, 'dimensions'),
+        dimension: { text: printed.text, line, others: witnesses.length - 1 },
+        isChecked: isSound && meanings.length === 1,
+        guessedUnit: meanings.length === 1 ? null : printedUnit,
+      };
+      const isDetail =
+        Math.max(view.width / widthPx, view.height / heightPx) < DETAIL;
+      return isSound || (isMajority && !printed.isBare)
+        ? { ratio, offer, isSound, isStandard: exact !== undefined, isDetail }
+        : [];
+    });
+  });
 }
 
 /** Weighs what a sheet states against what its dimensions measure. */
@@ -104,65 +96,47 @@ export function* offerScales(given: {
   stated: readonly StatedScale[];
   measured: readonly Measured[];
   sheet: SheetSize;
-}): Work<ScaleReading> {
-  const { stated, sheet } = given;
-  const agreements = yield* findAgreements(given.measured);
-  const ticked = ({ witnesses }: Agreement) =>
-    witnesses.filter(({ hasEnds }) => hasEnds).length;
-  const allTicked = agreements.reduce((sum, one) => sum + ticked(one), 0);
-
-  const proven = agreements.flatMap(agreement => {
-    const { witnesses } = agreement;
-    const readings = settleUnit(agreement, agreements, stated);
-    const view = boxAround(witnesses.flatMap(({ line }) => line));
-    return readings.flatMap(({ ratio, unit: printedUnit }) => {
-      const unit: Ratio['unit'] =
-        unitOf(printedUnit).system === 'imperial' ? 'ft' : 'm';
-      const note = stated.find(other => mismatch(other.ratio, ratio) < SAME);
-      if (
-        !isSound(agreement, note !== undefined, ticked(agreement) / allTicked)
-      ) {
-        return [];
-      }
-      const exact = (note ?? standardNear({ ratio, unit }, SAME / 2))?.ratio;
-      const [{ printed, line }] = witnesses;
-      const offer = {
-        ...offerOf({ ratio: exact ?? ratio, unit }, 'dimensions'),
-        dimension: { text: printed.text, line, others: witnesses.length - 1 },
-        isChecked: readings.length === 1,
-        guessedUnit: readings.length === 1 ? null : printedUnit,
-      };
-      const extent = Math.max(
-        view.width / sheet.widthPx,
-        view.height / sheet.heightPx,
-      );
-      return { ratio, offer, isDetail: extent < DETAIL };
-    });
-  });
-
-  const repeats = (scale: Ratio) =>
-    stated.filter(other => mismatch(other.ratio, scale.ratio) < WRONG).length;
+}): Work<Omit<ScaleReading, 'looksReduced'>> {
+  const { stated } = given;
+  const agree = (a: { ratio: number }, b: { ratio: number }) =>
+    mismatch(a.ratio, b.ratio) < WRONG;
+  const repeats = (scale: Candidate) =>
+    stated.filter(other => agree(other, scale)).length;
   const claimed = stated
     .flatMap(({ source, ...scale }) =>
-      source === 'ratio' ? [] : { ...scale, offer: offerOf(scale, source) },
+      source === 'ratio'
+        ? []
+        : { ratio: scale.ratio, offer: offerOf(scale, source) },
     )
     .sort((a, b) => repeats(b) - repeats(a));
-  const [main] = proven;
-  const isContradicted =
-    main !== undefined &&
-    claimed.length > 0 &&
-    !claimed.some(c => proven.some(p => mismatch(c.ratio, p.ratio) < WRONG));
-  // A plan with no dimensions of its own comes before a dimensioned detail beside it.
-  const plans = proven.every(({ isDetail }) => isDetail)
-    ? claimed.filter(c => proven.every(p => c.ratio > 3 * p.ratio))
-    : [];
-  const isOverruled = isContradicted && plans.length === 0;
-  const offers = [...plans, ...proven, ...(isOverruled ? [] : claimed)].filter(
-    (one, i, all) =>
-      all.findIndex(o => mismatch(o.ratio, one.ratio) < 3 * WRONG) === i,
+
+  const all = fromDimensions(
+    yield* findAgreements(given.measured),
+    stated,
+    given.sheet,
   );
+  const sound = all.filter(({ isSound }) => isSound);
+  // A lone dimension may have been misread, but hardly so as to give a standard scale.
+  const lone = sound.length > 0 ? [] : all;
+  const leading = [...sound, ...lone.filter(({ isStandard }) => isStandard)];
+  // A plan with no dimensions of its own comes before a dimensioned detail beside it.
+  const plans = leading.every(({ isDetail }) => isDetail)
+    ? claimed.filter(note =>
+        leading.every(({ ratio }) => note.ratio > 3 * ratio),
+      )
+    : [];
+  const isContradicted =
+    claimed.length > 0 &&
+    plans.length === 0 &&
+    !claimed.some(note => leading.some(other => agree(note, other)));
+  const notes = isContradicted && sound.length > 0 ? [] : claimed;
   return {
-    offers: offers.map(({ offer }) => offer),
-    contradicted: isOverruled ? claimed[0].offer.name : null,
+    offers: [...plans, ...leading, ...notes, ...lone]
+      .filter(
+        (one, i, list) =>
+          list.findIndex(o => mismatch(o.ratio, one.ratio) < 3 * WRONG) === i,
+      )
+      .map(({ offer }) => offer),
+    contradicted: isContradicted ? claimed[0].offer.name : null,
   };
 }

@@ -1,15 +1,23 @@
 import type { EmbeddedScale, TextRun } from '../../../../shared/domain/page';
-import { letteringOf, type SheetSize } from '../Lettering';
+import { letteringOf, median, type SheetSize } from '../Lettering';
 import type { Work } from '../Work';
+import { PAPER_METRES_PER_PX } from './paper';
 import { findPrintedLengths, type PrintedLength } from './printedLengths';
 import { findScaleNotes, statedInFile, type StatedScale } from './scaleNotes';
+
+/** In metres. Draughting standards ask for letters of 1.8 mm at the least. */
+const SMALLEST_LETTERS = 0.0014;
 
 /** All that the file and its text layer say about scale, before any of it is held against the pixels. */
 export function* readScaleText(given: {
   runs: readonly TextRun[];
   embedded: readonly EmbeddedScale[];
   sheet: SheetSize;
-}): Work<{ stated: StatedScale[]; lengths: PrintedLength[] }> {
+}): Work<{
+  stated: StatedScale[];
+  lengths: PrintedLength[];
+  looksReduced: boolean;
+}> {
   const { runs, embedded, sheet } = given;
   const lettering = letteringOf(runs, sheet);
   yield;
@@ -18,5 +26,11 @@ export function* readScaleText(given: {
     ...findScaleNotes(lettering, sheet),
   ];
   yield;
-  return { stated, lengths: findPrintedLengths(lettering, sheet) };
+  const letters =
+    median(lettering.map(({ size }) => size)) * PAPER_METRES_PER_PX;
+  return {
+    stated,
+    looksReduced: letters < SMALLEST_LETTERS,
+    lengths: findPrintedLengths(lettering, sheet),
+  };
 }

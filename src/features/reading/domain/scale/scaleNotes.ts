@@ -1,7 +1,7 @@
 import type { Box } from '../../../../shared/domain/geometry/points';
 import { lengthParser } from '../../../../shared/domain/numbers/parseLength';
 import type { EmbeddedScale } from '../../../../shared/domain/page';
-import { toBase, unitOf } from '../../../../shared/domain/units/units';
+import { toBase } from '../../../../shared/domain/units/units';
 import {
   median,
   spaceBetween,
@@ -10,12 +10,10 @@ import {
 } from '../Lettering';
 import { namesADrawing } from '../names/titleBlockWords';
 import { PAPER_METRES_PER_PX } from './paper';
+import { sheetUnitFor, type Ratio } from './ScaleOffer';
 
 /** A scale that the sheet claims, in a note or in its file. */
-export interface StatedScale {
-  /** Real size over size on paper. */
-  readonly ratio: number;
-  readonly unit: 'ft' | 'm';
+export interface StatedScale extends Ratio {
   /** A bare `ratio` may be a slope or a time, so it counts only once dimensions agree with it. */
   readonly source: 'file' | 'note' | 'ratio';
   readonly box: Box;
@@ -37,9 +35,6 @@ function lengthOf(text: string) {
   return length.ok ? length.value : null;
 }
 
-const sheetUnit = (unit: string) =>
-  unitOf(unit).system === 'imperial' ? 'ft' : 'm';
-
 /** "1:100 @ A1" is 1:200 on an A3 page. */
 function reduction(after: string, { widthPx, heightPx }: SheetSize): number {
   const meant = ON_PAPER.exec(after);
@@ -59,7 +54,7 @@ function equationsIn({ text, box }: Lettering): StatedScale[] {
     return paper && real
       ? {
           ratio: toBase(real) / toBase(paper),
-          unit: sheetUnit(real.unit),
+          unit: sheetUnitFor(real.unit),
           source: 'note',
           box,
         }
@@ -135,6 +130,6 @@ export const statedInFile = (scales: readonly EmbeddedScale[]): StatedScale[] =>
     const one = unit === '' ? null : lengthOf(`1 ${unit}`);
     const ratio = one ? (unitsPerPx * toBase(one)) / PAPER_METRES_PER_PX : 0;
     return one && ratio > 1.5
-      ? { ratio, unit: sheetUnit(one.unit), source: 'file', box }
+      ? { ratio, unit: sheetUnitFor(one.unit), source: 'file', box }
       : [];
   });

@@ -1,9 +1,9 @@
-import { STANDARD_SCALES } from '../../../../shared/domain/scales';
 import { unitOf, type TapeUnit } from '../../../../shared/domain/units/units';
 import { median } from '../Lettering';
 import { differentLengths, type Agreement } from './agreements';
 import { mismatch, WRONG } from './paper';
 import type { StatedScale } from './scaleNotes';
+import { sheetUnitFor, standardNear } from './ScaleOffer';
 
 /** What agreeing dimensions come to, if their numbers are in this unit. */
 interface Meaning {
@@ -36,12 +36,8 @@ function meaningsOf({ ratio, witnesses }: Agreement): Meaning[] {
 
 const isMetric = ({ unit }: Meaning) => unitOf(unit).system === 'metric';
 
-const isStandard = (meaning: Meaning) =>
-  STANDARD_SCALES.some(
-    ({ family, ratio }) =>
-      (family === 'Metric') === isMetric(meaning) &&
-      mismatch(ratio, meaning.ratio) < WRONG / 4,
-  );
+const isStandard = ({ ratio, unit }: Meaning) =>
+  standardNear({ ratio, unit: sheetUnitFor(unit) }, WRONG / 4) !== undefined;
 
 /**
  * Bare numbers agree as well in centimetres as in millimetres. This gives one meaning where the

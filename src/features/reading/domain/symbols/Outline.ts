@@ -10,6 +10,10 @@ const STEP = TURN / SIDES;
 export const boxOf = (edges: readonly Edge[]): Box =>
   boxAround(edges.map(({ x, y }) => [x, y]));
 
+/** How far a point lies outside a box; negative inside. */
+export const outsideBox = (box: Box, x: number, y: number): number =>
+  Math.max(box.x - x, x - box.x - box.width, box.y - y, y - box.y - box.height);
+
 export const outlineOf = (edges: readonly Edge[]): Outline =>
   Array.from({ length: SIDES }, (_, side) =>
     edges.reduce(

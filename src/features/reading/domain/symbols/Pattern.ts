@@ -24,6 +24,8 @@ export interface Sample {
   readonly inkIsLight: boolean;
   /** The user's box, in the map. */
   readonly boxed: Box;
+  /** The runs of text in that box. */
+  readonly words: readonly Box[];
 }
 
 /** What to look for. Lengths are in image pixels, and edges are placed about the symbol's middle. */
@@ -113,6 +115,7 @@ export function* patternOf(
   const size = sizeOf(place);
   const { body, tag } = yield* splitTag(
     posed(edges, { x: -x, y: -y, angle: 0, mirrored: false }),
+    sample.words.map(word => ({ ...word, x: word.x - x, y: word.y - y })),
   );
   const isInSample = (edge: Edge, along = 0) =>
     edgeNear(

@@ -12,7 +12,7 @@ export function bestAtEachPlace(
   );
   const columns = new Map<number, Sighting[]>();
   return [...sightings]
-    .sort((a, b) => a.difference - b.difference)
+    .sort((a, b) => a.unlikeness - b.unlikeness)
     .filter(sighting => {
       const column = Math.floor(sighting.centre[0] / apart);
       const isTaken = [column - 1, column, column + 1].some(near =>

@@ -19,7 +19,7 @@ import { settle, shareFound } from './settle';
 
 export interface Likeness {
   /** 0 for a perfect likeness. */
-  readonly difference: number;
+  readonly unlikeness: number;
   /** The same, for the symbol's outermost strokes alone. */
   readonly ofRim: number;
   /** 1 for each edge of the pattern's body that is there. */
@@ -32,7 +32,7 @@ const FRINGE = 0.2;
 const SMALLEST_MARK = 8;
 
 /** In a thicket of lines anything could be hidden, so only this share of a symbol is allowed to be. */
-const MOST_COVERED = 0.15;
+const MOST_COVERED = 0.22;
 
 /** What each kind of difference weighs, beside a stroke that is plainly missing. */
 const WEIGHT = {
@@ -44,8 +44,9 @@ const WEIGHT = {
   overprint: 0.25,
   /** Ink that only stands close by. */
   neighbour: 0.1,
-  /** Other letters in the same body. */
-  otherTag: 0.6,
+  /** Letters in the same body that are partly the same, as L2 is to L1. */
+  likeTag: 0.35,
+  otherTag: 0.8,
 };
 
 /** Where the tag fits best, whether it turned with the body or stayed readable, and how much of it is there. */
@@ -119,6 +120,9 @@ export function* compare(
   const tagged = tag.length > 0 ? placeTag(map, tag, pose) : { pose, share: 1 };
   yield;
 
+  const tagWeight = tagged.share > 0.55 ? WEIGHT.likeTag : WEIGHT.otherTag;
+  const markWeight = tagged.share < 0.85 ? tagWeight : WEIGHT.mark;
+
   const reach = pattern.radius + FRINGE * size;
   const passing: Edge[] = [];
   const stray: Edge[] = [];
@@ -147,7 +151,7 @@ export function* compare(
     );
     const isMark =
       inner.length >= SMALLEST_MARK && Math.max(...outs) < (FRINGE * size) / 2;
-    const markWeight = tagged.share < 0.85 ? WEIGHT.otherTag : WEIGHT.mark;
+
     added +=
       inner.length * (isMark ? markWeight : WEIGHT.overprint) +
       (cluster.length - inner.length) * WEIGHT.neighbour;
@@ -155,8 +159,9 @@ export function* compare(
     yield;
   }
 
-  const isInk = ({ x, y, facing }: Edge) =>
-    map.tone[pixelAt(map, x + COS[facing], y + SIN[facing])] < halfTone;
+  const isInk = ({ x, y, facing }: Edge, far = 1) =>
+    map.tone[pixelAt(map, x + far * COS[facing], y + far * SIN[facing])] <
+    halfTone;
   const isCovered = (edge: Edge) =>
     touches(edge, passing) ||
     (isInk(edge) && (outside(edge.x, edge.y) > -2 || touches(edge, covering)));
@@ -168,18 +173,13 @@ export function* compare(
   const lacking =
     missing.length -
     (1 - WEIGHT.covered) * covered +
-    WEIGHT.otherTag * (1 - tagged.share) * tag.length;
+    tagWeight * (1 - tagged.share) * tag.length;
   yield;
   // A part that is filled in is a mark too, though it adds few edges and hides some.
   const inkedOver = [
     ...missing,
     ...posed(tag, tagged.pose).filter(e => !edgeNear(map, e.x, e.y, e.facing)),
-  ].filter(
-    e =>
-      isInk(e) &&
-      map.strength[pixelAt(map, e.x, e.y)] < bold / 3 &&
-      !isCovered(e),
-  ).length;
+  ].filter(e => [-1, 0, 1].every(far => isInk(e, far)) && !isCovered(e)).length;
   added += inkedOver < SMALLEST_MARK ? 0 : WEIGHT.mark * inkedOver;
   const isRim = ({ x, y }: Edge) => outside(x, y) > -2.5;
   const rimLacks =
@@ -196,7 +196,7 @@ export function* compare(
     few.length;
   const ofGrid = Math.max(0, borrowed - 0.4);
   return {
-    difference: (lacking + added) / (body.length + tag.length) + ofGrid,
+    unlikeness: (lacking + added) / (body.length + tag.length) + ofGrid,
     ofRim: rimLacks + ofGrid,
     seen: Uint8Array.from(body, (edge, i) => Number(isThere(edge, i))),
   };

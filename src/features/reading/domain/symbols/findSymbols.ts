@@ -98,7 +98,7 @@ function* examine(
     }
     const likeness =
       share < LEAST_FOUND ? null : yield* compare(map, pattern, pose);
-    if (likeness && likeness.difference < MOST_DIFFERENT) {
+    if (likeness && likeness.unlikeness < MOST_DIFFERENT) {
       sightings.push({
         ...likeness,
         centre: [

@@ -6,14 +6,10 @@ import {
 import { centreOf, cornersOf, spaceBetween } from '../Lettering';
 import type { Work } from '../Work';
 import { edgesInRow, type Edge, type EdgeMap } from './EdgeMap';
-import { boxOf } from './Outline';
+import { boxOf, outsideBox } from './Outline';
 import { isPassing } from './passingLines';
 import { sizeOf } from './size';
 import { piecesOf } from './strokes';
-
-/** How far a point lies outside a box; negative inside. */
-export const outsideBox = (box: Box, x: number, y: number): number =>
-  Math.max(box.x - x, x - box.x - box.width, box.y - y, y - box.y - box.height);
 
 /** Picks out what the user meant by a box, leaving the walls, wires and labels that it also caught. */
 export function* isolate(map: EdgeMap, box: Box): Work<Edge[]> {

@@ -13,7 +13,7 @@ export interface Match {
   readonly centre: SheetPoint;
   /** Only a sure match counts before the user has looked at it. */
   readonly verdict: 'sure' | 'doubtful' | 'legend';
-  readonly difference: number;
+  readonly unlikeness: number;
   /** What is written in it, where the sheet has a text layer. */
   readonly tag: string;
 }
@@ -36,6 +36,10 @@ function areNumbered(tags: readonly string[], own: string): boolean {
   );
 }
 
+/** An S and a T in like circles are two devices, where L1 and L2 are two types of one. */
+const areOtherKinds = (a: string, b: string) =>
+  a !== '' && b !== '' && /\p{L}/u.test(a[0] + b[0]) && a[0] !== b[0];
+
 /** Says how far to trust each sighting. The most alike come first. */
 export function* judgeSightings(given: {
   sightings: readonly (Omit<Likeness, 'seen'> & { centre: SheetPoint })[];
@@ -55,41 +59,46 @@ export function* judgeSightings(given: {
     read.push({ ...sighting, tag, isLetter: word !== '' && word !== ownWord });
     yield;
   }
+  const ownTag = tagAt(home, symbol, lettering);
   const isNumbered = areNumbered(
     read.map(({ tag }) => tag),
-    tagAt(home, symbol, lettering),
+    ownTag,
   );
   const ranked = read
     .map(one =>
       isNumbered && /\d/.test(one.tag)
-        ? { ...one, difference: one.ofRim }
+        ? { ...one, unlikeness: one.ofRim }
         : one,
     )
-    .sort((a, b) => a.difference - b.difference);
+    .sort((a, b) => a.unlikeness - b.unlikeness);
 
   const others = ranked.filter(
     one => distance(one.centre, home) > size / 2 && !one.isLetter,
   );
-  const within = (most: number) => others.filter(one => one.difference < most);
+  const within = (most: number) => others.filter(one => one.unlikeness < most);
   const good = within(
     SURE_WITHIN + (within(MOST_BLUR).length > 0 ? 0 : MOST_BLUR),
   );
   const blur = Math.min(
     MOST_BLUR,
-    good[Math.floor(good.length / 2)]?.difference ?? 0,
+    good[Math.floor(good.length / 2)]?.unlikeness ?? 0,
   );
 
   const matches: Match[] = [];
   let room = Math.max(MOST_DOUBTFUL, good.length);
-  for (const { centre, difference, tag, isLetter } of ranked) {
-    if (difference < blur + SURE_WITHIN && !isLetter) {
+  for (const { centre, unlikeness, tag, isLetter } of ranked) {
+    if (
+      unlikeness < blur + SURE_WITHIN &&
+      !isLetter &&
+      !areOtherKinds(tag, ownTag)
+    ) {
       const verdict = isInLegend(centre, size, lettering) ? 'legend' : 'sure';
-      matches.push({ centre, difference, tag, verdict });
+      matches.push({ centre, unlikeness, tag, verdict });
     } else if (
-      difference < blur + (isLetter ? SURE_WITHIN / 2 : DOUBTFUL_WITHIN) &&
+      unlikeness < blur + (isLetter ? SURE_WITHIN / 2 : DOUBTFUL_WITHIN) &&
       room-- > 0
     ) {
-      matches.push({ centre, difference, tag, verdict: 'doubtful' });
+      matches.push({ centre, unlikeness, tag, verdict: 'doubtful' });
     }
     yield;
   }

@@ -23,16 +23,19 @@ function hasLightInk({ pixels }: GreyImage): boolean {
 export function* learnSymbol(given: {
   patch: Patch;
   box: Box;
+  words: readonly Box[];
 }): Work<Pattern | null> {
   const { image, zoom, box: covers } = given.patch;
   const inkIsLight = hasLightInk(image);
   const map = yield* mapEdges(image, FAINTEST, inkIsLight);
-  const boxed = {
-    x: (given.box.x - covers.x) * zoom - 0.5,
-    y: (given.box.y - covers.y) * zoom - 0.5,
-    width: given.box.width * zoom,
-    height: given.box.height * zoom,
-  };
-  const sample = { map, covers, zoom, inkIsLight, boxed };
+  const inMap = ({ x, y, width, height }: Box) => ({
+    x: (x - covers.x) * zoom - 0.5,
+    y: (y - covers.y) * zoom - 0.5,
+    width: width * zoom,
+    height: height * zoom,
+  });
+  const boxed = inMap(given.box);
+  const words = given.words.map(inMap);
+  const sample = { map, covers, zoom, inkIsLight, boxed, words };
   return yield* patternOf(sample, yield* isolate(map, boxed));
 }

@@ -1,7 +1,7 @@
 import { COS, SIN, TURN, type Edge, type EdgeMap } from './EdgeMap';
 
-/** Where two strokes cross, the edge of each is lost for about this many pixels. */
-const WIDEST_GAP = 7;
+/** In pixels: enough to get over a crossing stroke, or from one dash to the next. */
+const WIDEST_GAP = 10;
 const SIDESTEPS = [0, 0.8, -0.8];
 
 /** Follows an edge one way while it runs straight or bends gently, and says how far outside it ends. */

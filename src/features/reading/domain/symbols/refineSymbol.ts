@@ -4,8 +4,8 @@ import type { Work } from '../Work';
 import { clustersOf } from './clusters';
 import { COS, edgeNear, SIN, type Edge } from './EdgeMap';
 import type { Sighting } from './findSymbols';
-import { outsideBox } from './isolate';
-import { beyond, outlineOf } from './Outline';
+
+import { beyond, outlineOf, outsideBox } from './Outline';
 import { patternOf, spreadOut, squareOn, type Pattern } from './Pattern';
 import { posed } from './Pose';
 

@@ -1,7 +1,9 @@
+import type { Box } from '../../../../shared/domain/geometry/points';
+import { cornersOf } from '../Lettering';
 import type { Work } from '../Work';
 import { clustersOf } from './clusters';
 import { COS, SIN, type Edge } from './EdgeMap';
-import { beyond, boxOf, outlineOf } from './Outline';
+import { beyond, boxOf, outlineOf, outsideBox } from './Outline';
 
 const NEIGHBOURS = 1.9;
 const THICKEST_STROKE = 5;
@@ -22,18 +24,24 @@ function areJoined(a: Edge, b: Edge): boolean {
 export const piecesOf = (edges: readonly Edge[]): Work<Edge[][]> =>
   clustersOf(edges, THICKEST_STROKE, areJoined);
 
-/** Sets apart the pieces that stand free, well inside the rest. */
+/** Sets apart the words, and the pieces that stand free, well inside the rest. */
 export function* splitTag(
   all: readonly Edge[],
+  words: readonly Box[],
 ): Work<{ body: readonly Edge[]; tag: Edge[] }> {
   const outline = outlineOf(all);
   const { width, height } = boxOf(all);
   const depth = 0.1 * Math.min(width, height);
-  const pieces = yield* piecesOf(all);
+  const inside = words.filter(word =>
+    cornersOf(word).every(([x, y]) => beyond(outline, x, y) < 0),
+  );
+  const isLetter = ({ x, y }: Edge) =>
+    inside.some(word => outsideBox(word, x, y) < 1);
+  const pieces = yield* piecesOf(all.filter(edge => !isLetter(edge)));
   const inner = pieces.filter(piece =>
     piece.every(({ x, y }) => beyond(outline, x, y) < -depth),
   );
-  const tag = inner.flat();
+  const tag = [...inner.flat(), ...all.filter(isLetter)];
   const body = pieces.filter(piece => !inner.includes(piece)).flat();
-  return tag.length < all.length / 2 ? { body, tag } : { body: all, tag: [] };
+  return tag.length < 0.6 * all.length ? { body, tag } : { body: all, tag: [] };
 }
