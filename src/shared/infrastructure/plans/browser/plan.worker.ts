@@ -7,7 +7,7 @@ import { loadPdfium, openPdf } from './openPdf';
 import { openPhoto } from './openPhoto';
 
 /** Comes with every call, so that any worker, however new, can open the file for itself. */
-export interface PlanFile {
+interface PlanFile {
   readonly id: number;
   readonly file: Blob;
   readonly password: string | null;
