@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { PLAN_PICTURES } from '../../../shared/application/PlanPictures';
 import { PLAN_RENDERER } from '../../../shared/application/ports/PlanRenderer';
 import { newProject, type Project } from '../../../shared/domain/entities';
 import { useDesk } from '../../../shared/ui/hooks/useJob';
@@ -36,6 +37,12 @@ export function useStart() {
       services.get(PLAN_RENDERER).warmUp?.();
     }
   }, [recent.isSuccess, services]);
+  const lastSheet = recent.data?.last?.sheet;
+  useEffect(() => {
+    if (lastSheet) {
+      services.get(PLAN_PICTURES).warm(lastSheet);
+    }
+  }, [lastSheet, services]);
 
   /** The project goes under the screen, so that Back leads through it. */
   const enter = (
