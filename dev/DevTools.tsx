@@ -55,7 +55,10 @@ export function DevTools() {
       ))}
     </Dialog>
   ) : (
-    <View className="absolute left-0 top-1/2 rounded-r-xl bg-warning opacity-80">
+    <View
+      className="absolute rounded-xl bg-warning"
+      style={{ left: 4, top: '50%' }}
+    >
       <IconButton
         label="Dev tools"
         icon={Wrench}

@@ -26,8 +26,12 @@ test('a backup restores beside what is there, with the same total', async ({
   expect(backup.name).toMatch(/^Tallyrod backup [\d-]{10}\.tallyrod$/);
   await expect(shown(page, /^Never$/)).toBeHidden();
 
+  const waste = page.getByLabel('Default waste');
+  await waste.fill('15');
+  await waste.press('Enter');
   await pickFiles(button(page, 'Restore a backup'), backup.path);
-  await press(button(page, 'Keep mine'));
+  await press(button(page, "Use the backup's"));
+  await expect(waste).toHaveValue('10');
   await expect(shown(page, 'Restored 1 project')).toBeVisible();
   await press(button(page, 'Back'));
   await expect(button(page, job.project.name)).toBeVisible();

@@ -19,8 +19,8 @@ export const bundledAssetsContract: Contract<BundledAssets> = {
   async 'reads each asset whole'(assets) {
     for (const [name, start] of [
       ['demo/demo-house.pdf', '%PDF'],
-      ['fonts/Inter-Regular.ttf', '\x00\x01\x00\x00'],
-      ['fonts/Inter-Bold.ttf', '\x00\x01\x00\x00'],
+      ['print/Inter-Regular.ttf', '\x00\x01\x00\x00'],
+      ['print/Inter-Bold.ttf', '\x00\x01\x00\x00'],
     ] as const) {
       const bytes = await assets.read(name);
       expect(String.fromCharCode(...bytes.slice(0, 4))).toBe(start);

@@ -27,6 +27,10 @@ async function offerSettings(
   settings: Settings,
 ): Promise<void> {
   const own = await services.get(SAVE_QUEUE).get('settings', SETTINGS_ID);
+  const theirs = { ...settings, lastBackupAt: own?.lastBackupAt ?? null };
+  if (JSON.stringify(theirs) === JSON.stringify(own)) {
+    return;
+  }
   const isWanted =
     !own ||
     (await ask({
@@ -39,9 +43,7 @@ async function offerSettings(
       ],
     }));
   if (isWanted) {
-    services
-      .get(SETTINGS_BOOK)
-      .change({ ...settings, lastBackupAt: own?.lastBackupAt ?? null });
+    services.get(SETTINGS_BOOK).change(theirs);
   }
 }
 
