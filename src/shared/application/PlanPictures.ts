@@ -6,7 +6,7 @@ import { recipe } from './token';
 import { Watched } from './Watched';
 
 /** How many pictures are kept beyond those on screen. Tiles have their own allowance, so zooming never costs an overview. */
-const SPARE = { overviews: 5, tiles: 24 };
+const SPARE = { overviews: 5, tiles: 8 };
 
 interface Entry {
   readonly tile: Tile;

@@ -3,7 +3,7 @@ import type { Box } from './geometry/points';
 
 /** Android shrinks any larger picture inside an Svg. */
 const OVERVIEW_SIDE = 2048;
-const TILE_SIDE = 512;
+const TILE_SIDE = 1024;
 
 /** One picture of a page, or of part of it. */
 export interface Tile {
@@ -39,54 +39,80 @@ export const overviewOf = (drawing: Drawing): Tile => ({
   ...pageAt(drawing, overviewDensity(drawing)),
 });
 
-/** Where each tile starts along one side of a page `whole` pixels long, to cover a stretch of it. */
-function startsAlong(from: number, length: number, whole: number): number[] {
-  const first = Math.max(0, Math.floor(from / TILE_SIDE));
-  const end = Math.ceil(Math.min(whole, from + length) / TILE_SIDE);
-  return Array.from(
-    { length: Math.max(0, end - first) },
-    (_, i) => (first + i) * TILE_SIDE,
+type Stretch = readonly [start: number, length: number];
+
+/** The tiles along one side of a page that cover a stretch, on a grid that covers the `first` with as few as can be. */
+function cutsAlong(
+  stretch: Stretch,
+  first: Stretch,
+  scale: number,
+  whole: number,
+): Stretch[] {
+  const [from, length, firstFrom, firstLength] = [...stretch, ...first].map(
+    value => Math.round(value * scale),
   );
+  const slack = Math.ceil(firstLength / TILE_SIDE) * TILE_SIDE - firstLength;
+  const origin = firstFrom - Math.floor(slack / 2);
+  const cuts: Stretch[] = [];
+  const end = Math.min(whole, from + length);
+  for (let at = Math.max(0, from); at < end;) {
+    const line = origin + Math.floor((at - origin) / TILE_SIDE) * TILE_SIDE;
+    const start = Math.max(0, line);
+    at = Math.min(whole, line + TILE_SIDE);
+    cuts.push([start, at - start]);
+  }
+  return cuts;
 }
 
 /**
- * The tiles that cover a box of the sheet, middle first, at exactly `density` device pixels to the sheet
- * pixel, so that nothing is resampled. There are none while the overview is sharp enough.
+ * The tiles that cover a box of the sheet at exactly `density` device pixels to the sheet pixel, so that
+ * nothing is resampled. There are none while the overview is sharp enough. Each tile costs a pass over
+ * the whole page, so their grid is laid around the `first` box that was seen at this density.
  */
-export function tilesOver(drawing: Drawing, box: Box, density: number): Tile[] {
+export function tilesOver(
+  drawing: Drawing,
+  box: Box,
+  density: number,
+  first = box,
+): Tile[] {
   const scale = usefulDensity(drawing, density);
   if (scale <= overviewDensity(drawing)) {
     return [];
   }
   const page = pageAt(drawing, scale);
-  const offCentre = ({ x, y }: { x: number; y: number }) =>
-    Math.hypot(
-      x + TILE_SIDE / 2 - (box.x + box.width / 2) * scale,
-      y + TILE_SIDE / 2 - (box.y + box.height / 2) * scale,
-    );
-  return startsAlong(box.y * scale, box.height * scale, page.height)
-    .flatMap(y =>
-      startsAlong(box.x * scale, box.width * scale, page.width).map(x => ({
+  const columns = cutsAlong(
+    [box.x, box.width],
+    [first.x, first.width],
+    scale,
+    page.width,
+  );
+  const rows = cutsAlong(
+    [box.y, box.height],
+    [first.y, first.height],
+    scale,
+    page.height,
+  );
+  return rows.flatMap(([y, height]) =>
+    columns.map(([x, width]) => ({
+      key: [
+        overviewOf(drawing).key,
+        page.width,
+        page.height,
         x,
         y,
-      })),
-    )
-    .sort((a, b) => offCentre(a) - offCentre(b))
-    .map(({ x, y }) => {
-      const width = Math.min(TILE_SIDE, page.width - x);
-      const height = Math.min(TILE_SIDE, page.height - y);
-      return {
-        key: `${drawing.sourceFile} ${drawing.pageIndex} ${page.width} ${page.height} ${x} ${y}`,
-        drawing,
-        isOverview: false,
-        region: {
-          x: x / page.width,
-          y: y / page.height,
-          width: width / page.width,
-          height: height / page.height,
-        },
         width,
         height,
-      };
-    });
+      ].join(' '),
+      drawing,
+      isOverview: false,
+      region: {
+        x: x / page.width,
+        y: y / page.height,
+        width: width / page.width,
+        height: height / page.height,
+      },
+      width,
+      height,
+    })),
+  );
 }

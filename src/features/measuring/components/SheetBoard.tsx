@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { Board, BoardLayer, type BoardView } from '../../../shared/ui/board';
+import type { Drawing } from '../../../shared/domain/entities';
+import {
+  Board,
+  BoardLayer,
+  type BoardView,
+  type Hands,
+} from '../../../shared/ui/board';
 import { useChoices } from '../hooks/useChoices';
 import { useFace, useOpenSheet } from '../hooks/useOpenSheet';
 import { useLabelSwitch } from '../hooks/useSwitches';
@@ -11,12 +17,32 @@ import { OfferedDimension } from './scale/OfferedDimension';
 function ToolLayer({ view }: { view: BoardView }) {
   const overlay = useFace(face => face.overlay);
   return (
-    <BoardLayer view={view}>
+    <BoardLayer view={view} isLive>
       <OfferedDimension view={view} />
       {overlay?.(view)}
     </BoardLayer>
   );
 }
+
+/** How far off the page, in screen pixels, a tap still counts as on its edge. */
+const OFF_PAGE = 12;
+
+/** A stray tap on the table beside the page must not count as an outlet. */
+const onPageOnly = (
+  hands: Hands | undefined,
+  { widthPx, heightPx }: Drawing,
+): Hands => ({
+  ...hands,
+  onTap(pointer, isRepeat) {
+    const [x, y] = pointer.at;
+    if (
+      Math.max(-x, -y, x - widthPx, y - heightPx) * pointer.zoom <=
+      OFF_PAGE
+    ) {
+      hands?.onTap?.(pointer, isRepeat);
+    }
+  },
+});
 
 export function SheetBoard() {
   const { sheet, camera, faces } = useOpenSheet();
@@ -30,7 +56,11 @@ export function SheetBoard() {
         key={`${tries} ${sheet.password}`}
         camera={camera}
         drawing={sheet}
-        hands={() => faces.getState().hands}
+        hands={() =>
+          isAiming
+            ? onPageOnly(faces.getState().hands, sheet)
+            : faces.getState().hands
+        }
         isAiming={isAiming}
       >
         {(view, isLoupe) => (

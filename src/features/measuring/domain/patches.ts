@@ -3,7 +3,7 @@ import { boxAround, type Box } from '../../../shared/domain/geometry/points';
 import { flatten } from '../../../shared/domain/geometry/shape';
 
 /** In sheet pixels. One path for a whole item is slow to paint, and so is one for each of thousands of shapes. */
-const CELL = 1024;
+const CELL = 2048;
 const STACKING = { area: 0, length: 1, count: 2 };
 
 /** One item's shapes in one square of the sheet, with their cut-outs. They are drawn, and redrawn, together. */

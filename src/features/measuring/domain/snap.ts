@@ -3,7 +3,7 @@ import {
   distance,
   type SheetPoint,
 } from '../../../shared/domain/geometry/points';
-import { pointAlong } from './nearest';
+import { closest, pointAlong } from './nearest';
 
 /** Something to snap to: its nearest point within `reach` sheet pixels, if it has one. */
 export type SnapSource = (
@@ -22,6 +22,7 @@ export interface Aim {
 /** In screen pixels. */
 const SNAP_REACH = 8;
 const LOCK_REACH = 5;
+const HEAD_START = 2;
 /** A line further off than this is meant to be, however short it is. */
 const LOCK_ANGLE = (1.5 * Math.PI) / 180;
 const STEP = Math.PI / 4;
@@ -50,18 +51,22 @@ function lockFrom(anchor: SheetPoint, at: SheetPoint, zoom: number) {
   return holds ? [{ anchor, onLine, axis: (steps + 4) % 4 }] : [];
 }
 
-/** The first source with a point in reach wins. Failing that, the point locks to 45° steps from its neighbours. */
+/** The nearest point in reach wins, and earlier sources have a head start. Failing that, the point locks to 45° steps from its neighbours. */
 export function snap(
   at: SheetPoint,
   zoom: number,
   sources: readonly SnapSource[],
   neighbours: readonly SheetPoint[],
 ): Aim {
-  for (const source of sources) {
+  const offers = sources.flatMap((source, rank) => {
     const point = source(at, SNAP_REACH / zoom);
-    if (point) {
-      return { at: point, isSnapped: true, lockedTo: [] };
-    }
+    return point
+      ? { point, gap: distance(point, at) * zoom + rank * HEAD_START }
+      : [];
+  });
+  const best = closest(offers, ({ gap }) => gap);
+  if (best) {
+    return { at: best.point, isSnapped: true, lockedTo: [] };
   }
   const [first, ...others] = neighbours.flatMap(anchor =>
     lockFrom(anchor, at, zoom),

@@ -21,6 +21,8 @@ export interface Draft {
   readonly isBending: boolean;
   /** Why the last try to finish was refused. */
   readonly problem: string | null;
+  /** A tap finished the shape before, and may have been the first half of a double tap. */
+  readonly followsTap?: boolean;
 }
 
 export const NO_DRAFT: Draft = {
@@ -128,8 +130,9 @@ function tapped(
 ): Traced {
   const last = draft.points.at(-1);
   if (!last) {
-    // The first half of this double tap finished the shape before.
-    return { draft: isRepeat ? draft : extended(draft, at) };
+    return {
+      draft: isRepeat && draft.followsTap ? draft : extended(draft, at),
+    };
   }
   const isOnLast = isRepeat || distance(last, at) * zoom < SAME_SPOT;
   if (tracing.figure !== 'points') {
@@ -152,8 +155,12 @@ export function trace(
   const lastIndex = draft.points.length - 1;
   const arcs = draft.arcs.filter(middle => middle < lastIndex);
   switch (event.type) {
-    case 'tap':
-      return tapped(tracing, draft, event);
+    case 'tap': {
+      const next = tapped(tracing, draft, event);
+      return next.finished
+        ? { ...next, draft: { ...NO_DRAFT, followsTap: true } }
+        : next;
+    }
     case 'done':
       return lastIndex < 0 || tracing.figure !== 'points'
         ? { draft }

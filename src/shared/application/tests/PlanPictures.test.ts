@@ -58,6 +58,6 @@ test('memory stays bounded through any amount of zooming, and the overview outla
     await drawing();
     letGo();
   }
-  expect(inMemory.size).toBeLessThan(30);
+  expect(inMemory.size).toBeLessThan(10);
   expect(pictures.uriOf(overviewOf(sheet))).toBe('picture 1');
 });

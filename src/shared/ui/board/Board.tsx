@@ -23,7 +23,7 @@ import { useSettledView } from './useCamera';
 import type { BoardView } from './view';
 
 /** A wheel has no lift, so its gesture ends when no turn has come for this long. */
-const WHEEL_REST_MS = 60;
+const WHEEL_REST_MS = 50;
 
 const { fromCorner } = StyleSheet.create({
   fromCorner: { position: 'absolute', inset: 0, transformOrigin: '0px 0px' },
@@ -74,9 +74,11 @@ function Layers({
     <>
       <Carriage camera={camera}>
         <PlanPage drawing={drawing} turn={view.turn} />
+        {/* Being opaque, it spares the compositor all of the page that it covers. */}
         <View
           testID="board-layers"
           aria-hidden
+          className="bg-table web:will-change-transform"
           style={[fromCorner, touches.none, { transform: undone }]}
         >
           <PlanTiles drawing={drawing} view={view} />
@@ -123,6 +125,8 @@ export function Board({ hands, isAiming, ...layers }: Props) {
           testID="board"
           collapsable={false}
           className={`flex-1 overflow-hidden bg-table web:overflow-clip ${isAiming ? 'web:cursor-crosshair' : ''}`}
+          // A browser follows a tap with a click, which would land in any dialog that the tap opened.
+          onTouchEnd={event => event.cancelable && event.preventDefault()}
           onLayout={({ nativeEvent }) => camera.layOut(nativeEvent.layout)}
         >
           <Layers {...layers} spots={spots} />

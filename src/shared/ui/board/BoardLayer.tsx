@@ -6,10 +6,17 @@ import { matrixOf, type BoardView } from './view';
 type Props = PropsWithChildren<{ view: BoardView }>;
 
 /** One drawing surface, in screen pixels. It is never larger than the board: a plan-sized one crashes Android. */
-export function BoardLayer({ view: { width, height }, children }: Props) {
+export function BoardLayer({
+  view: { width, height },
+  isLive,
+  children,
+}: Props & {
+  /** It changes with the pointer, so a browser should paint it apart from the layers below. */
+  isLive?: boolean;
+}) {
   return (
     <View
-      className="absolute web:will-change-transform"
+      className={`absolute ${isLive ? 'web:will-change-transform' : ''}`}
       style={{ width, height }}
     >
       <Svg width={width} height={height}>

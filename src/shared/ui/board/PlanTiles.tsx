@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Image } from 'react-native-svg';
+import { Image, Rect } from 'react-native-svg';
 import type { Drawing } from '../../domain/entities';
 import { BoardLayer, OnSheet } from './BoardLayer';
+import { INK } from './ink';
 import { usePlanTiles } from './usePlanTiles';
 import { boxInView, type BoardView } from './view';
 
@@ -18,6 +19,11 @@ export const PlanTiles = memo(
       <View testID="plan-tiles" aria-busy={!isSharp} className="absolute">
         <BoardLayer view={view}>
           <OnSheet view={view}>
+            <Rect
+              width={drawing.widthPx}
+              height={drawing.heightPx}
+              fill={INK.paper}
+            />
             {tiles.map(({ key, uri, box }) => (
               <Image
                 key={key}

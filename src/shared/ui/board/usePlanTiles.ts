@@ -63,7 +63,16 @@ export function usePlanTiles(
   zoom: number,
 ): { tiles: DrawnTile[]; isSharp: boolean } {
   const overview = overviewOf(drawing);
-  const wanted = tilesOver(drawing, box, zoom * PixelRatio.get());
+  const [first, setFirst] = useState({ zoom, box });
+  if (first.zoom !== zoom) {
+    setFirst({ zoom, box });
+  }
+  const wanted = tilesOver(
+    drawing,
+    box,
+    zoom * PixelRatio.get(),
+    first.zoom === zoom ? first.box : box,
+  );
   // A picture takes a moment to decode, so the view before stays under one that has only just come.
   const [[before, last], setSharpViews] = useState<
     readonly (readonly Tile[])[]

@@ -22,6 +22,8 @@ import { QuantityLabels } from './QuantityLabels';
 
 /** With more shapes than this in view they are specks, and are drawn as plainly as can be. */
 const CROWD = 1500;
+/** With more than this on the sheet, each patch is one path. */
+const BUSY = 500;
 /** Only this many, of at least this size on screen, get a hatch and a label. */
 const DETAILED = { most: 150, leastSize: 24 };
 const HATCH_SPACING = 9;
@@ -88,6 +90,7 @@ export const FinishedShapes = memo(
               !hidden.has(itemId) && (
                 <ItemShapes
                   key={itemId}
+                  isMerged={measurements.length > BUSY}
                   {...{ patches, look, unit, isCrowded }}
                 />
               )

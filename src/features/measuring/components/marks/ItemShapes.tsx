@@ -27,7 +27,7 @@ const Runs = memo(({ patch }: { patch: Patch }) => (
   <Path d={patch.measurements.map(shapePath).join('')} />
 ));
 
-/** Drawn one by one, areas that overlap show darker. A crowded sheet gives that up for speed. */
+/** Drawn one by one, areas that overlap show darker. A busy sheet gives that up for speed. */
 const Areas = memo(
   ({ patch, isMerged }: { patch: Patch; isMerged: boolean }) => {
     const cutOuts = cutOutsAmong(patch.measurements);
@@ -101,11 +101,18 @@ interface Props {
   /** The sheet pixels that stand for one pixel of line width. */
   unit: number;
   isCrowded: boolean;
+  isMerged: boolean;
 }
 
 /** Drawn in sheet pixels. Widths are set on the group, so that a zoom builds no run or area again. */
 export const ItemShapes = memo(
-  ({ patches, look: { colour, dash, marker }, unit, isCrowded }: Props) => {
+  ({
+    patches,
+    look: { colour, dash, marker },
+    unit,
+    isCrowded,
+    isMerged,
+  }: Props) => {
     const { kind } = patches[0].measurements[0];
     const width = LINE_WIDTH[kind] * unit;
     switch (kind) {
@@ -118,7 +125,7 @@ export const ItemShapes = memo(
             strokeWidth={width}
           >
             {patches.map(patch => (
-              <Areas key={patch.key} patch={patch} isMerged={isCrowded} />
+              <Areas key={patch.key} patch={patch} isMerged={isMerged} />
             ))}
             <OpenEdges patches={patches} width={width} />
           </G>

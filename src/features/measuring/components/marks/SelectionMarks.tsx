@@ -43,8 +43,7 @@ function OneShape({
           d={edgePath(side)}
           fill="none"
           stroke={INK.guide}
-          strokeOpacity={0.35}
-          strokeWidth={10}
+          strokeWidth={6}
         />
       )}
       <Handles
@@ -89,6 +88,21 @@ export function SelectionMarks({
     : [];
   return (
     <>
+      <Path
+        d={outlines.join('')}
+        fill="none"
+        stroke={INK.guide}
+        strokeOpacity={0.25}
+        strokeWidth={11}
+        strokeLinejoin="round"
+      />
+      <Path
+        d={outlines.join('')}
+        fill="none"
+        stroke={INK.paper}
+        strokeWidth={5}
+        strokeLinejoin="round"
+      />
       <Path
         d={outlines.join('')}
         fill="none"
