@@ -4,6 +4,8 @@ import type { Box } from './geometry/points';
 /** Android shrinks any larger picture inside an Svg. */
 const OVERVIEW_SIDE = 2048;
 const TILE_SIDE = 1024;
+/** From here a plan's lettering can be read, and a shrunken overview would make it ragged. */
+const LEGIBLE_DENSITY = 0.3;
 
 /** One picture of a page, or of part of it. */
 export interface Tile {
@@ -76,7 +78,8 @@ export function tilesOver(
   first = box,
 ): Tile[] {
   const scale = usefulDensity(drawing, density);
-  if (scale <= overviewDensity(drawing)) {
+  const isLegible = drawing.sourceType === 'pdf' && scale >= LEGIBLE_DENSITY;
+  if (scale <= overviewDensity(drawing) && !isLegible) {
     return [];
   }
   const page = pageAt(drawing, scale);

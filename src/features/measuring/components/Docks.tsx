@@ -46,7 +46,7 @@ export function SideDock() {
   const offer = useOfferMoment();
   return (
     <View className="w-60 border-l border-line bg-card p-2">
-      <ActiveItem />
+      <ActiveItem isCompact />
       <ScrollView className="my-1 flex-1">
         {offer && <ScaleOfferRow className="py-1" />}
         <View className="flex-row flex-wrap gap-x-1.5">
@@ -61,7 +61,7 @@ export function SideDock() {
 export function FloatingDock() {
   const offer = useOfferMoment();
   return (
-    <Floating className="w-full max-w-[760px] px-3 pt-2">
+    <Floating className="w-full max-w-[780px] px-3 pt-2">
       <View className="flex-row flex-wrap items-center gap-x-1.5">
         <ActiveItem isCompact />
         <Chips hasIcons />

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button, IconButton, Text } from '../../../shared/ui/kit';
 import { useFace, useOpenSheet } from '../hooks/useOpenSheet';
@@ -15,7 +15,7 @@ function RunningValue() {
   );
   const isFigure = /^\d/.test(value);
   return (
-    <View className="min-w-36 flex-1">
+    <View className="min-w-28 flex-1">
       <Text
         testID="running-value"
         aria-live="polite"
@@ -40,6 +40,7 @@ function RunningValue() {
 
 function Buttons() {
   const { faces } = useOpenSheet();
+  const hasRoomForIcon = useWindowDimensions().width >= 360;
   const { canCancel, canFinish, label, icon, isDestructive } = useFace(
     useShallow(({ cancel, done, action }) => ({
       canCancel: !!cancel,
@@ -62,7 +63,7 @@ function Buttons() {
       {label && (
         <Button
           label={label}
-          icon={icon}
+          icon={hasRoomForIcon ? icon : undefined}
           look={
             isDestructive
               ? 'danger-outline'

@@ -8,7 +8,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useSaveState } from '../../../shared/ui/hooks/useServices';
 import { UndoRedo } from '../../../shared/ui/job/ProjectTopBar';
@@ -58,6 +58,7 @@ function UndoButtons() {
 
 function SheetTitle({ onPress }: { onPress(): void }) {
   const { sheet } = useOpenSheet();
+  const { width } = useWindowDimensions();
   const projectName = useJob(job => job.project.name);
   const isWide = useIsWide();
   return (
@@ -67,7 +68,7 @@ function SheetTitle({ onPress }: { onPress(): void }) {
       onPress={onPress}
     >
       {isWide && (
-        <Text tone="soft" numberOfLines={1} className="max-w-56 shrink">
+        <Text tone="soft" numberOfLines={1} className="max-w-56 shrink-[9]">
           {projectName} /
         </Text>
       )}
@@ -82,7 +83,7 @@ function SheetTitle({ onPress }: { onPress(): void }) {
         {sheet.repeats > 1 && (
           <Badge label={`× ${sheet.repeats}`} look="selected" />
         )}
-        {!isWide && <SaveMark />}
+        {!isWide && width >= 360 && <SaveMark />}
       </View>
     </Tappable>
   );

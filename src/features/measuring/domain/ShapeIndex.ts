@@ -6,6 +6,7 @@ import {
   type SheetPoint,
 } from '../../../shared/domain/geometry/points';
 import { flatten } from '../../../shared/domain/geometry/shape';
+import { boundsOf } from '../../../shared/domain/markup/labels';
 import { patchesOf, type Patch } from './patches';
 
 /** A run, an area, or one marker of a count, with the box around it. */
@@ -13,13 +14,6 @@ export interface Indexed extends BBox {
   readonly measurement: Measurement;
   readonly marker: number | null;
 }
-
-const boundsOf = ({ x, y, width, height }: Box): BBox => ({
-  minX: x,
-  minY: y,
-  maxX: x + width,
-  maxY: y + height,
-});
 
 function entriesOf(measurement: Measurement): Indexed[] {
   if (measurement.kind === 'count') {

@@ -75,6 +75,13 @@ const STEPS_ASIDE = [
   [-0.6, 0],
 ];
 
+export const boundsOf = ({ x, y, width, height }: Box): BBox => ({
+  minX: x,
+  minY: y,
+  maxX: x + width,
+  maxY: y + height,
+});
+
 const keptIn = (start: number, size: number, from: number, room: number) =>
   Math.max(from, Math.min(start, from + room - size));
 
@@ -82,8 +89,9 @@ const keptIn = (start: number, size: number, from: number, room: number) =>
 export function placeLabels<T extends WantedLabel>(
   labels: readonly T[],
   bounds: Box,
+  keepClear: readonly Box[] = [],
 ): (T & { readonly box: Box })[] {
-  const taken = new RBush<BBox>();
+  const taken = new RBush<BBox>().load(keepClear.map(boundsOf));
   return labels.flatMap(label => {
     const { anchor, width, height } = label;
     for (const [across, down] of STEPS_ASIDE) {
@@ -99,7 +107,7 @@ export function placeLabels<T extends WantedLabel>(
         bounds.y,
         bounds.height,
       );
-      const spot = { minX: x, minY: y, maxX: x + width, maxY: y + height };
+      const spot = boundsOf({ x, y, width, height });
       if (!taken.collides(spot)) {
         taken.insert(spot);
         return [{ ...label, box: { x, y, width, height } }];

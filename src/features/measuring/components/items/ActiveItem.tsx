@@ -85,7 +85,7 @@ export function ActiveItem({ isCompact }: { isCompact?: boolean }) {
     <>
       <Tappable
         aria-label={`Active item: ${name}`}
-        className={`h-11 flex-row items-center gap-2 rounded-xl border border-line px-3 ${isCompact ? 'max-w-48' : ''}`}
+        className={`h-11 flex-row items-center gap-2 rounded-xl border border-line px-3 ${isCompact ? 'max-w-56' : ''}`}
         onPress={() => setOpen(true)}
       >
         <Dot colour={colour} />
@@ -93,7 +93,7 @@ export function ActiveItem({ isCompact }: { isCompact?: boolean }) {
           {name}
         </Text>
         {!isCompact && (
-          <Text variant="caption" tone="soft" figures>
+          <Text variant="caption" tone="soft" figures className="shrink-0">
             {soFar
               ? `${soFar} so far`
               : isJustMeasuring

@@ -1,13 +1,29 @@
 import Search from 'lucide-react-native/icons/search';
-import { useMemo, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { LineItem } from '../../../../shared/domain/entities';
-import { underLeaders } from '../../../../shared/domain/job/followers';
+import {
+  underLeaders,
+  type PlacedItem,
+} from '../../../../shared/domain/job/followers';
 import { Field, Text } from '../../../../shared/ui/kit';
 import { useLooks } from '../../hooks/useOpenSheet';
 import { ItemRow } from './ItemRow';
 
-const SEARCH_FROM = 12;
+const LONG_LIST = 12;
+const ROW_HEIGHT = 60;
+
+/** Leaves out the followers of every leader but one, since only leaders are drawn for. */
+function foldedAround(
+  rows: readonly PlacedItem[],
+  openId: string | undefined,
+): PlacedItem[] {
+  let leaderId = '';
+  return rows.filter(({ item, depth }) => {
+    leaderId = depth === 0 ? item.id : leaderId;
+    return depth === 0 || leaderId === openId;
+  });
+}
 
 interface Props {
   items: readonly LineItem[];
@@ -17,7 +33,7 @@ interface Props {
   onEdit?(item: LineItem): void;
 }
 
-/** Items with their followers indented under them. */
+/** Items with their followers indented under them, and the active one kept in view. */
 export function ItemList({
   items,
   activeId,
@@ -28,18 +44,36 @@ export function ItemList({
   const looks = useLooks();
   const [query, setQuery] = useState('');
   const wanted = query.trim().toLowerCase();
-  const rows = useMemo(
-    () =>
-      underLeaders(
-        items.filter(
-          item => !item.isBudget && item.name.toLowerCase().includes(wanted),
-        ),
+  const rows = useMemo(() => {
+    const all = underLeaders(
+      items.filter(
+        item => !item.isBudget && item.name.toLowerCase().includes(wanted),
       ),
-    [items, wanted],
-  );
+    );
+    return all.length < LONG_LIST || wanted ? all : foldedAround(all, activeId);
+  }, [activeId, items, wanted]);
+
+  const height =
+    ROW_HEIGHT * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const list = useRef<FlatList<PlacedItem>>(null);
+  const scrolled = useRef(0);
+  const [room, setRoom] = useState(0);
+  const activeTop = height * rows.findIndex(({ item }) => item.id === activeId);
+  useEffect(() => {
+    const isInView =
+      activeTop >= scrolled.current &&
+      activeTop + height <= scrolled.current + room;
+    if (room > 0 && activeTop >= 0 && !isInView) {
+      list.current?.scrollToOffset({
+        offset: Math.max(0, activeTop - height),
+        animated: false,
+      });
+    }
+  }, [activeTop, height, room]);
+
   return (
     <>
-      {(items.length >= SEARCH_FROM || query !== '') && (
+      {(items.length >= LONG_LIST || query !== '') && (
         <View className="border-b border-line px-3 py-2">
           <Field
             label="Find an item"
@@ -52,7 +86,17 @@ export function ItemList({
         </View>
       )}
       <FlatList
+        ref={list}
         data={rows}
+        getItemLayout={(_, index) => ({
+          index,
+          length: height,
+          offset: index * height,
+        })}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        onScroll={({ nativeEvent }) =>
+          (scrolled.current = nativeEvent.contentOffset.y)
+        }
         keyExtractor={({ item }) => item.id}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
@@ -61,7 +105,7 @@ export function ItemList({
           const look = looks.get(item.id);
           return look ? (
             <ItemRow
-              {...{ item, depth, look, onPick, onEdit }}
+              {...{ item, depth, height, look, onPick, onEdit }}
               isActive={item.id === activeId}
             />
           ) : null;

@@ -44,6 +44,7 @@ interface Props {
   item: LineItem;
   /** How many leaders it stands under. */
   depth: number;
+  height: number;
   look: ItemLook;
   isActive: boolean;
   onPick(item: LineItem): void;
@@ -52,7 +53,7 @@ interface Props {
 }
 
 export const ItemRow = memo(
-  ({ item, depth, look, isActive, onPick, onEdit }: Props) => {
+  ({ item, depth, height, look, isActive, onPick, onEdit }: Props) => {
     const { isShown, toggle, isolate } = useVisibility(item.id);
     const onlyFollows =
       useJob(job => job.measurementsOf(item.id).length === 0) &&
@@ -60,13 +61,14 @@ export const ItemRow = memo(
     const pick = () => onPick(item);
     return (
       <View
+        style={{ height }}
         className={`flex-row items-center border-b border-line pr-1 ${isActive ? 'bg-selected' : 'bg-card'}`}
       >
         <Tappable
           role="radio"
           aria-label={item.name}
           aria-checked={isActive}
-          className="min-h-14 flex-1 flex-row items-center gap-2.5 py-2"
+          className="h-full flex-1 flex-row items-center gap-2.5"
           style={{ paddingLeft: 14 + 18 * Math.min(depth, 2) }}
           onPress={pick}
           {...onSpace(pick)}

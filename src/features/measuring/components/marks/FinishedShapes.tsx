@@ -105,6 +105,7 @@ export const FinishedShapes = memo(
         <QuantityLabels
           view={view}
           shapes={hasLabels ? [...unfinished, ...detailed] : unfinished}
+          markers={inView.filter(({ marker }) => marker !== null)}
           cutOuts={cutOuts}
         />
       </BoardLayer>

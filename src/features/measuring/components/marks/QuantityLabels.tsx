@@ -11,11 +11,14 @@ import {
 } from '../../../../shared/domain/quantities/measure';
 import { INK, toScreen, type BoardView } from '../../../../shared/ui/board';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
-import type { Indexed } from '../../domain/ShapeIndex';
+import { boxAbout, type Indexed } from '../../domain/ShapeIndex';
 import { useLooks, useOpenSheet, useReadings } from '../../hooks/useOpenSheet';
 import { Pill, pillSize } from './Pill';
 
 const LONGEST_NAME = 20;
+/** A label any longer than this would bury its run. */
+const SHARE_OF_RUN = 0.55;
+const AROUND_MARKER = 6;
 
 const shortened = (name: string) =>
   [...name].length > LONGEST_NAME
@@ -29,11 +32,13 @@ interface Props {
   view: BoardView;
   /** The first get their labels first. */
   shapes: readonly Indexed[];
+  /** No label covers one of these. */
+  markers: readonly Indexed[];
   cutOuts: ReadonlyMap<string, readonly Measurement[]>;
 }
 
 /** Each shape's quantity, with a name where the colour alone does not tell and there is room for one. */
-export function QuantityLabels({ view, shapes, cutOuts }: Props) {
+export function QuantityLabels({ view, shapes, markers, cutOuts }: Props) {
   const { sheet } = useOpenSheet();
   const job = useJob(open => open);
   const looks = useLooks();
@@ -67,8 +72,9 @@ export function QuantityLabels({ view, shapes, cutOuts }: Props) {
       measurement.name || (look.sharesColour && job.item(lineItemId)?.name);
     const across = view.turn % 180 === 0 ? maxX - minX : maxY - minY;
     const room =
-      (kind === 'area' ? across : Math.max(maxX - minX, maxY - minY)) *
-      view.zoom;
+      (kind === 'area'
+        ? across
+        : SHARE_OF_RUN * Math.max(maxX - minX, maxY - minY)) * view.zoom;
     const text = [name ? `${shortened(name)} · ${value}` : value, value].find(
       each => pillSize(each).width <= room,
     );
@@ -83,7 +89,11 @@ export function QuantityLabels({ view, shapes, cutOuts }: Props) {
       : [];
   });
 
-  return placeLabels(wanted, { ...view, x: 0, y: 0 }).map(
+  const keepClear = (wanted.length > 0 ? markers : []).map(({ minX, minY }) => {
+    const { x, y } = toScreen(view, [minX, minY]);
+    return boxAbout([x, y], AROUND_MARKER);
+  });
+  return placeLabels(wanted, { ...view, x: 0, y: 0 }, keepClear).map(
     ({ id, text, fill, box }) => (
       <Pill
         key={id}

@@ -4,6 +4,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Shapes from 'lucide-react-native/icons/shapes';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
@@ -105,7 +106,7 @@ export function useSelecting(): Face {
           ),
         }),
       c: isAny && edits.copy,
-      x: isAny && (() => [edits.copy(), edits.removeWhole()]),
+      x: isAny && edits.cut,
       v: () => edits.paste(hovered.current),
       d: edits.duplicate,
     };
@@ -159,6 +160,11 @@ export function useSelecting(): Face {
           icon: Plus,
           run: edits.addPoint,
         },
+      !!vertex && {
+        label: 'Whole shape',
+        icon: Shapes,
+        run: () => send({ type: 'only', parts }),
+      },
       isWhole && { label: 'Duplicate', icon: Copy, run: edits.duplicate },
       !!only &&
         !only.cutsOutOf && {

@@ -89,11 +89,16 @@ export function useSelectionEdits(
     selectOnly([]);
   };
 
+  const copy = () => choose({ clipboard: copyParts(job, parts) });
+
   return {
-    copy: () => choose({ clipboard: copyParts(job, parts) }),
+    copy,
+    cut() {
+      copy();
+      removeWhole();
+    },
     paste: (at: SheetPoint | null) => lay('Paste', clipboard, at),
     duplicate: () => lay('Duplicate', copyParts(job, parts)),
-    removeWhole,
     /** The selected point, or else all that is selected. */
     remove() {
       if (!only || point === null) {
