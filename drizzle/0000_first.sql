@@ -73,6 +73,7 @@ CREATE TABLE `prices` (
 	`section` text,
 	`name` text NOT NULL,
 	`unit` text NOT NULL,
+	`covers` text,
 	`amount` real NOT NULL,
 	`currency` text NOT NULL,
 	`basis` text NOT NULL,

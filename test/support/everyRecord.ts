@@ -140,6 +140,7 @@ export function everyRecord(job = intricateJob()): Write[] {
     unit: 'sheet',
     amount: 14.38,
     currency: 'USD',
+    covers: { value: 32, unit: 'SF' },
     basis: 'material',
     updatedAt: THEN,
   };

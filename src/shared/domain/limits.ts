@@ -7,6 +7,8 @@ export const LIMITS = {
   imagePixels: 250_000_000,
   pointsInShape: 5_000,
   priceRows: 100_000,
+  priceFileBytes: 30 * MB,
+  unpackedWorkbookBytes: 80 * MB,
   unpackedArchiveBytes: 8_000 * MB,
   /** One project's records in a project file: about 400,000 measurements. */
   projectRecordBytes: 200 * MB,

@@ -4,8 +4,10 @@ export const CACHED = {
   recentWork: ['recentWork'],
   /** After an own kit is saved or deleted, and after a restore. */
   ownKits: ['ownKits'],
-  /** After a price or a link is saved, imported or deleted, and after a restore. */
+  /** Set together with each saved change to the price book. Out of date after a restore. */
   prices: ['prices'],
+  /** Whenever a kit is opened or added. */
+  linkedPrices: (kitId: string) => ['linkedPrices', kitId],
   /** Whenever Settings opens, and after a restore. */
   space: ['space'],
   /** Set together with the stored value. */

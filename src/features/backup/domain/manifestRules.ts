@@ -9,12 +9,14 @@ import {
   type Trade,
 } from '../../../shared/domain/entities';
 import {
+  amountOf,
   currency,
   fileName,
   flag,
   id,
   moment,
   percent,
+  positive,
   record,
   size,
   unitSystem,
@@ -60,6 +62,7 @@ const price = record<Price>({
   section: words.nullable(),
   name: words,
   unit: words,
+  covers: amountOf(positive).nullable(),
   amount: size,
   currency,
   basis: z.enum(['material', 'installed']),

@@ -1,5 +1,5 @@
 import { linesByTrade } from '../../../shared/domain/pricing/breakdown';
-import { csvOf, plainNumber } from './csv';
+import { csvOf, plainNumber } from '../../../shared/domain/csv';
 import type { Estimate } from './Estimate';
 
 const HEADER = [

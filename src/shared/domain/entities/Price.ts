@@ -1,3 +1,5 @@
+import type { Amount } from '../units/units';
+
 /** An entry of the price book, kept across projects. */
 export interface Price {
   readonly id: string;
@@ -6,6 +8,8 @@ export interface Price {
   readonly name: string;
   /** One of our units, or the supplier's own label. */
   readonly unit: string;
+  /** What one `unit` comes to: 23.5 SF for a carton, or 1 L for a label mapped to litres. */
+  readonly covers: Amount | null;
   /** Per one `unit`. */
   readonly amount: number;
   readonly currency: string;

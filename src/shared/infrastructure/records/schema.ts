@@ -184,6 +184,7 @@ export const prices = sqliteTable('prices', {
   section: text(),
   name: words(),
   unit: words(),
+  covers: optionalJson<Price['covers']>(),
   amount: figure(),
   currency: words(),
   basis: words<Price['basis']>(),

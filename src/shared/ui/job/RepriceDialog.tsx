@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
 import { FlatList, View } from 'react-native';
 import type { ChangeSet } from '../../domain/job/changes';
 import type { JobView } from '../../domain/job/Job';
@@ -29,7 +29,7 @@ function effectOf(job: JobView, changes: ChangeSet) {
   return { differences, from: job.bid.total, to: tried.bid.total };
 }
 
-interface Props {
+interface Props extends PropsWithChildren {
   title: string;
   /** Keep it in state: the bid is worked out again whenever it is a new array. */
   changes: ChangeSet;
@@ -37,7 +37,7 @@ interface Props {
 }
 
 /** Shows what an edit would do to each price and to the final total, and makes it one undo step if the user agrees. */
-export function RepriceDialog({ title, changes, onClose }: Props) {
+export function RepriceDialog({ title, changes, onClose, children }: Props) {
   const job = useJob(open => [open])[0];
   const edit = useEdit();
   const notation = useNotation();
@@ -102,6 +102,7 @@ export function RepriceDialog({ title, changes, onClose }: Props) {
           {notation.money(from, currency)} → {notation.money(to, currency)}
         </Text>
       </View>
+      {children}
       {isLong ? (
         <FlatList
           data={differences}

@@ -1,4 +1,4 @@
-import { csvOf, plainNumber } from '../csv';
+import { csvOf, plainNumber } from '../../../../shared/domain/csv';
 import type { Estimate } from '../Estimate';
 import { purchases } from './purchases';
 

@@ -5,7 +5,7 @@ const ACCEPTED: Record<Wanted, string> = {
   plans: 'application/pdf,image/*',
   plan: 'application/pdf,image/*',
   image: 'image/*',
-  priceList: '.csv,.tsv,.txt',
+  priceList: '.csv,.tsv,.txt,.xlsx,.xlsm',
   projectFile: '.tallyrod,.zip',
 };
 

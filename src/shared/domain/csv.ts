@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { exact } from '../../../shared/domain/numbers/decimal';
+import { exact } from './numbers/decimal';
 
 /** With a dot and no grouping or exponent, whatever the device's locale. */
 export function plainNumber(value: number, fewest: number, most: number) {
