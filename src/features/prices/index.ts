@@ -1,5 +1,8 @@
 import { lazy } from 'react';
 
+export { PriceBookFold, RepriceFromBook } from './components/loadedLater';
+export { useLinkedPrices } from './hooks/useLinkedPrices';
+
 export const PriceBookScreen = lazy(() => import('./screens/PriceBookScreen'));
 export const PriceImportScreen = lazy(
   () => import('./screens/PriceImportScreen'),

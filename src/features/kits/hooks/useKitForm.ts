@@ -5,7 +5,13 @@ import {
   kitRateOf,
 } from '../../../shared/domain/pricing/kitRate';
 import { useDesk, useEdit, useJob } from '../../../shared/ui/hooks/useJob';
-import { askFirst, hideToast, showToast } from '../../../shared/ui/kit';
+import {
+  askFirst,
+  hideToast,
+  showFailure,
+  showToast,
+} from '../../../shared/ui/kit';
+import { useLinkedPrices } from '../../prices';
 import { addKit, isInJob, type Addition, type Sources } from '../domain/addKit';
 import { isMeasuredByHand, type Kit } from '../domain/Kit';
 import { pricedFor } from '../domain/kitPrices';
@@ -38,7 +44,9 @@ export function useKitForm(
   const knownRate =
     listed.currency === KIT_CURRENCY ? kitRateOf(project) : otherRate;
   const rate = listed.currency === project.currency ? 1 : knownRate;
-  const kit = rate === null ? listed : pricedFor(listed, project, rate);
+  const linked = useLinkedPrices(listed);
+  const kit =
+    rate === null ? listed : linked.shown(pricedFor(listed, project, rate));
   const doubled = useJob(job => doubledItems(job, listed, sources));
   const choices = tickable(kit.items);
   const ticks = useTicks(choices, doubled);
@@ -67,10 +75,9 @@ export function useKitForm(
     ) {
       return;
     }
-    const items = withoutUnticked(
-      answered(kit, questions.answers).items,
-      ticks.unticked,
-    );
+    // An answer can change what a pack covers, so linked prices are converted after it.
+    const priced = await linked.toAdd(answered(kit, questions.answers));
+    const items = withoutUnticked(priced.items, ticks.unticked);
     const addition = addKit(desk.job, { ...kit, items }, sources);
     if (
       edit(
@@ -101,7 +108,7 @@ export function useKitForm(
       setAsking: setAskingRate,
       setOtherRate,
     },
-    add,
+    add: () => add().catch(showFailure),
   };
 }
 

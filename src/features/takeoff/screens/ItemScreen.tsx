@@ -14,6 +14,7 @@ import {
 } from '../../../shared/ui/kit';
 import { useGoBack, type ScreenProps } from '../../../shared/ui/routes';
 import { useIsWide } from '../../../shared/ui/theme';
+import { PriceBookFold } from '../../prices';
 import { whatGoesWith } from '../application/itemEdits';
 import { AlternateFold } from '../components/AlternateFold';
 import { ConversionFold } from '../components/ConversionFold';
@@ -53,6 +54,7 @@ function Editor({ line }: { line: Line }) {
       <View className={isWide ? 'flex-row gap-3' : 'gap-3'}>
         <View className={column}>
           <ItemFields item={item} />
+          {!item.measureOnly && <PriceBookFold item={item} />}
         </View>
         <View className={column}>
           <LinkedMeasurements line={line} />

@@ -1,3 +1,4 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -5,6 +6,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Save from 'lucide-react-native/icons/save';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -24,6 +26,7 @@ import {
 import { useRoutes } from '../../../shared/ui/routes';
 import { useIsWide } from '../../../shared/ui/theme';
 import { SaveKitDialog } from '../../kits';
+import { RepriceFromBook } from '../../prices';
 import { NewItemDialog, TypedCostDialog } from '../components/NewItemDialogs';
 import { TakeoffFilters } from '../components/TakeoffFilters';
 import { TakeoffRows } from '../components/TakeoffRows';
@@ -34,9 +37,9 @@ export default function TakeoffScreen() {
   const routes = useRoutes();
   const projectId = useJob(job => job.project.id);
   const list = useTakeoffList();
-  const [dialog, open] = useState<'menu' | 'item' | 'cost' | 'kit' | null>(
-    null,
-  );
+  const [dialog, open] = useState<
+    'menu' | 'item' | 'cost' | 'kit' | 'reprice' | null
+  >(null);
 
   const close = () => open(null);
   const adding = {
@@ -163,12 +166,25 @@ export default function TakeoffScreen() {
               icon: Save,
               onPress: () => open('kit'),
             },
+            {
+              title: 'Price book',
+              detail: "Your own and your suppliers' prices",
+              icon: BookOpen,
+              onPress: () => routes.navigate('PriceBook'),
+            },
+            list.itemCount > 0 && {
+              title: 'Reprice from price book',
+              detail: 'See the differences first',
+              icon: RefreshCw,
+              onPress: () => open('reprice'),
+            },
           ]}
         />
       )}
       {dialog === 'item' && <NewItemDialog {...adding} />}
       {dialog === 'cost' && <TypedCostDialog {...adding} />}
       {dialog === 'kit' && <SaveKitDialog onClose={close} />}
+      {dialog === 'reprice' && <RepriceFromBook onClose={close} />}
     </Page>
   );
 }

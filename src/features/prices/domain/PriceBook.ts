@@ -1,0 +1,104 @@
+import type { Price } from '../../../shared/domain/entities';
+
+export type PriceFields = Omit<Price, 'id' | 'updatedAt'>;
+
+/** Text as the book keeps it: on one line, with single spaces. */
+export const tidied = (text: string): string =>
+  text.replace(/[\s\u200B]+/g, ' ').trim();
+
+/** A price is known by its code, else by its section, name and unit. */
+export const identityOf = ({
+  code,
+  section,
+  name,
+  unit,
+}: Pick<Price, 'code' | 'section' | 'name' | 'unit'>): string =>
+  (code ?? `${section ?? ''}\n${name}\n${unit}`).toLowerCase();
+
+const searchable = (text: string) =>
+  /[^\n -~]/.test(text)
+    ? text
+        .toLowerCase()
+        .normalize('NFD')
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[“”″]/g, '"')
+        .replace(/[‘’′]/g, "'")
+    : text.toLowerCase();
+
+interface Entry {
+  readonly price: Price;
+  /** What it is searched and sorted by. */
+  readonly words: string;
+}
+
+const entryOf = (price: Price): Entry => ({
+  price,
+  words: searchable(
+    `${price.section ?? ''}\n${price.name}\n${price.code ?? ''}`,
+  ),
+});
+
+/** Every price, by section and then by name. A change gives a new book. */
+export class PriceBook {
+  static readonly EMPTY = new PriceBook([]);
+
+  readonly prices: readonly Price[];
+  private readonly byId = new Map<string, Price>();
+  private readonly byIdentity = new Map<string, Price>();
+
+  private constructor(private readonly entries: readonly Entry[]) {
+    this.prices = entries.map(({ price }) => price);
+    for (const price of this.prices) {
+      this.byId.set(price.id, price);
+      this.byIdentity.set(identityOf(price), price);
+    }
+  }
+
+  with(prices: readonly Price[]): PriceBook {
+    return new PriceBook(
+      this.entriesBut(prices)
+        .concat(prices.map(entryOf))
+        .sort((a, b) => (a.words < b.words ? -1 : Number(a.words > b.words))),
+    );
+  }
+
+  without(prices: readonly Price[]): PriceBook {
+    return new PriceBook(this.entriesBut(prices));
+  }
+
+  price(id: string | null): Price | undefined {
+    return id === null ? undefined : this.byId.get(id);
+  }
+
+  known(identity: string): Price | undefined {
+    return this.byIdentity.get(identity);
+  }
+
+  /** How many prices each section has. */
+  sections(): Map<string, number> {
+    const counts = new Map<string, number>();
+    for (const { section } of this.prices) {
+      if (section) {
+        counts.set(section, (counts.get(section) ?? 0) + 1);
+      }
+    }
+    return counts;
+  }
+
+  /** Prices that have every word, in any order, in their name, code or section. */
+  search(text: string, section: string | null = null): readonly Price[] {
+    const wanted = searchable(tidied(text)).split(' ');
+    return this.entries
+      .filter(
+        ({ price, words }) =>
+          (section === null || price.section === section) &&
+          wanted.every(word => words.includes(word)),
+      )
+      .map(({ price }) => price);
+  }
+
+  private entriesBut(prices: readonly Price[]): Entry[] {
+    const ids = new Set(prices.map(({ id }) => id));
+    return this.entries.filter(({ price }) => !ids.has(price.id));
+  }
+}
