@@ -56,7 +56,6 @@ export default function BudgetScreen({ navigation }: ScreenProps<'Budget'>) {
                 : 'Enter it once, and each trade gets a starting rate. Lump sums need no area.'
             }
             autoFocus={hasRate && !area}
-            enterKeyHint="done"
             text={area ? notation.editable(amountIn(area, unit), 0, 2) : ''}
             {...NUMBER_KEYBOARD}
             {...liveField(parseAboveZero, (job, value) =>

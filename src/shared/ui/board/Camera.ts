@@ -95,24 +95,30 @@ export class Camera extends Watched {
   }
 
   slideBy(slide: ScreenPoint): void {
-    this.move({ x: 0, y: 0 }, slide, 1);
-    this.settle();
+    this.restAt(this.move({ x: 0, y: 0 }, slide, 1));
   }
 
   zoomBy(magnify: number): void {
     if (this.view) {
-      this.move(middleOfFrame(this.view), { x: 0, y: 0 }, magnify);
-      this.settle();
+      this.restAt(this.move(middleOfFrame(this.view), { x: 0, y: 0 }, magnify));
     }
   }
 
-  move(at: ScreenPoint, slide: ScreenPoint, magnify: number): void {
-    if (this.view) {
-      const to = { x: at.x + slide.x, y: at.y + slide.y };
-      this.live.set(
-        moved(this.live.get(), this.reachIn(this.view), at, to, magnify),
-      );
+  /** Gives the view that it moved to, since on a phone `live` holds the old one until the UI thread has had its turn. */
+  move(at: ScreenPoint, slide: ScreenPoint, magnify: number): BoardView | null {
+    if (!this.view) {
+      return null;
     }
+    const to = { x: at.x + slide.x, y: at.y + slide.y };
+    const placing = moved(
+      this.live.get(),
+      this.reachIn(this.view),
+      at,
+      to,
+      magnify,
+    );
+    this.live.set(placing);
+    return { ...this.view, ...placing };
   }
 
   /** Redraws once the camera has been still for this long. */
@@ -121,8 +127,12 @@ export class Camera extends Watched {
     this.resting = setTimeout(this.settle, milliseconds);
   };
 
-  readonly settle = (): void => {
-    const { now, view } = this;
+  readonly settle = (): void => this.restAt(this.now);
+
+  readonly stop = (): void => clearTimeout(this.resting);
+
+  private restAt(now: BoardView | null): void {
+    const { view } = this;
     if (
       now &&
       (now.x !== view?.x || now.y !== view.y || now.zoom !== view.zoom)
@@ -133,9 +143,7 @@ export class Camera extends Watched {
       };
       this.draw(now);
     }
-  };
-
-  readonly stop = (): void => clearTimeout(this.resting);
+  }
 
   private get page(): Box {
     return {

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Themed } from '../theme';
 import { IconButton } from './Button';
+import { Stage, StageContext, useIsOnStage } from './Stage';
 import { Text } from './Text';
 import { touches } from './touches';
 
@@ -53,6 +54,34 @@ export function DialogHeading({
   );
 }
 
+function Presented({
+  title,
+  onClose,
+  children,
+}: PropsWithChildren<Pick<DialogProps, 'title' | 'onClose'>>) {
+  const [ownStage] = useState(() => new Stage());
+  return (
+    useIsOnStage() && (
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        aria-label={title}
+        supportedOrientations={[
+          'portrait',
+          'portrait-upside-down',
+          'landscape',
+        ]}
+        onRequestClose={onClose}
+      >
+        <Themed>
+          <StageContext value={ownStage}>{children}</StageContext>
+        </Themed>
+      </Modal>
+    )
+  );
+}
+
 /** A bottom sheet on a phone, and a centred dialog where there is room. */
 export function DialogFrame({
   title,
@@ -65,54 +94,50 @@ export function DialogFrame({
   const isCentred = useWindowDimensions().width >= 600;
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <Themed>
-        {/* A stray tap beside a form must not throw away what was typed in it. */}
-        <Scrim onPress={footer ? undefined : onClose} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[touches.childrenOnly, { flex: 1 }]}
+    <Presented title={title} onClose={onClose}>
+      {/* A stray tap beside a form must not throw away what was typed in it. */}
+      <Scrim onPress={footer ? undefined : onClose} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[touches.childrenOnly, { flex: 1 }]}
+      >
+        <View
+          className={`flex-1 items-center ${isCentred ? 'justify-center pb-3' : 'justify-end'}`}
+          style={[touches.childrenOnly, { paddingTop: insets.top + 12 }]}
         >
           <View
-            className={`flex-1 items-center ${isCentred ? 'justify-center pb-3' : 'justify-end'}`}
-            style={[touches.childrenOnly, { paddingTop: insets.top + 12 }]}
+            className={`w-full shrink overflow-hidden border-line bg-card ${isCentred ? 'max-w-lg rounded-2xl border' : 'rounded-t-2xl border-t'} ${content === 'list' ? 'h-[640px]' : ''}`}
+            style={
+              isCentred
+                ? { marginBottom: insets.bottom }
+                : { paddingBottom: insets.bottom }
+            }
+            onAccessibilityEscape={onClose}
           >
-            <View
-              className={`w-full shrink overflow-hidden border-line bg-card ${isCentred ? 'max-w-lg rounded-2xl border' : 'rounded-t-2xl border-t'} ${content === 'list' ? 'h-[640px]' : ''}`}
-              style={{ paddingBottom: isCentred ? 0 : insets.bottom }}
-            >
-              <DialogHeading title={title} onClose={onClose} />
-              {content === 'list' ? (
-                <View className="flex-1">{children}</View>
-              ) : (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  className="shrink grow-0"
+            <DialogHeading title={title} onClose={onClose} />
+            {content === 'list' ? (
+              <View className="flex-1">{children}</View>
+            ) : (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                className="shrink grow-0"
+              >
+                <View
+                  className={content === 'form' ? 'gap-4 px-4 pb-4' : 'pb-2'}
                 >
-                  <View
-                    className={content === 'form' ? 'gap-4 px-4 pb-4' : 'pb-2'}
-                  >
-                    {children}
-                  </View>
-                </ScrollView>
-              )}
-              {footer && (
-                <View className="flex-row flex-wrap justify-end gap-3 border-t border-line p-4">
-                  {footer}
+                  {children}
                 </View>
-              )}
-            </View>
+              </ScrollView>
+            )}
+            {footer && (
+              <View className="flex-row flex-wrap justify-end gap-3 border-t border-line p-4">
+                {footer}
+              </View>
+            )}
           </View>
-        </KeyboardAvoidingView>
-        {above}
-      </Themed>
-    </Modal>
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Presented>
   );
 }

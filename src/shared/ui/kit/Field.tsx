@@ -106,7 +106,8 @@ export function Field({
           maxFontSizeMultiplier={2}
           disableFullscreenUI
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`w-0 flex-1 px-0 text-base text-ink ${input.multiline ? 'min-h-24 py-2.5' : dense ? 'min-h-9 py-0' : 'min-h-11 py-0'} ${alignRight ? 'text-right' : ''}`}
+          // On iOS a line height pushes a single line off centre.
+          className={`w-0 flex-1 px-0 text-[16px] text-ink web:leading-6 ${input.multiline ? 'min-h-24 py-2.5' : dense ? 'min-h-9 py-0' : 'min-h-11 py-0'} ${alignRight ? 'text-right' : ''}`}
           style={alignRight ? typeface.figures : typeface.words}
           onFocus={event => {
             setFocus(true);

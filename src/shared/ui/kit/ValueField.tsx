@@ -27,6 +27,8 @@ export const LENGTH_KEYBOARD = {
 
 export const NUMBER_KEYBOARD = {
   inputMode: 'decimal',
+  // The number pad on iOS has no Enter key unless one is asked for.
+  enterKeyHint: 'done',
   selectTextOnFocus: true,
 } as const;
 

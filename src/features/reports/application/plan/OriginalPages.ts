@@ -12,7 +12,8 @@ import { boxAround, type Box } from '../../../../shared/domain/geometry/points';
 import { cornersOf } from '../../../../shared/domain/markup/paths';
 import { quarterTurns, shownBox } from './pageSpace';
 
-const { of: name } = PDFName;
+// Destructuring this would make Metro bundle a second pdf-lib, whose names match none of the first's.
+const name = (text: string) => PDFName.of(text);
 
 /** They would bring other pages along, or cut the legend off when it is printed. */
 const LEFT_BEHIND = [

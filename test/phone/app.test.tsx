@@ -1,0 +1,256 @@
+import { onEachPhone, openFromMail, willStartWith } from './onEachPhone';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import { unzipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import type { ComponentType } from 'react';
+import {
+  AppRegistry,
+  AppState,
+  BackHandler,
+  Dimensions,
+  Modal,
+} from 'react-native';
+import { useNotices } from '../../src/shared/ui/kit/notices';
+import { describeChecks } from '../acceptance/underJest';
+import truth from '../fixtures/saved-ways/truth.json';
+import {
+  calibrateSheet,
+  dragOnSheet,
+  layOutBoard,
+  runningValue,
+  tapSheet,
+} from '../support/board';
+import { squareJob } from '../support/builders';
+import { savedWay } from '../support/planFiles';
+import { contentsOf, projectFileOf } from '../support/projectFiles';
+import { enter, press } from '../support/renderApp';
+import { device, unboxDevice, type Given } from './device';
+
+const PLAN: Given = ['Lot #4 100%.pdf', savedWay('plain.pdf')];
+const onPlan = ([x, y]: number[], by = 0) =>
+  [x * 2448 + by, y * 1584 + by] as const;
+
+let Entry: ComponentType;
+const backHandlers = new Set<() => unknown>();
+
+beforeAll(() => {
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index');
+  Entry = register.mock.calls[0][1]();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, back) => {
+    backHandlers.add(back);
+    return { remove: () => backHandlers.delete(back) };
+  });
+});
+
+function launch() {
+  useNotices.setState(useNotices.getInitialState());
+  render(<Entry />);
+}
+
+async function relaunch(between = () => {}) {
+  await screen.unmountAsync();
+  between();
+  launch();
+}
+
+async function importPlan(file: Given, source = 'PDF or file') {
+  device.choices.push([file]);
+  await press('Import plan');
+  await press(source);
+}
+
+async function openFirstSheet() {
+  const [tile] = await screen.findAllByTestId('sheet-tile');
+  await act(async () =>
+    fireEvent.press(within(tile).getAllByRole('button')[0]),
+  );
+  await layOutBoard();
+}
+
+/** Presses each in turn, and gives the file that reaches the share sheet. */
+async function sharedBy(...buttons: string[]) {
+  for (const button of buttons) {
+    await press(button);
+  }
+  await waitFor(() => expect(device.shared).toHaveLength(1));
+  return device.shared.pop()!;
+}
+
+const reads = (value: string | RegExp) =>
+  waitFor(() => expect(runningValue()).toHaveTextContent(value));
+
+async function expectBid(total: string) {
+  await press('Bid', 'tab');
+  expect(await screen.findByTestId('bid-total')).toHaveTextContent(total);
+}
+
+onEachPhone(() => {
+  beforeEach(launch);
+
+  describeChecks({
+    importPlan: path => importPlan([basename(path), readFileSync(path)]),
+    receive: async entry => String((await sharedBy(entry)).bytes),
+    reopenApp: () => relaunch(),
+  });
+
+  test('a plan from mail starts the app, and a second asks where it goes, over an open dialog', async () => {
+    await screen.findByText('No projects yet');
+    await relaunch(() => willStartWith(PLAN));
+    await screen.findByTestId('sheet-tile');
+
+    await press('Import plan');
+    await act(async () => openFromMail(PLAN));
+    await screen.findByText('Add “Lot #4 100%.pdf” to');
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(
+      device.os === 'ios' ? 1 : 2,
+    );
+    const projects = screen.getAllByRole('button', { name: 'Lot #4 100%' });
+    await act(async () => fireEvent.press(projects.at(-1)));
+    await waitFor(() =>
+      expect(screen.getAllByTestId('sheet-tile')).toHaveLength(2),
+    );
+
+    await press('PDF or file');
+    expect(screen.getAllByTestId('sheet-tile')).toHaveLength(2);
+  });
+
+  test('a sideways photo comes in upright, as a file if photos are refused', async () => {
+    device.allowsPhotos = false;
+    await importPlan(
+      ['IMG_1.jpg', savedWay('exif-turned.jpg')],
+      'Photo library',
+    );
+    if (device.os === 'ios') {
+      await screen.findByText('No access to your photos');
+      await press('PDF or file');
+    }
+    await openFirstSheet();
+    const { width, height } = screen.getByTestId('plan-page').props.style;
+    expect(width / height).toBeCloseTo(2550 / 1650);
+  });
+
+  test('a shape outlasts a turn of the phone and Back, and typing outlasts the app', async () => {
+    await importPlan(PLAN);
+    await openFirstSheet();
+    await calibrateSheet([450, 450], [650, 450], `10'`);
+    await press('Area');
+    await tapSheet([500, 350], [700, 350]);
+
+    const upright = Dimensions.get('window');
+    for (const window of [{ ...upright, width: 844, height: 390 }, upright]) {
+      await act(async () => Dimensions.set({ window }));
+    }
+    await layOutBoard({ width: 700, height: 900 });
+    await tapSheet([700, 550], [500, 550]);
+    await act(async () => [...backHandlers].reverse().some(back => back()));
+
+    await press('Takeoff', 'tab');
+    await press('Area 1');
+    await enter('Waste', '0');
+    fireEvent.changeText(screen.getByLabelText('Unit cost'), '10');
+    const [, onChange] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+    await act(async () => onChange('background'));
+    expect(screen.getAllByText(/\$1,000\.00/)).not.toEqual([]);
+    await relaunch();
+    await screen.findAllByText(/\$1,270\.50/);
+  });
+
+  test('the scale, a room and the outlets are read from the drawing', async () => {
+    await importPlan(PLAN);
+    await openFirstSheet();
+    await press('Use this scale');
+    await press('Area');
+    await press('Room');
+    await tapSheet(onPlan(truth.rooms[0].seed));
+    await reads(/^22[34]\.\d\d SF/);
+
+    await press('Count');
+    await press('Find matches');
+    await dragOnSheet(
+      onPlan(truth.outlets[0], -15),
+      onPlan(truth.outlets[0], 15),
+    );
+    await reads(`${truth.outlets.length} EA`);
+  });
+
+  test('a bid is built with no plan, from a tape, a kit and a budget', async () => {
+    await press('Field measurements');
+    await enter('Floor finish name', 'Tile');
+    await enter('Room name', 'Kitchen');
+    await enter('Length', '12’ 6”');
+    await enter('Width', '8');
+    await press('Add reading');
+    expect(await screen.findByTestId('reading')).toHaveTextContent(
+      /100\.00 SF/,
+    );
+
+    await press('Back');
+    await press('Takeoff', 'tab');
+    await press('Add kit');
+    await enter('Search kits', 'slab');
+    await press('4 in slab on grade');
+    await press('Add kit');
+    await screen.findByText('Kit added');
+
+    await relaunch();
+    await press('Quick budget');
+    await enter('Floor area', '1,000');
+    await press('Untick all');
+    await enter('Framing rate', '5');
+    await relaunch();
+    await screen.findAllByText(/\$6,352\.50/);
+  });
+
+  test("each of the demo's exports reaches the share sheet", async () => {
+    await press('Open demo');
+    await press('Back');
+    await press('Bid', 'tab');
+    for (const entry of ['CSV', 'Buy list spreadsheet']) {
+      expect(String((await sharedBy('Export', entry)).bytes)).toMatch(/stud/);
+    }
+    const workbook = await sharedBy('Export', 'Excel workbook');
+    expect(unzipSync(workbook.bytes)).toHaveProperty(['xl/workbook.xml']);
+    for (const buttons of [
+      ['Bid report PDF'],
+      ['Buy list PDF'],
+      ['Marked-up plan PDF'],
+      ['Client proposal PDF', 'Share'],
+    ]) {
+      const { name, bytes } = await sharedBy('Export', ...buttons);
+      expect(name).toMatch(/ - [a-z -]+\.pdf$/);
+      const pdf = await PDFDocument.load(new Uint8Array(bytes));
+      const html = device.printed.splice(0).join('');
+      expect(html.match(/<section>/g)).toHaveLength(pdf.getPageCount());
+      expect(html).toMatch(/<style>@font-face/);
+    }
+  });
+
+  test('a project file from elsewhere opens, and goes on to another phone', async () => {
+    const job = squareJob({}, { unitCost: 10, wastePct: 0 });
+    device.choices.push([
+      ['Job.tallyrod', projectFileOf(job, savedWay('plain.pdf'))],
+    ]);
+    await press('Open project file');
+    await expectBid('$1,270.50');
+
+    const { name, bytes } = await sharedBy('Export', 'Project file');
+    expect(contentsOf(bytes).jobs[0].measurements).toHaveLength(1);
+    await relaunch(() => {
+      unboxDevice(device.os);
+      willStartWith([name, bytes]);
+    });
+    await openFirstSheet();
+    await press('Back');
+    await expectBid('$1,270.50');
+  });
+});
