@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { outsideFile } from '../standins/MemoryFiles';
 import { press, renderApp, type RunningApp } from '../support/renderApp';
-import { describeChecks } from './underJest';
+import { bindSteps, describeChecks } from './underJest';
 
 let app: RunningApp;
 
@@ -11,7 +11,7 @@ beforeEach(async () => {
   app = await renderApp();
 });
 
-describeChecks({
+bindSteps({
   async importPlan(path) {
     app.ports.pickers.willPick(outsideFile(basename(path), readFileSync(path)));
     await press('Import plan');
@@ -26,3 +26,5 @@ describeChecks({
     app = await app.restart();
   },
 });
+
+describeChecks();

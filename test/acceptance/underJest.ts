@@ -44,16 +44,15 @@ const onScreen: Omit<Estimator, keyof DeviceSteps> = {
   eventually: waitFor,
 };
 
-/** Declares the twelve checks, on the native components and whatever device stands behind them. */
-export function describeChecks(device: DeviceSteps): void {
-  const user = { ...onScreen, ...device };
+/** Says what stands behind the native components. jest-cucumber keeps the steps for the whole test file, so call it once. */
+export function bindSteps(device: DeviceSteps): void {
+  const steps = stepsFor({ ...onScreen, ...device });
   autoBindSteps(
-    [loadFeature('test/acceptance/checks.feature')],
-    [
-      ({ defineStep }) =>
-        stepsFor(user).forEach(([sentence, step]) =>
-          defineStep(sentence, step),
-        ),
-    ],
+    [],
+    [({ defineStep }) => steps.forEach(step => defineStep(...step))],
   );
+}
+
+export function describeChecks(): void {
+  autoBindSteps([loadFeature('test/acceptance/checks.feature')], []);
 }
