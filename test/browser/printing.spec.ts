@@ -54,8 +54,9 @@ test.describe('the desktop printer and a web view', { tag: '@desktop' }, () => {
     adapters,
     context,
   }) => {
+    // Long enough for the desktop printer to share the report between workers.
     const job = sampleBid(
-      { items: 60 },
+      { items: 500 },
       {
         name: 'Unit 3/4 #2, 2x4 -> 2x6',
         client: '山田建設',

@@ -13,6 +13,8 @@ export interface PrintWatch {
  * is a page. The printer supplies the font, as the family Inter, from the assets under `print/`.
  */
 export interface Printer {
+  /** Starts loading what printing needs, while the pages are still being set. */
+  warmUp?(): void;
   print(
     html: string,
     page: PageSize,

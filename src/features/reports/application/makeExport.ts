@@ -16,6 +16,7 @@ import { safeFileName } from '../../../shared/domain/words';
 import { estimateOf } from '../domain/Estimate';
 import { MIME_TYPES, type ExportKind } from './exportKinds';
 import type { ExportOrder } from './ExportOrder';
+import { PRINTER } from './Printer';
 
 interface Request extends Pick<ExportOrder, 'signal' | 'listWarnings'> {
   /** Ends with 1, once the file is written and before it is handed over. */
@@ -43,6 +44,9 @@ export async function makeExport(
   const breathe = breathing(request.signal);
   const show = (fraction: number) => onProgress(Math.min(fraction, 0.99));
   try {
+    if (kind.format === 'pdf') {
+      services.get(PRINTER).warmUp?.();
+    }
     await kind.write({
       ...request,
       estimate,

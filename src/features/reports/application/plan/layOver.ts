@@ -8,13 +8,11 @@ import {
   PDFArray,
   PDFDict,
   PDFName,
-  PDFStream,
   popGraphicsState,
   pushGraphicsState,
   rectangle,
   setFillingGrayscaleColor,
   setGraphicsState,
-  type PDFEmbeddedPage,
   type PDFObject,
   type PDFOperator,
   type PDFPage,
@@ -26,6 +24,7 @@ import {
 } from '../../../../shared/domain/geometry/points';
 import { cornersOf } from '../../../../shared/domain/markup/paths';
 import type { SheetMarkup } from '../../domain/plan/sheetMarkup';
+import type { Overlay } from './overlays';
 import { intoPage, quarterTurns, shownBox } from './pageSpace';
 
 /** Drawings often save the graphics state more times than they restore it. This many spare saves absorb that. */
@@ -75,19 +74,11 @@ function surround(
  */
 export async function layOver(
   page: PDFPage,
-  printed: PDFEmbeddedPage,
+  printed: Overlay,
   { sheet, frame, size, cleared }: SheetMarkup,
 ): Promise<void> {
   const { context } = page.doc;
-  // Only a group is blended as a whole. Otherwise a printer's white paper would cover the drawing.
-  await printed.embed();
-  context
-    .lookup(printed.ref, PDFStream)
-    .dict.set(
-      PDFName.of('Group'),
-      context.obj({ S: 'Transparency', I: true, CS: 'DeviceRGB' }),
-    );
-
+  const form = await printed.asForm();
   page.setRotation(degrees((quarterTurns(page) * 90 + sheet.turn) % 360));
   const toPage = intoPage(page, frame.width);
   const whole = { x: 0, y: 0, width: size.widthPt, height: size.heightPt };
@@ -107,7 +98,7 @@ export async function layOver(
       fill(),
       state(context.obj({ ca: 1, BM: 'Multiply' })),
       concatTransformationMatrix(1, 0, 0, -1, 0, printed.height),
-      drawObject(addResource(page, 'XObject', printed.ref)),
+      drawObject(addResource(page, 'XObject', form)),
       popGraphicsState(),
     ],
   );

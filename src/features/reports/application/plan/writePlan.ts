@@ -1,8 +1,4 @@
-import {
-  PDFDocument,
-  type PDFEmbeddedPage,
-  type PDFPage,
-} from '@cantoo/pdf-lib';
+import { PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 import { FILE_STORE } from '../../../../shared/application/ports/FileStore';
 import {
   pageNumber,
@@ -15,6 +11,7 @@ import type { PageSize } from '../../domain/print/marks';
 import type { ExportOrder } from '../ExportOrder';
 import { PRINTER } from '../Printer';
 import { layOver } from './layOver';
+import { overlaysIn, type Overlay } from './overlays';
 import { Underlays } from './Underlays';
 
 /** Every page of markup, in order. A printer takes one page size at a time. */
@@ -22,7 +19,7 @@ async function printMarkup(
   markups: readonly SheetMarkup[],
   plan: PDFDocument,
   { services, scratch, signal, show }: ExportOrder,
-): Promise<PDFEmbeddedPage[]> {
+): Promise<Overlay[]> {
   const pages = markups.flatMap(markup =>
     markup.pages.map(marks => ({ marks, size: markup.size })),
   );
@@ -40,7 +37,7 @@ async function printMarkup(
     runs.set(key, run);
   });
 
-  const printed: PDFEmbeddedPage[] = [];
+  const printed: Overlay[] = [];
   let done = 0;
   for (const [key, { size, sections, places }] of runs) {
     const path = `${scratch}/${key}.pdf`;
@@ -50,11 +47,11 @@ async function printMarkup(
         signal,
         onProgress: part => show((done + part * places.length) / pages.length),
       });
-    const embedded = await plan.embedPdf(
+    const overlays = await overlaysIn(
       await services.get(FILE_STORE).read(path),
-      [...places.keys()],
+      plan,
     );
-    embedded.forEach((page, index) => (printed[places[index]] = page));
+    places.forEach((place, index) => (printed[place] = overlays[index]));
     done += places.length;
   }
   return printed;
@@ -115,11 +112,7 @@ export async function writePlan(order: ExportOrder): Promise<void> {
       place + markup.pages.length,
     );
     await layOver(drawings[index], over, markup);
-    legends.forEach((legend, more) =>
-      plan
-        .insertPage(place + 1 + more, [legend.width, legend.height])
-        .drawPage(legend),
-    );
+    legends.forEach((legend, more) => legend.asPageAt(place + 1 + more));
     place += markup.pages.length;
   }
   await reach(0.95);

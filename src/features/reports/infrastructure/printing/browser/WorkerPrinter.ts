@@ -1,4 +1,3 @@
-import { proxy, wrap, type Remote } from 'comlink';
 import type { BundledAssets } from '../../../../../shared/application/ports/BundledAssets';
 import type { FileStore } from '../../../../../shared/application/ports/FileStore';
 import {
@@ -7,26 +6,28 @@ import {
 } from '../../../../../shared/domain/errors';
 import type { Printer, PrintWatch } from '../../../application/Printer';
 import type { PageSize } from '../../../domain/print/marks';
-import type { Press } from './print.worker';
+import { joined, partsOf } from './parts';
+import { PrintWorker } from './PrintWorker';
 
-/** Exports tend to come in a row, so a worker waits this long for the next before its memory is freed. */
+/** Exports tend to come in a row, so one worker waits this long for the next before its memory is freed. */
 const KEPT_MS = 60_000;
+const MOST_WORKERS = 4;
 
-interface Hand {
-  readonly worker: Worker;
-  readonly press: Remote<Press>;
-  hasFonts: boolean;
-}
-
-/** Prints with pdfmake in a worker, so the screen stays responsive and Cancel takes effect at once. */
+/** Prints with pdfmake in workers, so the screen stays responsive and Cancel takes effect at once. */
 export class WorkerPrinter implements Printer {
-  private resting: { hand: Hand; timer: ReturnType<typeof setTimeout> } | null =
-    null;
+  private resting: {
+    worker: PrintWorker;
+    timer: ReturnType<typeof setTimeout>;
+  } | null = null;
 
   constructor(
     private readonly files: FileStore,
     private readonly assets: BundledAssets,
   ) {}
+
+  warmUp(): void {
+    this.rest(this.hire());
+  }
 
   async print(
     html: string,
@@ -35,63 +36,49 @@ export class WorkerPrinter implements Printer {
     { signal, onProgress }: PrintWatch = {},
   ): Promise<void> {
     stopIfCancelled(signal);
-    const hand = this.wake() ?? newHand();
-    const ended = new AbortController();
-    const stopped = new Promise<never>((_, reject) => {
-      const until = { signal: ended.signal };
-      signal?.addEventListener('abort', () => reject(new Cancelled()), until);
-      hand.worker.addEventListener(
-        'error',
-        () => reject(new Error('the PDF maker could not run.')),
-        until,
-      );
-    });
-    // Progress has a channel of its own, so its last word can arrive after the result.
-    const report = (fraction: number) =>
-      ended.signal.aborted || onProgress?.(fraction);
+    const parts = partsOf(
+      html,
+      Math.min(MOST_WORKERS, navigator.hardwareConcurrency),
+    );
+    const workers = parts.map(() => this.hire());
+    const stop = () =>
+      workers.splice(0).forEach(worker => worker.stop(new Cancelled()));
+    const done = parts.map(() => 0);
+    const printing = workers.map((worker, index) =>
+      worker.print(parts[index], page, fraction => {
+        done[index] = fraction / parts.length;
+        // Progress has a channel of its own, so its last word can arrive after the result.
+        if (workers.length > 0) {
+          onProgress?.(done.reduce((all, part) => all + part));
+        }
+      }),
+    );
+    signal?.addEventListener('abort', stop);
     try {
-      const pdf = await Promise.race([
-        this.ready(hand).then(() =>
-          hand.press.print(html, page, proxy(report)),
-        ),
-        stopped,
-      ]).finally(() => ended.abort());
+      const pdf = await joined(printing);
+      stopIfCancelled(signal);
+      workers.splice(0).forEach(worker => this.rest(worker));
       await this.files.write(path, pdf);
-      this.rest(hand);
-    } catch (error) {
-      hand.worker.terminate();
-      throw error;
+    } finally {
+      signal?.removeEventListener('abort', stop);
+      stop();
     }
   }
 
-  private async ready(hand: Hand): Promise<void> {
-    if (!hand.hasFonts) {
-      const [regular, bold] = await Promise.all([
-        this.assets.read('print/Inter-Regular.ttf'),
-        this.assets.read('print/Inter-Bold.ttf'),
-      ]);
-      await hand.press.takeFonts(regular, bold);
-      hand.hasFonts = true;
-    }
+  private hire(): PrintWorker {
+    return this.wake() ?? new PrintWorker(this.assets);
   }
 
-  private wake(): Hand | undefined {
+  private wake(): PrintWorker | undefined {
     const { resting } = this;
     this.resting = null;
     clearTimeout(resting?.timer);
-    return resting?.hand;
+    return resting?.worker;
   }
 
-  private rest(hand: Hand): void {
-    const dismiss = () => this.wake()?.worker.terminate();
+  private rest(worker: PrintWorker): void {
+    const dismiss = () => this.wake()?.stop();
     dismiss();
-    this.resting = { hand, timer: setTimeout(dismiss, KEPT_MS) };
+    this.resting = { worker, timer: setTimeout(dismiss, KEPT_MS) };
   }
-}
-
-function newHand(): Hand {
-  const worker = new Worker(new URL('./print.worker.ts', import.meta.url), {
-    type: 'module',
-  });
-  return { worker, press: wrap<Press>(worker), hasFonts: false };
 }
