@@ -6,6 +6,7 @@ import type {
 } from '../../../shared/domain/geometry/points';
 import { spansAt } from '../../../shared/domain/markup/rings';
 import type { FoundRoom, RoomAnswer } from '../../reading';
+import { crossingOf } from '../domain/crossing';
 
 interface ProposedRoom extends FoundRoom {
   readonly tap: SheetPoint;
@@ -27,6 +28,7 @@ type FindRoom = (
 const NOTHING: Step = { rooms: [], lines: [] };
 
 const HINTS = {
+tangled: 'These walls could not be made out. Trace this room by its corners.',
   'on a wall': 'That is a wall. Tap the floor inside a room.',
   'not enclosed':
     'No closed room here. Tap inside one, or draw a line across the opening.',
@@ -70,7 +72,7 @@ export class RoomProposal extends Watched {
       if (others.length < rooms.length) {
         return { rooms: others, lines };
       }
-      const answer = await this.find(tap, lines, signal);
+      const answer = await this.findSound(tap, lines, signal);
       if (typeof answer !== 'string') {
         return { rooms: withRoom(rooms, { ...answer, tap }), lines };
       }
@@ -89,7 +91,7 @@ export class RoomProposal extends Watched {
         ...before.map(room => room.tap),
         ...(unclosed ? [unclosed] : []),
       ]) {
-        const answer = await this.find(tap, lines, signal);
+        const answer = await this.findSound(tap, lines, signal);
         step =
           typeof answer === 'string'
             ? { ...step, unclosed: tap }
@@ -131,7 +133,12 @@ export class RoomProposal extends Watched {
     }
   }
 
-  private restart(steps: readonly Step[]): void {
+  private async findSound(...asked: Parameters<FindRoom>): Promise<RoomAnswer | 'tangled'> {
+  const answer = await this.find(...asked);
+  return typeof answer !== 'string' && crossingOf(answer.outline) ? 'tangled' : answer;
+}
+
+private restart(steps: readonly Step[]): void {
     this.control.abort();
     this.control = new AbortController();
     this.waiting = [];

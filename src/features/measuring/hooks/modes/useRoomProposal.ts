@@ -1,7 +1,7 @@
 import { useMemo, useRef } from 'react';
 import { PLAN_SHELF } from '../../../../shared/application/PlanShelf';
-import {
-  useServices,
+import type { SheetPoint } from '../../../../shared/domain/geometry/points';
+import { useServices,
   useWatched,
 } from '../../../../shared/ui/hooks/useServices';
 import { BACKGROUND_WORK, RoomFinder } from '../../../reading';
@@ -27,17 +27,19 @@ export function useRoomProposal() {
     read.current = sheet;
   }
   const drawing = read.current;
-  const proposal = useMemo(() => {
+  const { proposal, lookAhead } = useMemo(() => {
     const finder = new RoomFinder(drawing);
-    const work = services.get(BACKGROUND_WORK);
-    return new RoomProposal((...asked) =>
-      services
-        .get(PLAN_SHELF)
-        .use(drawing, document => finder.find({ document, work }, ...asked)),
-    );
+    const [shelf, work] = [services.get(PLAN_SHELF), services.get(BACKGROUND_WORK)];
+    return {
+      proposal: new RoomProposal((...asked) => shelf.use(drawing, document => finder.find({ document, work }, ...asked))),
+      lookAhead: (at: SheetPoint) =>
+        // The board says so when a plan cannot be opened.
+        shelf.use(drawing, document => finder.lookAhead({ document, work }, at)).catch(() => {}),
+    };
   }, [drawing, services]);
   return {
     proposal,
+    lookAhead,
     ...useWatched(proposal, ({ current, isBusy, problem }) => ({
       ...current,
       isBusy,

@@ -10,8 +10,7 @@ import { lineBetween, type Spot } from '../../domain/lines/Line';
 import { readRoomLabel } from '../../domain/rooms/roomLabel';
 import type { Survey } from '../../domain/rooms/survey';
 import type { Trace } from '../../domain/rooms/traceRoom';
-import {
-  firstWindow,
+import { FIRST_REACH, firstWindow,
   widerWindow,
   type SurveyWindow,
 } from '../../domain/rooms/windows';
@@ -31,6 +30,7 @@ export type RoomAnswer = FoundRoom | 'on a wall' | 'not enclosed';
 type Opened = Pick<OpenSheet, 'document' | 'work'>;
 
 interface Surveyed {
+readonly centre: SheetPoint;
   readonly box: Box;
   readonly survey: Survey;
 }
@@ -43,7 +43,9 @@ export class RoomFinder {
 
   private lettering?: readonly Lettering[];
 
-  private readonly scale: number;
+  private lookingAhead?: Promise<unknown>;
+
+private readonly scale: number;
 
   constructor(private readonly sheet: Sheet) {
     this.scale = metresPerPx(sheet);
@@ -57,7 +59,8 @@ export class RoomFinder {
     signal?: AbortSignal,
   ): Promise<RoomAnswer> {
     const { sheet, scale } = this;
-    const traceIn = async ({ box, survey }: Surveyed) => {
+if (Math.min(...tap, sheet.widthPx - tap[0], sheet.heightPx - tap[1]) <= 0) { return 'not enclosed'; }
+const traceIn = async ({ box, survey }: Surveyed) => {
       const spotOf = ([x, y]: SheetPoint) => ({
         x: (x - box.x) * scale,
         y: (y - box.y) * scale,
@@ -70,7 +73,8 @@ export class RoomFinder {
       return { box, ...(await work.run('traceRoom', asked, { signal })) };
     };
 
-    const known = this.surveyAround(tap);
+    await this.lookingAhead;
+const known = this.surveyAround(tap, 0);
     const quick = known && (await traceIn(known));
     if (quick?.isSure) {
       return this.answer(document, quick);
@@ -79,45 +83,51 @@ export class RoomFinder {
     let best: (Trace & { box: Box }) | undefined;
     let window: SurveyWindow | null = firstWindow(sheet, tap);
     do {
-      const { image, box, zoom } = await readGrey(
-        document,
-        sheet,
-        window.box,
-        window.zoom,
-        signal,
-      );
-      const survey = await work.run(
-        'surveyWalls',
-        { image, pixel: scale / zoom },
-        { signal },
-      );
-      if (window.step === 0) {
-        this.surveyed = [{ box, survey }, ...this.surveyed].slice(
-          0,
-          SURVEYS_KEPT,
+      const trace = await traceIn(await this.survey({ document, work }, window, signal));
+const { box } = trace;
+      if (!best || (trace.outline && (!best.outline || trace.spills.length === 0))) {
+        // A small room that the first, finest survey could not close is in doubt, whatever a coarser one says.
+        const isSmall = trace.outline?.corners.every(
+          ({ x, y }) => Math.max(Math.abs(x - (tap[0] - box.x) * scale), Math.abs(y - (tap[1] - box.y) * scale)) < FIRST_REACH - 1,
         );
+        best = { ...trace, isSure: trace.isSure && !(best && isSmall) };
       }
-      const trace = await traceIn({ box, survey });
-      // A guess from near by is better than one from a coarser survey.
-      best =
-        !best || (trace.outline && (!best.outline || trace.spills.length === 0))
-          ? trace
-          : best;
       window = widerWindow(sheet, tap, window, trace.spills);
     } while (window);
     return this.answer(document, best);
   }
 
-  private surveyAround([x, y]: SheetPoint): Surveyed | undefined {
-    const depthIn = ({ box }: Surveyed) =>
-      Math.min(
-        x - box.x,
-        y - box.y,
-        box.x + box.width - x,
-        box.y + box.height - y,
-      );
+  /** Surveys where the pointer is, so that a click there is answered at once. */
+lookAhead(opened: Opened, at: SheetPoint): Promise<unknown> {
+  if (!this.lookingAhead && !this.surveyAround(at, FIRST_REACH * 0.6)) {
+    // Whatever fails here fails again on the click, which reports it.
+    this.lookingAhead = Promise.allSettled([
+      this.survey(opened, firstWindow(this.sheet, at)),
+      this.readLettering(opened.document),
+    ]).then(() => (this.lookingAhead = undefined));
+  }
+  return Promise.resolve(this.lookingAhead);
+}
+
+private async survey({ document, work }: Opened, window: SurveyWindow, signal?: AbortSignal): Promise<Surveyed> {
+  const { image, box, zoom } = await readGrey(document, this.sheet, window.box, window.zoom, signal);
+  const survey = await work.run('surveyWalls', { image, pixel: this.scale / zoom }, { signal });
+  const surveyed = { box, survey, centre: window.centre };
+  if (window.step === 0) {
+    this.surveyed = [surveyed, ...this.surveyed].slice(0, SURVEYS_KEPT);
+  }
+  return surveyed;
+}
+
+private async readLettering(document: Opened['document']) {
+  return (this.lettering ??= letteringOf(await document.readText(this.sheet.pageIndex), this.sheet));
+}
+
+/** The nearest survey that reaches at least `margin` metres beyond a point. */
+private surveyAround([x, y]: SheetPoint, margin: number): Surveyed | undefined {
+    const depthIn = ({ centre }: Surveyed) => FIRST_REACH - this.scale * Math.max(Math.abs(x - centre[0]), Math.abs(y - centre[1]));
     return this.surveyed
-      .filter(known => depthIn(known) > 0)
+      .filter(known => depthIn(known) > margin)
       .sort((a, b) => depthIn(b) - depthIn(a))[0];
   }
 
@@ -134,11 +144,7 @@ export class RoomFinder {
       box.y + y / scale,
     ];
     const points = outline.corners.map(pointOf);
-    this.lettering ??= letteringOf(
-      await document.readText(sheet.pageIndex),
-      sheet,
-    );
-    const label = readRoomLabel(this.lettering, points, outline.area);
+    const label = readRoomLabel(await this.readLettering(document), points, outline.area);
     return {
       isSure: isSure && !label.disagrees,
       outline: {

@@ -80,8 +80,27 @@ export function indexLines<T extends Line>(
   widthOf: (line: T) => number = () => 0,
 ) {
   const tree = new RBush<ReturnType<typeof boundsOf> & { line: T }>().load(
-    lines.map(line => ({ ...boundsOf(line, 0, widthOf(line)), line })),
+    lines.map(line => {
+      const { minX, minY, maxX, maxY } = boundsOf(line, 0, widthOf(line));
+      return { minX, minY, maxX, maxY, line };
+    }),
   );
   return (...strip: Parameters<typeof boundsOf>): T[] =>
     tree.search(boundsOf(...strip)).map(({ line }) => line);
 }
+
+/** The same, among lines that point within a few degrees of the other's way (1) or of its opposite (-1). */
+export function indexByHeading<T extends Line>(lines: readonly T[], way: 1 | -1): ReturnType<typeof indexLines<T>> {
+  const eighth = Math.PI / 4;
+  const indexes = Array.from({ length: 8 }, (_, i) => {
+    const [dx, dy] = [way * Math.cos(i * eighth), way * Math.sin(i * eighth)];
+    return indexLines(lines.filter(line => line.dx * dx + line.dy * dy > 0.85));
+  });
+  return (line, left, right, beyond) =>
+    indexes[Math.round(Math.atan2(line.dy, line.dx) / eighth) & 7](line, left, right, beyond);
+}
+
+/** A parallel line, `aside` to the right. */
+export const shifted = ({ x, y, dx, dy, length }: Line, aside: number): Line => ({
+  x: x - dy * aside, y: y + dx * aside, dx, dy, length,
+});

@@ -40,7 +40,8 @@ function* markBorders(ink: Ink): Work<Borders[]> {
       const offset = (50 * (high - low)) / (2 * here - low - high);
       borders.marks[i] =
         (ink.span > 0 ? sign : -sign) * ((CENTRED + offset + 0.5) | 0);
-      borders.seeds.push(i);
+      // Any edge is long enough to be found from every third mark along it.
+if ((step === 1 ? (i / width) | 0 : i % width) % 3 === 0) { borders.seeds.push(i); }
     }
   };
   const markRow = (row: number) => {
@@ -150,8 +151,8 @@ function follower(
       return upright ? { x: minor, y: major } : { x: major, y: minor };
     });
     const inkOnRight = sign > 0 !== upright;
-    const line = inkOnRight ? lineBetween(start, end) : lineBetween(end, start);
-    return { ...line, cover: count / run };
+    const { x, y, dx, dy, length } = inkOnRight ? lineBetween(start, end) : lineBetween(end, start);
+    return { x, y, dx, dy, length, cover: count / run };
   };
 }
 

@@ -2,8 +2,7 @@ import {
   across,
   along,
   beside,
-  indexLines,
-  spotOn,
+  indexLines, shifted, spotOn,
   type Line,
   type Spot,
 } from '../lines/Line';
@@ -22,12 +21,7 @@ export const areParallel = (a: Line, b: Line): boolean =>
 export const middleOf = (strip: Strip): Spot =>
   spotOn(strip, strip.length / 2, strip.thickness / 2);
 
-export const centreLine = (strip: Strip): Line => ({
-  ...spotOn(strip, 0, strip.thickness / 2),
-  dx: strip.dx,
-  dy: strip.dy,
-  length: strip.length,
-});
+export const centreLine = (strip: Strip): Line => shifted(strip, strip.thickness / 2);
 
 /** The same rectangle, seen from its other face. */
 export const flipped = <T extends Strip>(strip: T): T => ({

@@ -1,6 +1,7 @@
 import type { Ink } from '../lines/Ink';
-import { across, agreement, beside, indexLines, spotOn } from '../lines/Line';
+import { across, agreement, beside, indexByHeading, spotOn } from '../lines/Line';
 import type { Work } from '../Work';
+import { bodyOf, type Body } from './body';
 import { crossSection, median, type Section } from './crossSection';
 import type { WeighedEdge } from './patterns';
 import { SIZES } from './sizes';
@@ -8,8 +9,7 @@ import type { Strip } from './Strip';
 
 /** What lies between two facing edges a wall's thickness apart. It may be a wall, or a sofa's back. */
 export interface Band extends Strip {
-  /** "Lined" is filled with lines along it, as a window or a wall's layers are. */
-  readonly body: 'solid' | 'hatched' | 'lined' | 'hollow' | 'cluttered';
+  readonly body: Body;
   readonly fill: number;
   /** The lighter and the heavier of its two outlines. */
   readonly pen: number;
@@ -54,82 +54,46 @@ function changesIn(cuts: readonly Section[]): number[] {
   return [...starts, cuts.length];
 }
 
-function bodyOf(
-  cuts: readonly Section[],
-  { pixel, faintest }: Ink,
-): Band['body'] {
-  if (cuts.filter(isSolid).length > 0.7 * cuts.length) {
-    return 'solid';
-  }
-  const depth = median(cuts.map(({ inside }) => inside.length));
-  /** The share of the cuts that meet ink, at each depth. */
-  const inked: number[] = Array(depth).fill(0);
-  let blank = 0;
-  let unmarked = 0;
-  for (const { inside } of cuts) {
-    blank++;
-    for (let i = 0; i < depth; i++) {
-      if (inside[Math.floor(((i + 0.5) * inside.length) / depth)] > faintest) {
-        inked[i] += 1 / cuts.length;
-        blank = 0;
-      }
-    }
-    unmarked += Number(blank > 2);
-  }
-  const lines = inked.flatMap((share, i) => (share > 0.8 ? [i] : []));
-  if (lines.length > 0) {
-    const widestMargin = Math.max(lines[0], depth - lines[lines.length - 1]);
-    return widestMargin * pixel < 0.11 ? 'lined' : 'cluttered';
-  }
-  const isEven = inked.filter(share => share > 0.15).length > 0.75 * depth;
-  if (isEven && unmarked < 0.16 * cuts.length && cuts.length > 5) {
-    return 'hatched';
-  }
-  return median(inked) > 0.3 ? 'cluttered' : 'hollow';
-}
-
-function bandsBetween(ink: Ink, face: WeighedEdge, back: WeighedEdge): Band[] {
+function* bandsBetween(ink: Ink, face: WeighedEdge, back: WeighedEdge): Work<Band[]> {
   const { from, to } = beside(face, back);
   const count = Math.max(3, Math.round((to - from) / CUT_EVERY));
   const step = (to - from) / count;
   const depthAt = (far: number) => across(back, spotOn(face, far));
-  const cuts = Array.from({ length: count }, (_, i) => {
+  const cuts: Section[] = [];
+  for (let i = 0; i < count; i++) {
     // Uneven steps never fall in time with a hatch.
     const far = from + (i + 0.2 + ((i * 0.618) % 1) * 0.6) * step;
-    return crossSection(ink, face, far, depthAt(far));
-  });
+    cuts.push(crossSection(ink, face, far, depthAt(far)));
+    if (i % 32 === 31) {
+      yield;
+    }
+  }
   const changes = changesIn(cuts);
 
   return changes.slice(1).flatMap((end, i): Band[] => {
     const run = cuts.slice(changes[i], end);
     const typical = (key: Exclude<keyof Section, 'inside'>) =>
       median(run.map(cut => cut[key]));
-    const body = bodyOf(run, ink);
+    const solid = run.filter(isSolid).length > 0.7 * run.length;
     const pens = [typical('nearPen'), typical('farPen')];
     const pen = Math.min(...pens);
     const outlined = run.filter(cut => lighterPen(cut) > pen / 2).length;
     const isRuled =
       pen > 0 &&
       outlined >= 0.65 * run.length &&
-      Math.min(face.cover, back.cover) >= UNBROKEN;
+      (face.cover + back.cover) / 2 >= UNBROKEN;
     const start = from + changes[i] * step;
     const length = run.length * step;
     const inset = typical('nearInset');
     const thickness = depthAt(start + length / 2) - inset - typical('farInset');
-    if (!(body === 'solid' || isRuled) || thickness < SIZES.thinnestWall) {
+    if (!(solid || isRuled) || thickness < SIZES.thinnestWall) {
       return [];
     }
 
     const { x, y } = spotOn(face, start, inset);
-    return [
-      {
-        x,
-        y,
-        dx: face.dx,
-        dy: face.dy,
-        length,
-        thickness,
-        body,
+    const { dx, dy } = face;
+const body = solid ? 'solid' : bodyOf(ink, { x, y, dx, dy, length, thickness }, run);
+return [ { x, y, dx, dy, length, thickness, body,
         fill: typical('fill'),
         pen,
         heavierPen: Math.max(...pens),
@@ -143,8 +107,11 @@ export function* findBands(
   ink: Ink,
   edges: readonly WeighedEdge[],
 ): Work<Band[]> {
-  const near = indexLines(edges);
-  const bands: Band[] = [];
+  const near = indexByHeading(edges, -1);
+yield;
+  const isFloorHatch = (edge: WeighedEdge, other: WeighedEdge) =>
+ edge.nearPattern && (edge.weight < 0.4 * other.weight || (other.nearPattern && edge.weight < 0.8 * ink.pixel));
+const bands: Band[] = [];
   const done = new Set<WeighedEdge>();
   // The longer edge of a pair gives the truer direction.
   for (const face of [...edges].sort((a, b) => b.length - a.length)) {
@@ -154,7 +121,7 @@ export function* findBands(
       if (
         cosine > -0.99 ||
         done.has(back) ||
-        (face.nearPattern && back.nearPattern && face.weight < 0.8 * ink.pixel)
+        isFloorHatch(face, back) || isFloorHatch(back, face)
       ) {
         continue;
       }
@@ -166,7 +133,7 @@ export function* findBands(
         offset <= SIZES.thickestWall &&
         taper < 0.04
       ) {
-        bands.push(...bandsBetween(ink, face, back));
+        bands.push(...(yield* bandsBetween(ink, face, back)));
         yield;
       }
     }

@@ -1,10 +1,12 @@
 import type { Work } from '../Work';
-import { CERTAIN, type Barrier } from './Barrier';
+import { CERTAIN, NEARLY_CERTAIN, type Barrier } from './Barrier';
 import type { Grid } from './Grid';
 import { SIZES } from './sizes';
 
 /** Square metres of clear floor, away from its walls, that the smallest room has. */
 const SMALLEST_ROOM = 0.45;
+/** Good walls are believed around a cupboard too. */
+const SMALLEST_CUPBOARD = 0.04;
 
 /**
  * Takes away, weakest first, every uncertain barrier that does not part one room from another:
@@ -40,7 +42,7 @@ export function* withoutClutter(
     parents[space] === space
       ? space
       : (parents[space] = rootOf(parents[space]));
-  const isRoom = (space: number) => areas[space] >= SMALLEST_ROOM;
+  
 
   /** Numbers the uncovered cells around one, and gives the new space followed by those it touches. */
   function* explore(start: number): Work<number[]> {
@@ -87,7 +89,9 @@ export function* withoutClutter(
   for (const barrier of uncertain.sort(
     (a, b) => a.points - b.points || b.thickness - a.thickness,
   )) {
-    const freed = cover(barrier, -1);
+    const least = barrier.points >= NEARLY_CERTAIN ? SMALLEST_CUPBOARD : SMALLEST_ROOM;
+const isRoom = (space: number) => areas[space] >= least;
+const freed = cover(barrier, -1);
     const meetings: number[][] = [];
     for (const at of freed) {
       if (spaces[at] === 0) {

@@ -20,7 +20,7 @@ const MARGIN = 2;
 const WIDEST_PEN = 0.06;
 
 export function median(values: readonly number[]): number {
-  return Float64Array.from(values).sort()[values.length >> 1];
+  return new Float32Array(values).sort()[values.length >> 1];
 }
 
 /** Reads a face from a profile that starts on the floor outside it. */

@@ -2,8 +2,7 @@ import {
   across,
   endOf,
   indexLines,
-  lineBetween,
-  spotOn,
+  lineBetween, shifted, spotOn,
   type Line,
 } from '../lines/Line';
 import type { Work } from '../Work';
@@ -28,7 +27,7 @@ import {
   type Strip,
 } from './Strip';
 import type { Swing } from './swings';
-import { joinedUp } from './walls';
+import { joinedUp } from './joinedUp';
 
 /** The space from the end of a wall to the next thing in its line. */
 interface Gap extends Strip {
@@ -62,7 +61,7 @@ function gapsAfter(wall: Barrier, ahead: readonly Barrier[]): Gap[] {
       ? [wall.thickness / 2]
       : [INSIDE_FACE, wall.thickness - INSIDE_FACE];
   return rays.flatMap(aside => {
-    const ray = { ...wall, ...spotOn(wall, 0, aside) };
+    const ray = shifted(wall, aside);
     const met = ahead
       .flatMap(other => {
         // Two-line walls open into each other, which leaves a hole at every junction.
@@ -85,8 +84,7 @@ function gapsAfter(wall: Barrier, ahead: readonly Barrier[]): Gap[] {
     const resumed = met.filter(
       ({ other, enter }) =>
         enter >= next.enter &&
-        enter < next.enter + 0.4 &&
-        areParallel(wall, other),
+        enter < next.enter + 0.4 && areParallel(wall, other) && Math.abs(across(wall, middleOf(other)) - wall.thickness / 2) < Math.max(wall.thickness, other.thickness) / 2,
     );
     // Where the wall changes thickness, only what both sides share is closed.
     const reach = (side: number) =>
@@ -179,7 +177,10 @@ export function* closeOpenings(
 ): Work<Barrier[]> {
   const near = indexStrips(walls);
 
-  const openings: Barrier[] = [];
+  const isOtherDoorsJamb = (gap: Gap) =>
+  swings.some(({ shut }) => !areParallel(shut, gap) &&
+    [0, gap.length].some(far => holds({ ...shut, thickness: 0 }, spotOn(gap, far, gap.thickness / 2), 0.35)));
+const openings: Barrier[] = [];
   /** Those with no door drawn and only one jamb,, by the wall that they lead from. */
   const bare = new Map<Barrier, Barrier>();
   for (const wall of walls) {
@@ -211,12 +212,9 @@ export function* closeOpenings(
             verdict.kind,
             Math.min(verdict.points, gap.wallPoints),
           );
-          if (
-            signs.doors > 0 ||
-            (gap.resumes && (verdict.kind === 'window' || gap.jambs === 2))
-          ) {
-            openings.push(opening);
-          } else {
+          const isShown = signs.doors > 0 || (gap.resumes && verdict.kind === 'window');
+if (!isShown && isOtherDoorsJamb(gap)) { openings.push(barrierOn(gap, verdict.kind, POSSIBLE)); } else
+if (isShown || gap.resumes) { openings.push(opening); } else {
             bare.set(opening, wall);
           }
         }
@@ -229,20 +227,9 @@ export function* closeOpenings(
     [...walls, ...openings].filter(({ points }) => points > 2),
   );
   bare.forEach((wall, opening) => {
-    const isOtherDoorsJamb = swings.some(
-      ({ shut }) =>
-        !areParallel(shut, opening) &&
-        holds(
-          { ...shut, thickness: 0 },
-          spotOn(opening, 0, opening.thickness / 2),
-          0.35,
-        ),
-    );
     if (
       joined.has(wall) &&
-      wall.length > 2 * wall.thickness &&
-      !isOtherDoorsJamb
-    ) {
+      wall.length > 2 * wall.thickness ) {
       openings.push(opening);
     }
   });

@@ -1,6 +1,6 @@
 import type { Edge } from '../lines/findEdges';
 import type { Ink } from '../lines/Ink';
-import { agreement, beside, indexLines } from '../lines/Line';
+import { agreement, beside, indexByHeading } from '../lines/Line';
 import type { Work } from '../Work';
 import { median } from './crossSection';
 import { SIZES } from './sizes';
@@ -53,7 +53,8 @@ export function* withoutPatterns(
     });
     yield;
   }
-  const near = indexLines(weighed);
+  const near = indexByHeading(weighed, 1);
+yield;
   const reach = 2 * SIZES.thickestWall;
   const kept: WeighedEdge[] = [];
   for (const edge of weighed) {

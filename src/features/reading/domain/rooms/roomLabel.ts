@@ -66,6 +66,11 @@ function nameAmong(inside: readonly Lettering[]): string {
     .join(' ');
 }
 
+function hasSeveralNames(inside: readonly Lettering[]): boolean {
+  const [largest, ...others] = inside.filter(line => isName(line) && ROOM_WORD.test(line.text)).sort((a, b) => b.size - a.size);
+  return others.some(line => line.size > 0.85 * largest.size && !stackAround(largest, inside).includes(line));
+}
+
 /** How far, as a share, a printed area is from a measured one in square metres, beyond its own rounding. */
 function misfit([, digits, unit]: RegExpExecArray, area: number): number {
   const isMetric = /^m/i.test(unit);
@@ -77,7 +82,7 @@ function misfit([, digits, unit]: RegExpExecArray, area: number): number {
   return (Math.abs(value * each - area) - rounding) / area;
 }
 
-/** The name that is printed in an outline, and whether an area printed there says that the outline is wrong. */
+/** The name that is printed in an outline, and whether a printed area or a second room's name speaks against that outline. */
 export function readRoomLabel(
   lettering: readonly Lettering[],
   outline: readonly SheetPoint[],
@@ -96,6 +101,6 @@ export function readRoomLabel(
     name:
       (fitting && nameAmong(stackAround(fitting.line, inside))) ||
       nameAmong(inside),
-    disagrees: printed.length > 0 && !fitting,
+    disagrees: !fitting && (printed.length > 0 || hasSeveralNames(inside)),
   };
 }

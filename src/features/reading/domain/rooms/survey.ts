@@ -19,9 +19,11 @@ import { closeOpenings, isLeaf } from './openings';
 import { withoutPatterns } from './patterns';
 import { SIZES } from './sizes';
 import { findSwings } from './swings';
-import { gradeWalls, joinedUp } from './walls';
+import { joinedUp } from './joinedUp';
+import { mannerOf } from './manner';
+import { gradeWalls } from './walls';
 
-/** The walls and openings in part of a sheet, in metres from its top left, read in three ways. */
+/** The walls and openings in part of a sheet, in metres from its top left, read in several ways. */
 export interface Survey {
   readonly width: number;
   readonly height: number;
@@ -34,6 +36,8 @@ export interface Survey {
   readonly crowded: readonly Barrier[];
   /** Where each drawn door would be when shut. */
   readonly doors: readonly Strip[];
+/** Every long line. */
+readonly lines: readonly Barrier[];
 }
 
 /** An edge carries on behind a line that crosses it, but not past the mouth of a partition. */
@@ -53,7 +57,7 @@ export function* surveyWalls({
   const allEdges = yield* findEdges(ink, SIZES.shortestWall, LONGEST_BREAK);
   const edges = yield* withoutPatterns(ink, allEdges);
   const bands = yield* findBands(ink, edges);
-  const graded = yield* gradeWalls(bands, edges, pixel);
+  const graded = yield* gradeWalls(bands, mannerOf(bands, edges, pixel));
   const swings = yield* findSwings(ink, edges, graded);
   const edgesNear = indexLines(edges.filter(edge => !edge.nearPattern));
 
@@ -83,6 +87,7 @@ export function* surveyWalls({
     usual: yield* withoutClutter(grid, atLeast(LIKELY, barriers)),
     lenient: yield* withoutClutter(grid, barriers),
     crowded: atLeast(PROBABLE, walls).filter(({ length }) => length > 1),
-    doors: swings.map(({ shut }) => ({ ...shut, thickness: 0 })),
+    lines: edges.filter(edge => !edge.nearPattern && edge.length > SIZES.widestDoor + 0.2).map(edge => barrierOn({ ...edge, thickness: 0 }, 'wall', 0)),
+doors: swings.map(({ shut }) => ({ ...shut, thickness: 0 })),
   };
 }

@@ -9,8 +9,9 @@ import {
   type Spot,
 } from '../lines/Line';
 import type { Work } from '../Work';
+import { PROBABLE, type Barrier } from './Barrier';
 import { SIZES } from './sizes';
-import { holds, indexStrips, type Strip } from './Strip';
+import { areParallel, holds, indexStrips } from './Strip';
 
 /** A door, as it is drawn and as it would be when shut. Both lines start at the hinge. */
 export interface Swing {
@@ -72,7 +73,7 @@ function arcFit(ink: Ink, leaf: Line, sweep: number, needed: number): number {
 export function* findSwings(
   ink: Ink,
   edges: readonly Line[],
-  walls: readonly Strip[],
+  walls: readonly Barrier[],
 ): Work<Swing[]> {
   const near = indexStrips(walls);
   const found: (Swing & { fit: number })[] = [];
@@ -121,25 +122,29 @@ export function* findSwings(
     }
   }
 
-  // A door shuts against a wall, or against its twin.
-  const latches = ({ shut }: Swing) =>
-    near(shut, -HINGE_TO_WALL, HINGE_TO_WALL, 2 * HINGE_TO_WALL).some(wall =>
-      holds(wall, spotOn(shut, shut.length + 0.15), HINGE_TO_WALL),
-    ) ||
-    found.some(
-      twin =>
-        agreement(shut, twin.shut) < -0.99 &&
-        apart(endOf(shut), endOf(twin.shut)) < HINGE_TO_WALL,
-    );
+  // A door shuts against a wall or its twin, and best of all in line with a wall.
+  const seatOf = (shut: Line) => {
+    const around = near(shut, -HINGE_TO_WALL, HINGE_TO_WALL, 2 * HINGE_TO_WALL);
+    const at = (far: number, margin: number) => around.filter(wall => holds(wall, spotOn(shut, far), margin));
+    const hasTwin = found.some(twin => agreement(shut, twin.shut) < -0.99 && apart(endOf(shut), endOf(twin.shut)) < HINGE_TO_WALL);
+    if (!hasTwin && at(shut.length + 0.15, HINGE_TO_WALL).length === 0) {
+      return 0;
+    }
+    const isInLine = (far: number) => Number(at(far, 0.1).some(wall => wall.points >= PROBABLE && areParallel(wall, shut)));
+    return 4 + isInLine(-0.25) + isInLine(shut.length + 0.25) - 3 * isInLine(shut.length / 2);
+  };
+
+  const middleOf = ({ leaf, shut }: Swing) => spotOn({ ...shut, ...spotOn(leaf, leaf.length / 2) }, shut.length / 2);
   const swings: Swing[] = [];
   for (const swing of found.sort((a, b) => b.fit - a.fit)) {
-    if (
-      swings.every(
-        ({ leaf }) => apart(endOf(leaf), endOf(swing.leaf)) > 0.12,
-      ) &&
-      latches(swing)
-    ) {
-      swings.push(swing);
+    if (swings.every(other => apart(middleOf(other), middleOf(swing)) > 0.3)) {
+      // A threshold line looks just like a leaf, so either side of the arc may be the doorway.
+      const { leaf, shut } = swing;
+      const [asFound, swapped] = [seatOf(shut), seatOf(leaf)];
+      if (asFound + swapped > 0) {
+        swings.push(swapped > asFound ? { leaf: shut, shut: leaf } : { leaf, shut });
+      }
+      yield;
     }
   }
   return swings;

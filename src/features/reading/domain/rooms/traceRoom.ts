@@ -28,6 +28,10 @@ export interface Trace extends Reading {
 /** Readings that differ by less than this share of the area agree. */
 const AGREEMENT = 0.04;
 const MOST_CORNERS = 20;
+const LEAST_WALLED = 0.4;
+/** In metres. */
+const WIDEST_CUPBOARD_DOOR = 0.66;
+const LONGEST_STUB = 2.5;
 
 function* read(
   { survey, tap, lines }: Asked,
@@ -52,9 +56,8 @@ function* read(
   }
   const border = grid.border();
   const faces = yield* facesAlong(border);
-  const outline =
-    faces.length < 3 ? null : outlineOf(faces, border, barriers, floor.area);
-  return { outline, spills: [] };
+  const outline = outlineOf(faces, border, barriers, floor.area);
+return { outline: outline.area > 0 ? outline : null, spills: [] };
 }
 
 /** The length of those strips that have the outline's floor on both sides. */
@@ -80,26 +83,27 @@ function* isSound(asked: Asked, outline: Outline): Work<boolean> {
       other !== null && Math.abs(other.area / outline.area - 1) < AGREEMENT
     );
   }
-  const checks = {
-    corners: outline.corners.length <= MOST_CORNERS,
-    walled: outline.walled > 0.4,
-    guessed: outline.guessed < 0.6,
-    islands: outline.islands < AGREEMENT * outline.area,
+  const walls = usual.filter(({ kind }) => kind === 'wall');
+  return (
+    outline.corners.length <= MOST_CORNERS &&
+    outline.walled > LEAST_WALLED &&
+    outline.guessed < SIZES.narrowestDoor &&
+    outline.islands < AGREEMENT * outline.area &&
     // A door or a long wall with this floor on both sides shows a leak into the next room.
-    door:
-      lengthWithin(
-        outline,
-        doors.filter(({ length }) => length > 0.66),
-      ) === 0,
-    wall:
-      lengthWithin(
-        outline,
-        usual.filter(({ kind }) => kind === 'wall'),
-      ) < 2.5,
-    lenient: yield* agrees(lenient),
-    crowded: yield* agrees([...crowded, ...usual]),
-  };
-  return Object.values(checks).every(Boolean);
+    lengthWithin(outline, doors.filter(({ length }) => length > WIDEST_CUPBOARD_DOOR)) === 0 &&
+    lengthWithin(outline, walls) < LONGEST_STUB &&
+    (yield* agrees(lenient)) &&
+    (yield* agrees([...crowded, ...usual]))
+  );
+}
+
+/** The last resort, for a sketch with one-line walls or a room with one wall unread: any long line stops the floor. */
+function* withinLines(asked: Asked): Work<Outline | null> {
+  const { usual, lines } = asked.survey;
+  const { outline } = yield* read(asked, [...lines, ...usual]);
+  // Otherwise the space between a building and its dimension lines would be a room.
+  const hasWalls = usual.some(({ points }) => points >= CERTAIN);
+  return outline && outline.area > 2 && (!hasWalls || outline.walled > 0.55) ? outline : null;
 }
 
 /** Outlines the room around a tap, and says whether it can be trusted. */
@@ -109,6 +113,9 @@ export function* traceRoom(asked: Asked): Work<Trace> {
   if (outline) {
     return { outline, spills, isSure: yield* isSound(asked, outline) };
   }
-  const guess = spills.length > 0 ? yield* read(asked, lenient) : null;
-  return { outline: guess?.outline ?? null, spills, isSure: false };
+  if (spills.length === 0) {
+    return { outline: null, spills, isSure: false };
+  }
+  const guess = (yield* read(asked, lenient)).outline ?? (yield* withinLines(asked));
+  return { outline: guess, spills, isSure: false };
 }

@@ -1,320 +1,142 @@
-import { across, beside, type Line } from '../lines/Line';
+import { across, agreement, along, beside, crossing } from '../lines/Line';
 import type { Work } from '../Work';
 import type { Band } from './bands';
-import {
-  barrierOn,
-  CERTAIN,
-  LIKELY,
-  NEARLY_CERTAIN,
-  POSSIBLE,
-  PROBABLE,
-  type Barrier,
-} from './Barrier';
-import type { WeighedEdge } from './patterns';
+import { barrierOn, CERTAIN, LIKELY, NEARLY_CERTAIN, POSSIBLE, PROBABLE, type Barrier } from './Barrier';
+import { COMMON, isPartition, LONG, looksOf, totalLength, type Manner } from './manner';
 import { SIZES } from './sizes';
-import {
-  areParallel,
-  centreLine,
-  indexStrips,
-  middleOf,
-  touch,
-  type Strip,
-} from './Strip';
+import { areParallel, centreLine, indexStrips, middleOf, passage, touch, type Strip } from './Strip';
 
-/** Metres of wall that must be drawn one way for it to count as the drawing's manner. */
-const COMMON = 4;
-const LONG = 1;
+/** A band while it is being judged. */
+interface Rival extends Band {
+  readonly run: number;
+  points: number;
+  /** It has had its turn, and is not just a layer of a better band. */
+  settled: boolean;
+  /** It lies against a better band. */
+  leans: boolean;
+}
 
-const totalLength = (bands: readonly Line[]) =>
-  bands.reduce((total, band) => total + band.length, 0);
+type Near = ReturnType<typeof indexStrips<Rival>>;
 
-const isFilled = ({ body }: Band) => body === 'solid' || body === 'hatched';
+/** Too few points for any company to make up. */
+const HOPELESS = -1.6;
 
-const isAsThick = (a: Strip, b: Strip) =>
-  Math.abs(a.thickness - b.thickness) < 0.007 + 0.04 * a.thickness;
+const isAsThick = (a: Strip, b: Strip) => Math.abs(a.thickness - b.thickness) < 0.007 + 0.04 * a.thickness;
 
 /** Whether the thinner lies within the line of the thicker. */
-function isInLine(wall: Strip, other: Strip, slack: number): boolean {
-  const aside = Math.abs(across(wall, middleOf(other)) - wall.thickness / 2);
-  return (
-    areParallel(wall, other) &&
-    aside < Math.abs(wall.thickness - other.thickness) / 2 + slack
-  );
-}
+const isInLine = (wall: Strip, other: Strip) =>
+  areParallel(wall, other) &&
+  Math.abs(across(wall, middleOf(other)) - wall.thickness / 2) < Math.abs(wall.thickness - other.thickness) / 2 + 0.025;
 
 /** By itself it is more likely a letter, a tag or a dash than a wall. */
 const isScrap = ({ body, length, thickness }: Band) =>
-  length <
-  (body === 'solid'
-    ? thickness < 0.08
-      ? LONG
-      : LONG / 2
-    : Math.max(LONG / 2, 3.5 * thickness));
+  length < (body === 'solid' ? (thickness < 0.08 ? LONG : LONG / 2) : Math.max(LONG / 2, 3.5 * thickness));
 
-const isEvenlyDrawn = (band: Band) => band.heavierPen <= 1.6 * band.pen;
-
-/** The value that the boldest `length` metres of these bands reach. */
-function reachedBy<Key extends string>(
-  bands: readonly (Line & Record<Key, number>)[],
-  key: Key,
-  length: number,
-): number {
-  let left = length;
-  const boldestFirst = [...bands].sort((a, b) => b[key] - a[key]);
-  return boldestFirst.find(band => (left -= band.length) <= 0)?.[key] ?? 0;
-}
-
-/** How this part of the drawing shows its walls. */
-function mannerOf(
-  bands: readonly Band[],
-  edges: readonly WeighedEdge[],
-  pixel: number,
-) {
-  const long = bands.filter(band => band.length >= LONG);
-  const lines = edges.filter(
-    edge => !edge.nearPattern && edge.length > LONG / 2,
-  );
-  const solid = long.filter(({ body }) => body === 'solid');
-  const partitions = long.filter(
-    band =>
-      band.body === 'hollow' &&
-      band.thickness <= SIZES.thickestPartition &&
-      isEvenlyDrawn(band),
-  );
-  return {
-    /** Walls are cut, so they get the heaviest pen in common use. */
-    wallPen: reachedBy(
-      partitions,
-      'pen',
-      Math.min(COMMON, totalLength(partitions) / 2),
-    ),
-    // No line is drawn thinner than a pixel.
-    usualPen: Math.max(
-      pixel,
-      reachedBy(lines, 'weight', 0.8 * totalLength(lines)),
-    ),
-    wallFill: reachedBy(
-      solid,
-      'fill',
-      Math.max(COMMON, totalLength(solid) / 2),
-    ),
-    fillsWalls: totalLength(long.filter(isFilled)) > 3 * COMMON,
-  };
-}
-
-/** Points for how a band is drawn, whatever lies around it. */
-function looksOf(
-  band: Band,
-  length: number,
-  manner: ReturnType<typeof mannerOf>,
-): number {
-  const { body, pen, thickness } = band;
-  const isThick = thickness > SIZES.thickestPartition;
-  const isCounterDeep = thickness > 2 * SIZES.thickestPartition;
-  if (body === 'solid') {
-    const isPale = band.fill < 0.5 * manner.wallFill;
-    return 5 - (isPale ? (pen && !isCounterDeep ? 2.5 : 4.5) : 0);
-  }
-  const hasWallPen = pen >= 0.62 * manner.wallPen;
-  const standsOut =
-    hasWallPen &&
-    pen >= 1.2 * manner.usualPen &&
-    band.heavierPen >= 1.45 * manner.usualPen;
-  return (
-    (standsOut ? 3 : hasWallPen && !manner.fillsWalls ? 1.5 : 0.5) +
-    { hatched: 2, lined: 0.5, hollow: 0, cluttered: -1.5 }[body] +
-    (length > 2.5 * LONG ? 0.5 : 0) -
-    (isEvenlyDrawn(band) || standsOut || (body === 'hatched' && !isThick)
-      ? 0
-      : 2) -
-    (isThick ? (length < 4 * thickness ? 2 : 0.25) : 0) -
-    (isCounterDeep ? 1 : 0) -
-    (standsOut ? 0 : band.patterned / 2)
-  );
-}
-
-/** How far a band sticks out from a parallel one that it lies against or over; null if it does not. */
-function overhang(
-  band: Band,
-  other: Strip,
-): { depth: number; share: number } | null {
-  if (!areParallel(band, other)) {
-    return null;
-  }
-  const { from, to, offset } = beside(centreLine(band), centreLine(other));
-  const depth = Math.abs(offset) + (band.thickness - other.thickness) / 2;
-  return to > from && depth < band.thickness + 0.04
-    ? { depth, share: (to - from) / band.length }
-    : null;
-}
-
-/** Tells walls from furniture, tags and dimension lines by how this drawing draws its walls. */
-export function* gradeWalls(
-  bands: readonly Band[],
-  edges: readonly WeighedEdge[],
-  pixel: number,
-): Work<Barrier[]> {
-  const manner = mannerOf(bands, edges, pixel);
-  yield;
-  const bandsNear = indexStrips(bands);
-  const rivals: (Band & {
-    run: number;
-    points: number;
-    settled: boolean;
-    leans: boolean;
-  })[] = [];
-  for (const band of bands) {
-    if (looksOf(band, Infinity, manner) > -1.6) {
-      // Piers and windows in a row are one wall.
-      const run = totalLength(
-        bandsNear(band, 0, band.thickness, 2 * LONG).filter(
-          other => isAsThick(band, other) && isInLine(band, other, 0.02),
-        ),
-      );
-      rivals.push({
-        ...band,
-        run,
-        points: looksOf(band, run, manner),
-        settled: false,
-        leans: false,
-      });
-      yield;
-    }
-  }
-  rivals.sort((a, b) => b.points - a.points || b.length - a.length);
-  const near = indexStrips(rivals);
-
-  // A line beside a wall makes a band with that wall's face, so the better band of the two claims the face.
-  for (const band of rivals) {
-    let [within, against] = [0, 0];
-    for (const other of near(band, -0.05, band.thickness + 0.05)) {
-      const over =
-        other.settled &&
-        other.points >= band.points &&
-        !other.leans &&
-        overhang(band, other);
-      if (over) {
-        within += over.depth < 0.02 && over.share > 0.9 ? 1 : 0;
-        against += over.depth < 0.02 ? 0 : over.share;
-      }
-    }
-    band.settled = within === 0;
-    band.leans = against > 0.35;
+function* byLooks(bands: readonly Band[], manner: Manner): Work<Rival[]> {
+  const hopeful = bands.filter(band => looksOf(band, Infinity, manner) > HOPELESS);
+  const near = indexStrips(hopeful);
+  const rivals: Rival[] = [];
+  for (const band of hopeful) {
+    const run = totalLength(
+      near(band, 0, band.thickness, 2 * LONG).filter(other => isAsThick(band, other) && isInLine(band, other)),
+    );
+    rivals.push({ run, points: looksOf(band, run, manner), settled: false, leans: false, ...band });
     yield;
   }
+  return rivals.sort((a, b) => b.points - a.points || b.length - a.length);
+}
 
+/** A line beside a wall makes a band with that wall's face, so the better band of the two claims the face. */
+function settle(band: Rival, near: Near): void {
+  let isLayer = false;
+  let against = 0;
+  for (const other of near(band, -0.05, band.thickness + 0.05)) {
+    if (other.settled && !other.leans && areParallel(band, other) && (other.body === 'solid' || !isScrap(other))) {
+      const { from, to, offset } = beside(centreLine(band), centreLine(other));
+      const share = Math.max(0, to - from) / band.length;
+      const overhang = Math.abs(offset) + (band.thickness - other.thickness) / 2;
+      isLayer ||= overhang < 0.02 && share > 0.9;
+      against += overhang >= 0.02 && overhang < band.thickness + 0.04 ? share : 0;
+    }
+  }
+  band.settled = !isLayer;
+  band.leans = against > 0.35;
+}
+
+/** A drawing repeats its few kinds of wall, and chance pairs of lines are each of their own kind. */
+function forCustom(band: Rival, free: readonly Rival[]): number {
+  const alike = free.filter(
+    other => other !== band && isAsThick(band, other) && Math.abs(other.pen - band.pen) <= 0.25 * band.pen,
+  );
+  const custom = Math.min(1.5, totalLength(alike) / COMMON);
+  const isLining = band.body === 'solid' || (isPartition(band) && band.points + custom >= CERTAIN);
+  return band.leans && !isLining ? -1.5 : custom;
+}
+
+/** Other walls stop at a wall, but run through a pair of dimension lines. */
+function forJunctions(band: Rival, near: Near): number {
+  const middle = centreLine(band);
+  let points = 0;
+  for (const wall of near(band, -0.1, band.thickness + 0.1)) {
+    const through = wall.points >= CERTAIN && !isScrap(wall) && Math.abs(agreement(wall, band)) < 0.8 && passage(centreLine(wall), band);
+    if (through) {
+      const far = along(band, crossing(middle, centreLine(wall)));
+      const entered = Math.min(through.leave, wall.length) - Math.max(through.enter, 0);
+      if (Math.abs(entered) < 0.04) {
+        points += 1.25;
+      } else if (entered > 0.8 * band.thickness && far > 0.3 && far < band.length - 0.3) {
+        points -= 1.25;
+      }
+    }
+  }
+  return Math.max(-1.25, Math.min(1.25, points));
+}
+
+/** A wall goes on round a corner, or past a door, even where something is drawn over it. Gives the bands that it holds to. */
+function vouchFor(wall: Rival, near: Near): Rival[] {
+  return near(wall, -0.2, wall.thickness + 0.2, SIZES.widestOpening / 2).filter(band => {
+    const { from, to } = beside(wall, band);
+    const inLine = isInLine(wall, band);
+    const touches = touch(wall, band, 0.12);
+    const goesOn = areParallel(band, wall) ? inLine && from - to < SIZES.widestDoor : touches;
+    if (goesOn && isAsThick(band, wall)) {
+      band.points = Math.max(band.points, Math.min(PROBABLE, wall.points - 0.25, band.points + 3.5));
+    }
+    return (inLine && band.thickness > 0.7 * Math.min(wall.thickness, SIZES.thickestPartition)) || (touches && (band.body !== 'hollow' || isPartition(band)));
+  });
+}
+
+function wallOn(band: Rival): Barrier {
+  const { body, points, length, thickness } = band;
+  const isSmall = body === 'solid' ? length * thickness < 0.05 : length < Math.max(0.6, 4 * thickness);
+  const isCustomary = points >= (body === 'solid' ? 6 : 4) && body !== 'hatched';
+  return barrierOn(band, 'wall', isSmall && !isCustomary ? Math.min(points, NEARLY_CERTAIN) : points);
+}
+
+/** Tells walls from furniture, tags and dimension lines: by their looks, and then by the company they keep. */
+export function* gradeWalls(bands: readonly Band[], manner: Manner): Work<Barrier[]> {
+  const rivals = yield* byLooks(bands, manner);
+  const near = indexStrips(rivals);
+  for (const band of rivals) {
+    settle(band, near);
+    yield;
+  }
   const standing = rivals.filter(({ settled }) => settled);
   const free = standing.filter(
-    band =>
-      !band.leans &&
-      band.points > 0 &&
-      band.length > LONG / 2 &&
-      band.run > 4 * band.thickness,
+    band => !band.leans && band.points > 0 && band.length > LONG / 2 && band.run > 4 * band.thickness,
   );
   for (const band of standing) {
-    const alike = totalLength(
-      free.filter(
-        other =>
-          other !== band &&
-          isAsThick(band, other) &&
-          Math.abs(other.pen - band.pen) <= 0.25 * band.pen,
-      ),
-    );
-    const custom = Math.min(1.5, alike / COMMON);
-    const isLining =
-      band.body === 'solid' ||
-      (band.points + custom >= CERTAIN &&
-        band.thickness <= SIZES.thickestPartition);
-    band.points += band.leans && !isLining ? -1.5 : custom;
+    band.points += forCustom(band, free);
     yield;
   }
-
-  // A wall goes on round a corner, or past a door, even where something is drawn over it.
-  const anchors = standing.filter(
-    band => band.points >= LIKELY && !isScrap(band),
-  );
-  const anchored = new Set<Band>();
-  for (const wall of anchors) {
-    for (const band of near(
-      wall,
-      -0.2,
-      wall.thickness + 0.2,
-      SIZES.widestOpening / 2,
-    )) {
-      const { from, to } = beside(wall, band);
-      const inLine = isInLine(wall, band, 0.03);
-      const touches = touch(wall, band, 0.12);
-      if (
-        inLine ||
-        (touches &&
-          (band.body === 'solid' || band.thickness <= SIZES.thickestPartition))
-      ) {
-        anchored.add(band);
-      }
-      if (
-        isAsThick(band, wall) &&
-        (areParallel(band, wall)
-          ? inLine && from - to < SIZES.widestDoor
-          : touches)
-      ) {
-        band.points = Math.max(
-          band.points,
-          Math.min(PROBABLE, wall.points - 0.25, band.points + 3.5),
-        );
-      }
-    }
+  for (const band of standing.filter(({ points, leans }) => points < CERTAIN && !leans)) {
+    band.points = Math.min(Math.max(band.points, 2.6), band.points + forJunctions(band, near));
     yield;
   }
-
-  const walls = standing
-    .filter(
-      band => band.points >= POSSIBLE && (anchored.has(band) || !isScrap(band)),
-    )
-    .map(band => {
-      const { body, points, length, thickness } = band;
-      const isSmall =
-        body === 'solid'
-          ? length * thickness < 0.05
-          : length < Math.max(0.6, 4 * thickness);
-      const isCustomary =
-        points >= (body === 'solid' ? 6 : 4) && body !== 'hatched';
-      return barrierOn(
-        band,
-        'wall',
-        isSmall && !isCustomary ? Math.min(points, NEARLY_CERTAIN) : points,
-      );
-    });
-  return walls;
-}
-
-/** Those that join up into something larger than a label or a chair. */
-export function* joinedUp<T extends Strip>(strips: readonly T[]): Work<Set<T>> {
-  const near = indexStrips(strips);
-  const seen = new Set<T>();
-  const joined = new Set<T>();
-  for (const first of strips) {
-    if (seen.has(first)) {
-      continue;
-    }
-    seen.add(first);
-    const group = [first];
-    for (let i = 0; i < group.length; i++) {
-      const strip = group[i];
-      for (const other of near(strip, -0.2, strip.thickness + 0.2, 0.2)) {
-        if (!seen.has(other) && touch(strip, other, 0.12)) {
-          seen.add(other);
-          group.push(other);
-        }
-      }
-      yield;
-    }
-    const xs = group.flatMap(({ x, dx, length }) => [x, x + dx * length]);
-    const ys = group.flatMap(({ y, dy, length }) => [y, y + dy * length]);
-    const extent = (values: number[]) =>
-      Math.max(...values) - Math.min(...values);
-    if (Math.hypot(extent(xs), extent(ys)) > 1.8) {
-      group.forEach(strip => joined.add(strip));
-    }
+  const held = new Set<Rival>();
+  for (const wall of standing.filter(band => band.points >= LIKELY && !isScrap(band))) {
+    vouchFor(wall, near).forEach(band => held.add(band));
+    yield;
   }
-  return joined;
+  return standing.filter(band => band.points >= POSSIBLE && (held.has(band) || !isScrap(band))).map(wallOn);
 }

@@ -8,14 +8,17 @@ import type { Side } from './FloorGrid';
 
 /** The part of a sheet to look for a room in, and how finely. */
 export interface SurveyWindow {
-  readonly step: number;
+  readonly centre: SheetPoint;
+readonly step: number;
   readonly box: Box;
   readonly zoom: number;
 }
 
+export const FIRST_REACH = 6;
+
 /** Metres from the tap, and the most pixels to read. Most rooms fit in the first. */
 const STEPS = [
-  { reach: 6, pixels: 1_000_000 },
+  { reach: FIRST_REACH, pixels: 1_000_000 },
   { reach: 14, pixels: 2_500_000 },
   { reach: 45, pixels: 5_000_000 },
 ];
@@ -50,7 +53,7 @@ function windowOf(
     Math.sqrt(STEPS[step].pixels / Math.max(1, box.width * box.height)),
     sheet.sourceType === 'image' ? MOST_ENLARGED : Infinity,
   );
-  return { step, box, zoom };
+  return { centre: [x, y], step, box, zoom };
 }
 
 export const firstWindow = (sheet: Sheet, tap: SheetPoint): SurveyWindow =>
