@@ -28,7 +28,7 @@ type FindRoom = (
 const NOTHING: Step = { rooms: [], lines: [] };
 
 const HINTS = {
-tangled: 'These walls could not be made out. Trace this room by its corners.',
+  tangled: 'These walls could not be made out. Trace this room by its corners.',
   'on a wall': 'That is a wall. Tap the floor inside a room.',
   'not enclosed':
     'No closed room here. Tap inside one, or draw a line across the opening.',
@@ -133,12 +133,16 @@ export class RoomProposal extends Watched {
     }
   }
 
-  private async findSound(...asked: Parameters<FindRoom>): Promise<RoomAnswer | 'tangled'> {
-  const answer = await this.find(...asked);
-  return typeof answer !== 'string' && crossingOf(answer.outline) ? 'tangled' : answer;
-}
+  private async findSound(
+    ...asked: Parameters<FindRoom>
+  ): Promise<RoomAnswer | 'tangled'> {
+    const answer = await this.find(...asked);
+    return typeof answer !== 'string' && crossingOf(answer.outline)
+      ? 'tangled'
+      : answer;
+  }
 
-private restart(steps: readonly Step[]): void {
+  private restart(steps: readonly Step[]): void {
     this.control.abort();
     this.control = new AbortController();
     this.waiting = [];

@@ -1,7 +1,8 @@
 import { useMemo, useRef } from 'react';
 import { PLAN_SHELF } from '../../../../shared/application/PlanShelf';
 import type { SheetPoint } from '../../../../shared/domain/geometry/points';
-import { useServices,
+import {
+  useServices,
   useWatched,
 } from '../../../../shared/ui/hooks/useServices';
 import { BACKGROUND_WORK, RoomFinder } from '../../../reading';
@@ -29,12 +30,21 @@ export function useRoomProposal() {
   const drawing = read.current;
   const { proposal, lookAhead } = useMemo(() => {
     const finder = new RoomFinder(drawing);
-    const [shelf, work] = [services.get(PLAN_SHELF), services.get(BACKGROUND_WORK)];
+    const [shelf, work] = [
+      services.get(PLAN_SHELF),
+      services.get(BACKGROUND_WORK),
+    ];
     return {
-      proposal: new RoomProposal((...asked) => shelf.use(drawing, document => finder.find({ document, work }, ...asked))),
+      proposal: new RoomProposal((...asked) =>
+        shelf.use(drawing, document =>
+          finder.find({ document, work }, ...asked),
+        ),
+      ),
       lookAhead: (at: SheetPoint) =>
         // The board says so when a plan cannot be opened.
-        shelf.use(drawing, document => finder.lookAhead({ document, work }, at)).catch(() => {}),
+        shelf
+          .use(drawing, document => finder.lookAhead({ document, work }, at))
+          .catch(() => {}),
     };
   }, [drawing, services]);
   return {

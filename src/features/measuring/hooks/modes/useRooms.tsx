@@ -42,7 +42,8 @@ export function useRooms(): Face {
   const { sheet, shapesIn } = useOpenSheet();
   const target = useTarget('area');
   const { quantity } = useReadings();
-  const { proposal, lookAhead, rooms, lines, isBusy, problem } = useRoomProposal();
+  const { proposal, lookAhead, rooms, lines, isBusy, problem } =
+    useRoomProposal();
   /** The ends placed so far of a line that closes a space; null while rooms are being tapped. */
   const [ends, setEnds, endsNow] = useToolState<SheetPoint[] | null>(null);
   const [addedIds, setAddedIds] = useState<readonly string[]>([]);
@@ -127,7 +128,13 @@ export function useRooms(): Face {
     problem: ends ? null : problem,
     hands: ends
       ? lineHands
-      : { onTap: ({ at }, isRepeat) => !isRepeat && tapRoom(at), onAim({ at }) { lookAhead(at); return at; } },
+      : {
+          onTap: ({ at }, isRepeat) => !isRepeat && tapRoom(at),
+          onAim({ at }) {
+            lookAhead(at);
+            return at;
+          },
+        },
     overlay: view => (
       <>
         <RoomMarks

@@ -10,7 +10,9 @@ import { lineBetween, type Spot } from '../../domain/lines/Line';
 import { readRoomLabel } from '../../domain/rooms/roomLabel';
 import type { Survey } from '../../domain/rooms/survey';
 import type { Trace } from '../../domain/rooms/traceRoom';
-import { FIRST_REACH, firstWindow,
+import {
+  FIRST_REACH,
+  firstWindow,
   widerWindow,
   type SurveyWindow,
 } from '../../domain/rooms/windows';
@@ -30,7 +32,7 @@ export type RoomAnswer = FoundRoom | 'on a wall' | 'not enclosed';
 type Opened = Pick<OpenSheet, 'document' | 'work'>;
 
 interface Surveyed {
-readonly centre: SheetPoint;
+  readonly centre: SheetPoint;
   readonly box: Box;
   readonly survey: Survey;
 }
@@ -45,7 +47,7 @@ export class RoomFinder {
 
   private lookingAhead?: Promise<unknown>;
 
-private readonly scale: number;
+  private readonly scale: number;
 
   constructor(private readonly sheet: Sheet) {
     this.scale = metresPerPx(sheet);
@@ -59,8 +61,12 @@ private readonly scale: number;
     signal?: AbortSignal,
   ): Promise<RoomAnswer> {
     const { sheet, scale } = this;
-if (Math.min(...tap, sheet.widthPx - tap[0], sheet.heightPx - tap[1]) <= 0) { return 'not enclosed'; }
-const traceIn = async ({ box, survey }: Surveyed) => {
+    if (
+      Math.min(...tap, sheet.widthPx - tap[0], sheet.heightPx - tap[1]) <= 0
+    ) {
+      return 'not enclosed';
+    }
+    const traceIn = async ({ box, survey }: Surveyed) => {
       const spotOf = ([x, y]: SheetPoint) => ({
         x: (x - box.x) * scale,
         y: (y - box.y) * scale,
@@ -74,7 +80,7 @@ const traceIn = async ({ box, survey }: Surveyed) => {
     };
 
     await this.lookingAhead;
-const known = this.surveyAround(tap, 0);
+    const known = this.surveyAround(tap, 0);
     const quick = known && (await traceIn(known));
     if (quick?.isSure) {
       return this.answer(document, quick);
@@ -83,12 +89,22 @@ const known = this.surveyAround(tap, 0);
     let best: (Trace & { box: Box }) | undefined;
     let window: SurveyWindow | null = firstWindow(sheet, tap);
     do {
-      const trace = await traceIn(await this.survey({ document, work }, window, signal));
-const { box } = trace;
-      if (!best || (trace.outline && (!best.outline || trace.spills.length === 0))) {
+      const trace = await traceIn(
+        await this.survey({ document, work }, window, signal),
+      );
+      const { box } = trace;
+      if (
+        !best ||
+        (trace.outline && (!best.outline || trace.spills.length === 0))
+      ) {
         // A small room that the first, finest survey could not close is in doubt, whatever a coarser one says.
         const isSmall = trace.outline?.corners.every(
-          ({ x, y }) => Math.max(Math.abs(x - (tap[0] - box.x) * scale), Math.abs(y - (tap[1] - box.y) * scale)) < FIRST_REACH - 1,
+          ({ x, y }) =>
+            Math.max(
+              Math.abs(x - (tap[0] - box.x) * scale),
+              Math.abs(y - (tap[1] - box.y) * scale),
+            ) <
+            FIRST_REACH - 1,
         );
         best = { ...trace, isSure: trace.isSure && !(best && isSmall) };
       }
@@ -98,34 +114,56 @@ const { box } = trace;
   }
 
   /** Surveys where the pointer is, so that a click there is answered at once. */
-lookAhead(opened: Opened, at: SheetPoint): Promise<unknown> {
-  if (!this.lookingAhead && !this.surveyAround(at, FIRST_REACH * 0.6)) {
-    // Whatever fails here fails again on the click, which reports it.
-    this.lookingAhead = Promise.allSettled([
-      this.survey(opened, firstWindow(this.sheet, at)),
-      this.readLettering(opened.document),
-    ]).then(() => (this.lookingAhead = undefined));
+  lookAhead(opened: Opened, at: SheetPoint): Promise<unknown> {
+    if (!this.lookingAhead && !this.surveyAround(at, FIRST_REACH * 0.6)) {
+      // Whatever fails here fails again on the click, which reports it.
+      this.lookingAhead = Promise.allSettled([
+        this.survey(opened, firstWindow(this.sheet, at)),
+        this.readLettering(opened.document),
+      ]).then(() => (this.lookingAhead = undefined));
+    }
+    return Promise.resolve(this.lookingAhead);
   }
-  return Promise.resolve(this.lookingAhead);
-}
 
-private async survey({ document, work }: Opened, window: SurveyWindow, signal?: AbortSignal): Promise<Surveyed> {
-  const { image, box, zoom } = await readGrey(document, this.sheet, window.box, window.zoom, signal);
-  const survey = await work.run('surveyWalls', { image, pixel: this.scale / zoom }, { signal });
-  const surveyed = { box, survey, centre: window.centre };
-  if (window.step === 0) {
-    this.surveyed = [surveyed, ...this.surveyed].slice(0, SURVEYS_KEPT);
+  private async survey(
+    { document, work }: Opened,
+    window: SurveyWindow,
+    signal?: AbortSignal,
+  ): Promise<Surveyed> {
+    const { image, box, zoom } = await readGrey(
+      document,
+      this.sheet,
+      window.box,
+      window.zoom,
+      signal,
+    );
+    const survey = await work.run(
+      'surveyWalls',
+      { image, pixel: this.scale / zoom },
+      { signal },
+    );
+    const surveyed = { box, survey, centre: window.centre };
+    if (window.step === 0) {
+      this.surveyed = [surveyed, ...this.surveyed].slice(0, SURVEYS_KEPT);
+    }
+    return surveyed;
   }
-  return surveyed;
-}
 
-private async readLettering(document: Opened['document']) {
-  return (this.lettering ??= letteringOf(await document.readText(this.sheet.pageIndex), this.sheet));
-}
+  private async readLettering(document: Opened['document']) {
+    return (this.lettering ??= letteringOf(
+      await document.readText(this.sheet.pageIndex),
+      this.sheet,
+    ));
+  }
 
-/** The nearest survey that reaches at least `margin` metres beyond a point. */
-private surveyAround([x, y]: SheetPoint, margin: number): Surveyed | undefined {
-    const depthIn = ({ centre }: Surveyed) => FIRST_REACH - this.scale * Math.max(Math.abs(x - centre[0]), Math.abs(y - centre[1]));
+  /** The nearest survey that reaches at least `margin` metres beyond a point. */
+  private surveyAround(
+    [x, y]: SheetPoint,
+    margin: number,
+  ): Surveyed | undefined {
+    const depthIn = ({ centre }: Surveyed) =>
+      FIRST_REACH -
+      this.scale * Math.max(Math.abs(x - centre[0]), Math.abs(y - centre[1]));
     return this.surveyed
       .filter(known => depthIn(known) > margin)
       .sort((a, b) => depthIn(b) - depthIn(a))[0];
@@ -138,13 +176,17 @@ private surveyAround([x, y]: SheetPoint, margin: number): Surveyed | undefined {
     if (!outline) {
       return spills.length > 0 ? 'not enclosed' : 'on a wall';
     }
-    const { sheet, scale } = this;
+    const { scale } = this;
     const pointOf = ({ x, y }: Spot): SheetPoint => [
       box.x + x / scale,
       box.y + y / scale,
     ];
     const points = outline.corners.map(pointOf);
-    const label = readRoomLabel(await this.readLettering(document), points, outline.area);
+    const label = readRoomLabel(
+      await this.readLettering(document),
+      points,
+      outline.area,
+    );
     return {
       isSure: isSure && !label.disagrees,
       outline: {

@@ -90,17 +90,32 @@ export function indexLines<T extends Line>(
 }
 
 /** The same, among lines that point within a few degrees of the other's way (1) or of its opposite (-1). */
-export function indexByHeading<T extends Line>(lines: readonly T[], way: 1 | -1): ReturnType<typeof indexLines<T>> {
+export function indexByHeading<T extends Line>(
+  lines: readonly T[],
+  way: 1 | -1,
+): ReturnType<typeof indexLines<T>> {
   const eighth = Math.PI / 4;
   const indexes = Array.from({ length: 8 }, (_, i) => {
     const [dx, dy] = [way * Math.cos(i * eighth), way * Math.sin(i * eighth)];
     return indexLines(lines.filter(line => line.dx * dx + line.dy * dy > 0.85));
   });
   return (line, left, right, beyond) =>
-    indexes[Math.round(Math.atan2(line.dy, line.dx) / eighth) & 7](line, left, right, beyond);
+    indexes[Math.round(Math.atan2(line.dy, line.dx) / eighth) & 7](
+      line,
+      left,
+      right,
+      beyond,
+    );
 }
 
 /** A parallel line, `aside` to the right. */
-export const shifted = ({ x, y, dx, dy, length }: Line, aside: number): Line => ({
-  x: x - dy * aside, y: y + dx * aside, dx, dy, length,
+export const shifted = (
+  { x, y, dx, dy, length }: Line,
+  aside: number,
+): Line => ({
+  x: x - dy * aside,
+  y: y + dx * aside,
+  dx,
+  dy,
+  length,
 });

@@ -41,7 +41,9 @@ function* markBorders(ink: Ink): Work<Borders[]> {
       borders.marks[i] =
         (ink.span > 0 ? sign : -sign) * ((CENTRED + offset + 0.5) | 0);
       // Any edge is long enough to be found from every third mark along it.
-if ((step === 1 ? (i / width) | 0 : i % width) % 3 === 0) { borders.seeds.push(i); }
+      if ((step === 1 ? (i / width) | 0 : i % width) % 3 === 0) {
+        borders.seeds.push(i);
+      }
     }
   };
   const markRow = (row: number) => {
@@ -151,7 +153,9 @@ function follower(
       return upright ? { x: minor, y: major } : { x: major, y: minor };
     });
     const inkOnRight = sign > 0 !== upright;
-    const { x, y, dx, dy, length } = inkOnRight ? lineBetween(start, end) : lineBetween(end, start);
+    const { x, y, dx, dy, length } = inkOnRight
+      ? lineBetween(start, end)
+      : lineBetween(end, start);
     return { x, y, dx, dy, length, cover: count / run };
   };
 }

@@ -2,7 +2,9 @@ import {
   across,
   along,
   beside,
-  indexLines, shifted, spotOn,
+  indexLines,
+  shifted,
+  spotOn,
   type Line,
   type Spot,
 } from '../lines/Line';
@@ -21,7 +23,8 @@ export const areParallel = (a: Line, b: Line): boolean =>
 export const middleOf = (strip: Strip): Spot =>
   spotOn(strip, strip.length / 2, strip.thickness / 2);
 
-export const centreLine = (strip: Strip): Line => shifted(strip, strip.thickness / 2);
+export const centreLine = (strip: Strip): Line =>
+  shifted(strip, strip.thickness / 2);
 
 /** The same rectangle, seen from its other face. */
 export const flipped = <T extends Strip>(strip: T): T => ({

@@ -1,5 +1,11 @@
 import type { Ink } from '../lines/Ink';
-import { across, agreement, beside, indexByHeading, spotOn } from '../lines/Line';
+import {
+  across,
+  agreement,
+  beside,
+  indexByHeading,
+  spotOn,
+} from '../lines/Line';
 import type { Work } from '../Work';
 import { bodyOf, type Body } from './body';
 import { crossSection, median, type Section } from './crossSection';
@@ -54,7 +60,11 @@ function changesIn(cuts: readonly Section[]): number[] {
   return [...starts, cuts.length];
 }
 
-function* bandsBetween(ink: Ink, face: WeighedEdge, back: WeighedEdge): Work<Band[]> {
+function* bandsBetween(
+  ink: Ink,
+  face: WeighedEdge,
+  back: WeighedEdge,
+): Work<Band[]> {
   const { from, to } = beside(face, back);
   const count = Math.max(3, Math.round((to - from) / CUT_EVERY));
   const step = (to - from) / count;
@@ -92,8 +102,18 @@ function* bandsBetween(ink: Ink, face: WeighedEdge, back: WeighedEdge): Work<Ban
 
     const { x, y } = spotOn(face, start, inset);
     const { dx, dy } = face;
-const body = solid ? 'solid' : bodyOf(ink, { x, y, dx, dy, length, thickness }, run);
-return [ { x, y, dx, dy, length, thickness, body,
+    const body = solid
+      ? 'solid'
+      : bodyOf(ink, { x, y, dx, dy, length, thickness }, run);
+    return [
+      {
+        x,
+        y,
+        dx,
+        dy,
+        length,
+        thickness,
+        body,
         fill: typical('fill'),
         pen,
         heavierPen: Math.max(...pens),
@@ -108,10 +128,12 @@ export function* findBands(
   edges: readonly WeighedEdge[],
 ): Work<Band[]> {
   const near = indexByHeading(edges, -1);
-yield;
+  yield;
   const isFloorHatch = (edge: WeighedEdge, other: WeighedEdge) =>
- edge.nearPattern && (edge.weight < 0.4 * other.weight || (other.nearPattern && edge.weight < 0.8 * ink.pixel));
-const bands: Band[] = [];
+    edge.nearPattern &&
+    (edge.weight < 0.4 * other.weight ||
+      (other.nearPattern && edge.weight < 0.8 * ink.pixel));
+  const bands: Band[] = [];
   const done = new Set<WeighedEdge>();
   // The longer edge of a pair gives the truer direction.
   for (const face of [...edges].sort((a, b) => b.length - a.length)) {
@@ -121,7 +143,8 @@ const bands: Band[] = [];
       if (
         cosine > -0.99 ||
         done.has(back) ||
-        isFloorHatch(face, back) || isFloorHatch(back, face)
+        isFloorHatch(face, back) ||
+        isFloorHatch(back, face)
       ) {
         continue;
       }

@@ -10,7 +10,11 @@ const WIDEST_HATCH = 0.3;
 const WIDEST_LAYER = 0.11;
 
 /** How many marks a line along a strip, `aside` from its face, crosses; none unless they keep coming. */
-function marksAlong(ink: Ink, { x, y, dx, dy, length }: Strip, aside: number): number {
+function marksAlong(
+  ink: Ink,
+  { x, y, dx, dy, length }: Strip,
+  aside: number,
+): number {
   let marks = 0;
   let blank = 0;
   let last = 0;
@@ -39,7 +43,9 @@ function marksAlong(ink: Ink, { x, y, dx, dy, length }: Strip, aside: number): n
 function isHatched(ink: Ink, strip: Strip): boolean {
   const marks = marksAlong(ink, strip, 0.35 * strip.thickness);
   // The floor's own pattern goes on outside.
-  const differsAt = (aside: number) => Math.abs(marksAlong(ink, strip, aside) / marks - 1) > 0.12; return (
+  const differsAt = (aside: number) =>
+    Math.abs(marksAlong(ink, strip, aside) / marks - 1) > 0.12;
+  return (
     marks >= 3 &&
     marksAlong(ink, strip, 0.65 * strip.thickness) >= 3 &&
     differsAt(-4 * ink.pixel) &&
@@ -65,7 +71,10 @@ export function bodyOf(ink: Ink, strip: Strip, cuts: readonly Section[]): Body {
   }
   const isLine = inked.map(share => share > 0.8);
   if (isLine.includes(true)) {
-    const margin = Math.max(isLine.indexOf(true), depth - isLine.lastIndexOf(true));
+    const margin = Math.max(
+      isLine.indexOf(true),
+      depth - isLine.lastIndexOf(true),
+    );
     return margin * ink.pixel < WIDEST_LAYER ? 'lined' : 'cluttered';
   }
   return usual > 0.3 ? 'cluttered' : 'hollow';

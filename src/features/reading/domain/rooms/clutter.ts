@@ -42,7 +42,6 @@ export function* withoutClutter(
     parents[space] === space
       ? space
       : (parents[space] = rootOf(parents[space]));
-  
 
   /** Numbers the uncovered cells around one, and gives the new space followed by those it touches. */
   function* explore(start: number): Work<number[]> {
@@ -89,9 +88,10 @@ export function* withoutClutter(
   for (const barrier of uncertain.sort(
     (a, b) => a.points - b.points || b.thickness - a.thickness,
   )) {
-    const least = barrier.points >= NEARLY_CERTAIN ? SMALLEST_CUPBOARD : SMALLEST_ROOM;
-const isRoom = (space: number) => areas[space] >= least;
-const freed = cover(barrier, -1);
+    const least =
+      barrier.points >= NEARLY_CERTAIN ? SMALLEST_CUPBOARD : SMALLEST_ROOM;
+    const isRoom = (space: number) => areas[space] >= least;
+    const freed = cover(barrier, -1);
     const meetings: number[][] = [];
     for (const at of freed) {
       if (spaces[at] === 0) {

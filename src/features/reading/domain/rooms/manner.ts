@@ -20,28 +20,53 @@ export const LONG = 1;
 export const totalLength = (lines: readonly Line[]): number =>
   lines.reduce((total, line) => total + line.length, 0);
 
-export const isPartition = (band: Band): boolean => band.thickness <= SIZES.thickestPartition;
+export const isPartition = (band: Band): boolean =>
+  band.thickness <= SIZES.thickestPartition;
 
 const isEvenlyDrawn = (band: Band) => band.heavierPen <= 1.6 * band.pen;
 
 /** The value that the boldest `length` metres of these lines reach. */
-function reachedBy<Key extends string>(lines: readonly (Line & Record<Key, number>)[], key: Key, length: number): number {
+function reachedBy<Key extends string>(
+  lines: readonly (Line & Record<Key, number>)[],
+  key: Key,
+  length: number,
+): number {
   let left = length;
   const boldestFirst = [...lines].sort((a, b) => b[key] - a[key]);
   return boldestFirst.find(line => (left -= line.length) <= 0)?.[key] ?? 0;
 }
 
-export function mannerOf(bands: readonly Band[], edges: readonly WeighedEdge[], pixel: number): Manner {
+export function mannerOf(
+  bands: readonly Band[],
+  edges: readonly WeighedEdge[],
+  pixel: number,
+): Manner {
   const long = bands.filter(band => band.length >= LONG);
-  const withBody = (wanted: Band['body']) => long.filter(({ body }) => body === wanted);
-  const lines = edges.filter(edge => !edge.nearPattern && edge.length > LONG / 2);
+  const withBody = (wanted: Band['body']) =>
+    long.filter(({ body }) => body === wanted);
+  const lines = edges.filter(
+    edge => !edge.nearPattern && edge.length > LONG / 2,
+  );
   const solid = withBody('solid');
-  const partitions = withBody('hollow').filter(band => isPartition(band) && isEvenlyDrawn(band));
+  const partitions = withBody('hollow').filter(
+    band => isPartition(band) && isEvenlyDrawn(band),
+  );
   return {
-    wallPen: reachedBy(partitions, 'pen', Math.min(COMMON, totalLength(partitions) / 2)),
+    wallPen: reachedBy(
+      partitions,
+      'pen',
+      Math.min(COMMON, totalLength(partitions) / 2),
+    ),
     // No line is drawn thinner than a pixel.
-    usualPen: Math.max(pixel, reachedBy(lines, 'weight', 0.8 * totalLength(lines))),
-    wallFill: reachedBy(solid, 'fill', Math.max(COMMON, totalLength(solid) / 2)),
+    usualPen: Math.max(
+      pixel,
+      reachedBy(lines, 'weight', 0.8 * totalLength(lines)),
+    ),
+    wallFill: reachedBy(
+      solid,
+      'fill',
+      Math.max(COMMON, totalLength(solid) / 2),
+    ),
     fillsWalls: totalLength([...solid, ...withBody('hatched')]) > 3 * COMMON,
   };
 }
@@ -55,11 +80,25 @@ export function looksOf(band: Band, run: number, manner: Manner): number {
     return isPale ? (pen && !isCounterDeep ? 2.5 : 0.5) : 5;
   }
   const hasWallPen = pen >= 0.62 * manner.wallPen;
-  const standsOut = hasWallPen && pen >= 1.2 * manner.usualPen && heavierPen >= 1.45 * manner.usualPen;
-  const forPen = standsOut ? 3 : (hasWallPen && !manner.fillsWalls ? 1.5 : 0.5) - band.patterned / 2;
+  const standsOut =
+    hasWallPen &&
+    pen >= 1.2 * manner.usualPen &&
+    heavierPen >= 1.45 * manner.usualPen;
+  const forPen = standsOut
+    ? 3
+    : (hasWallPen && !manner.fillsWalls ? 1.5 : 0.5) - band.patterned / 2;
   const forBody = { hatched: 2, lined: 0.5, hollow: 0, cluttered: -1.5 }[body];
   const forLength = run > 2.5 * LONG ? 0.5 : 0;
-  const uneven = standsOut || isEvenlyDrawn(band) ? 0 : body !== 'hatched' ? 2 : isPartition(band) ? 0 : 0.75;
-  const stout = isPartition(band) ? 0 : (run < 4 * thickness ? 2 : 0.25) + (isCounterDeep ? 1 : 0);
+  const uneven =
+    standsOut || isEvenlyDrawn(band)
+      ? 0
+      : body !== 'hatched'
+        ? 2
+        : isPartition(band)
+          ? 0
+          : 0.75;
+  const stout = isPartition(band)
+    ? 0
+    : (run < 4 * thickness ? 2 : 0.25) + (isCounterDeep ? 1 : 0);
   return forPen + forBody + forLength - uneven - stout;
 }

@@ -2,7 +2,9 @@ import {
   across,
   endOf,
   indexLines,
-  lineBetween, shifted, spotOn,
+  lineBetween,
+  shifted,
+  spotOn,
   type Line,
 } from '../lines/Line';
 import type { Work } from '../Work';
@@ -84,7 +86,10 @@ function gapsAfter(wall: Barrier, ahead: readonly Barrier[]): Gap[] {
     const resumed = met.filter(
       ({ other, enter }) =>
         enter >= next.enter &&
-        enter < next.enter + 0.4 && areParallel(wall, other) && Math.abs(across(wall, middleOf(other)) - wall.thickness / 2) < Math.max(wall.thickness, other.thickness) / 2,
+        enter < next.enter + 0.4 &&
+        areParallel(wall, other) &&
+        Math.abs(across(wall, middleOf(other)) - wall.thickness / 2) <
+          Math.max(wall.thickness, other.thickness) / 2,
     );
     // Where the wall changes thickness, only what both sides share is closed.
     const reach = (side: number) =>
@@ -178,9 +183,18 @@ export function* closeOpenings(
   const near = indexStrips(walls);
 
   const isOtherDoorsJamb = (gap: Gap) =>
-  swings.some(({ shut }) => !areParallel(shut, gap) &&
-    [0, gap.length].some(far => holds({ ...shut, thickness: 0 }, spotOn(gap, far, gap.thickness / 2), 0.35)));
-const openings: Barrier[] = [];
+    swings.some(
+      ({ shut }) =>
+        !areParallel(shut, gap) &&
+        [0, gap.length].some(far =>
+          holds(
+            { ...shut, thickness: 0 },
+            spotOn(gap, far, gap.thickness / 2),
+            0.35,
+          ),
+        ),
+    );
+  const openings: Barrier[] = [];
   /** Those with no door drawn and only one jamb,, by the wall that they lead from. */
   const bare = new Map<Barrier, Barrier>();
   for (const wall of walls) {
@@ -212,9 +226,13 @@ const openings: Barrier[] = [];
             verdict.kind,
             Math.min(verdict.points, gap.wallPoints),
           );
-          const isShown = signs.doors > 0 || (gap.resumes && verdict.kind === 'window');
-if (!isShown && isOtherDoorsJamb(gap)) { openings.push(barrierOn(gap, verdict.kind, POSSIBLE)); } else
-if (isShown || gap.resumes) { openings.push(opening); } else {
+          const isShown =
+            signs.doors > 0 || (gap.resumes && verdict.kind === 'window');
+          if (!isShown && isOtherDoorsJamb(gap)) {
+            openings.push(barrierOn(gap, verdict.kind, POSSIBLE));
+          } else if (isShown || gap.resumes) {
+            openings.push(opening);
+          } else {
             bare.set(opening, wall);
           }
         }
@@ -227,9 +245,7 @@ if (isShown || gap.resumes) { openings.push(opening); } else {
     [...walls, ...openings].filter(({ points }) => points > 2),
   );
   bare.forEach((wall, opening) => {
-    if (
-      joined.has(wall) &&
-      wall.length > 2 * wall.thickness ) {
+    if (joined.has(wall) && wall.length > 2 * wall.thickness) {
       openings.push(opening);
     }
   });

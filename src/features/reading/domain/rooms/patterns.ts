@@ -54,7 +54,7 @@ export function* withoutPatterns(
     yield;
   }
   const near = indexByHeading(weighed, 1);
-yield;
+  yield;
   const reach = 2 * SIZES.thickestWall;
   const kept: WeighedEdge[] = [];
   for (const edge of weighed) {

@@ -67,8 +67,14 @@ function nameAmong(inside: readonly Lettering[]): string {
 }
 
 function hasSeveralNames(inside: readonly Lettering[]): boolean {
-  const [largest, ...others] = inside.filter(line => isName(line) && ROOM_WORD.test(line.text)).sort((a, b) => b.size - a.size);
-  return others.some(line => line.size > 0.85 * largest.size && !stackAround(largest, inside).includes(line));
+  const [largest, ...others] = inside
+    .filter(line => isName(line) && ROOM_WORD.test(line.text))
+    .sort((a, b) => b.size - a.size);
+  return others.some(
+    line =>
+      line.size > 0.85 * largest.size &&
+      !stackAround(largest, inside).includes(line),
+  );
 }
 
 /** How far, as a share, a printed area is from a measured one in square metres, beyond its own rounding. */

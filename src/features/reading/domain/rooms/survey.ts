@@ -36,8 +36,8 @@ export interface Survey {
   readonly crowded: readonly Barrier[];
   /** Where each drawn door would be when shut. */
   readonly doors: readonly Strip[];
-/** Every long line. */
-readonly lines: readonly Barrier[];
+  /** Every long line. */
+  readonly lines: readonly Barrier[];
 }
 
 /** An edge carries on behind a line that crosses it, but not past the mouth of a partition. */
@@ -87,7 +87,9 @@ export function* surveyWalls({
     usual: yield* withoutClutter(grid, atLeast(LIKELY, barriers)),
     lenient: yield* withoutClutter(grid, barriers),
     crowded: atLeast(PROBABLE, walls).filter(({ length }) => length > 1),
-    lines: edges.filter(edge => !edge.nearPattern && edge.length > SIZES.widestDoor + 0.2).map(edge => barrierOn({ ...edge, thickness: 0 }, 'wall', 0)),
-doors: swings.map(({ shut }) => ({ ...shut, thickness: 0 })),
+    lines: edges
+      .filter(edge => !edge.nearPattern && edge.length > SIZES.widestDoor + 0.2)
+      .map(edge => barrierOn({ ...edge, thickness: 0 }, 'wall', 0)),
+    doors: swings.map(({ shut }) => ({ ...shut, thickness: 0 })),
   };
 }

@@ -125,16 +125,32 @@ export function* findSwings(
   // A door shuts against a wall or its twin, and best of all in line with a wall.
   const seatOf = (shut: Line) => {
     const around = near(shut, -HINGE_TO_WALL, HINGE_TO_WALL, 2 * HINGE_TO_WALL);
-    const at = (far: number, margin: number) => around.filter(wall => holds(wall, spotOn(shut, far), margin));
-    const hasTwin = found.some(twin => agreement(shut, twin.shut) < -0.99 && apart(endOf(shut), endOf(twin.shut)) < HINGE_TO_WALL);
+    const at = (far: number, margin: number) =>
+      around.filter(wall => holds(wall, spotOn(shut, far), margin));
+    const hasTwin = found.some(
+      twin =>
+        agreement(shut, twin.shut) < -0.99 &&
+        apart(endOf(shut), endOf(twin.shut)) < HINGE_TO_WALL,
+    );
     if (!hasTwin && at(shut.length + 0.15, HINGE_TO_WALL).length === 0) {
       return 0;
     }
-    const isInLine = (far: number) => Number(at(far, 0.1).some(wall => wall.points >= PROBABLE && areParallel(wall, shut)));
-    return 4 + isInLine(-0.25) + isInLine(shut.length + 0.25) - 3 * isInLine(shut.length / 2);
+    const isInLine = (far: number) =>
+      Number(
+        at(far, 0.1).some(
+          wall => wall.points >= PROBABLE && areParallel(wall, shut),
+        ),
+      );
+    return (
+      4 +
+      isInLine(-0.25) +
+      isInLine(shut.length + 0.25) -
+      3 * isInLine(shut.length / 2)
+    );
   };
 
-  const middleOf = ({ leaf, shut }: Swing) => spotOn({ ...shut, ...spotOn(leaf, leaf.length / 2) }, shut.length / 2);
+  const middleOf = ({ leaf, shut }: Swing) =>
+    spotOn({ ...shut, ...spotOn(leaf, leaf.length / 2) }, shut.length / 2);
   const swings: Swing[] = [];
   for (const swing of found.sort((a, b) => b.fit - a.fit)) {
     if (swings.every(other => apart(middleOf(other), middleOf(swing)) > 0.3)) {
@@ -142,7 +158,9 @@ export function* findSwings(
       const { leaf, shut } = swing;
       const [asFound, swapped] = [seatOf(shut), seatOf(leaf)];
       if (asFound + swapped > 0) {
-        swings.push(swapped > asFound ? { leaf: shut, shut: leaf } : { leaf, shut });
+        swings.push(
+          swapped > asFound ? { leaf: shut, shut: leaf } : { leaf, shut },
+        );
       }
       yield;
     }

@@ -5,6 +5,7 @@ import { barrierOn, CERTAIN, type Barrier } from './Barrier';
 import { facesAlong } from './faces';
 import { FloorGrid, type Side } from './FloorGrid';
 import { outlineOf, type Outline } from './outline';
+import { SIZES } from './sizes';
 import { runWithin, type Strip } from './Strip';
 import type { Survey } from './survey';
 
@@ -57,7 +58,7 @@ function* read(
   const border = grid.border();
   const faces = yield* facesAlong(border);
   const outline = outlineOf(faces, border, barriers, floor.area);
-return { outline: outline.area > 0 ? outline : null, spills: [] };
+  return { outline: outline.area > 0 ? outline : null, spills: [] };
 }
 
 /** The length of those strips that have the outline's floor on both sides. */
@@ -90,7 +91,10 @@ function* isSound(asked: Asked, outline: Outline): Work<boolean> {
     outline.guessed < SIZES.narrowestDoor &&
     outline.islands < AGREEMENT * outline.area &&
     // A door or a long wall with this floor on both sides shows a leak into the next room.
-    lengthWithin(outline, doors.filter(({ length }) => length > WIDEST_CUPBOARD_DOOR)) === 0 &&
+    lengthWithin(
+      outline,
+      doors.filter(({ length }) => length > WIDEST_CUPBOARD_DOOR),
+    ) === 0 &&
     lengthWithin(outline, walls) < LONGEST_STUB &&
     (yield* agrees(lenient)) &&
     (yield* agrees([...crowded, ...usual]))
@@ -103,7 +107,9 @@ function* withinLines(asked: Asked): Work<Outline | null> {
   const { outline } = yield* read(asked, [...lines, ...usual]);
   // Otherwise the space between a building and its dimension lines would be a room.
   const hasWalls = usual.some(({ points }) => points >= CERTAIN);
-  return outline && outline.area > 2 && (!hasWalls || outline.walled > 0.55) ? outline : null;
+  return outline && outline.area > 2 && (!hasWalls || outline.walled > 0.55)
+    ? outline
+    : null;
 }
 
 /** Outlines the room around a tap, and says whether it can be trusted. */
@@ -116,6 +122,7 @@ export function* traceRoom(asked: Asked): Work<Trace> {
   if (spills.length === 0) {
     return { outline: null, spills, isSure: false };
   }
-  const guess = (yield* read(asked, lenient)).outline ?? (yield* withinLines(asked));
+  const guess =
+    (yield* read(asked, lenient)).outline ?? (yield* withinLines(asked));
   return { outline: guess, spills, isSure: false };
 }

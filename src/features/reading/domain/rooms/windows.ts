@@ -9,7 +9,7 @@ import type { Side } from './FloorGrid';
 /** The part of a sheet to look for a room in, and how finely. */
 export interface SurveyWindow {
   readonly centre: SheetPoint;
-readonly step: number;
+  readonly step: number;
   readonly box: Box;
   readonly zoom: number;
 }
