@@ -1,4 +1,4 @@
-import type { Measurement, Sheet } from '../../../../shared/domain/entities';
+import type { Measurement } from '../../../../shared/domain/entities';
 import type {
   Box,
   Segment,
@@ -14,6 +14,7 @@ import {
   FIRST_REACH,
   firstWindow,
   widerWindow,
+  type ScaledDrawing,
   type SurveyWindow,
 } from '../../domain/rooms/windows';
 import type { OpenSheet } from '../OpenSheet';
@@ -49,7 +50,7 @@ export class RoomFinder {
 
   private readonly scale: number;
 
-  constructor(private readonly sheet: Sheet) {
+  constructor(private readonly sheet: ScaledDrawing) {
     this.scale = metresPerPx(sheet);
   }
 

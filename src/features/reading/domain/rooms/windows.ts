@@ -1,10 +1,12 @@
-import type { Sheet } from '../../../../shared/domain/entities';
+import type { Drawing, SheetScale } from '../../../../shared/domain/entities';
 import type {
   Box,
   SheetPoint,
 } from '../../../../shared/domain/geometry/points';
 import { metresPerPx } from '../../../../shared/domain/quantities/measure';
 import type { Side } from './FloorGrid';
+
+export type ScaledDrawing = Drawing & SheetScale;
 
 /** The part of a sheet to look for a room in, and how finely. */
 export interface SurveyWindow {
@@ -31,7 +33,7 @@ const FINEST = 0.012;
 const MOST_ENLARGED = 2;
 
 function windowOf(
-  sheet: Sheet,
+  sheet: ScaledDrawing,
   [x, y]: SheetPoint,
   step: number,
   last: Box,
@@ -56,7 +58,10 @@ function windowOf(
   return { centre: [x, y], step, box, zoom };
 }
 
-export const firstWindow = (sheet: Sheet, tap: SheetPoint): SurveyWindow =>
+export const firstWindow = (
+  sheet: ScaledDrawing,
+  tap: SheetPoint,
+): SurveyWindow =>
   windowOf(sheet, tap, 0, { x: 0, y: 0, width: 0, height: 0 }, [
     'left',
     'top',
@@ -66,7 +71,7 @@ export const firstWindow = (sheet: Sheet, tap: SheetPoint): SurveyWindow =>
 
 /** Reaches further on the sides that the floor ran off. Null when there is nowhere further to look. */
 export function widerWindow(
-  sheet: Sheet,
+  sheet: ScaledDrawing,
   tap: SheetPoint,
   { step, box }: SurveyWindow,
   spills: readonly Side[],
