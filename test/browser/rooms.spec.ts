@@ -60,9 +60,6 @@ test('five rooms go from Start to a priced proposal in 20 taps, with nothing tra
   }
   await expect(page.getByTestId('proposed-room')).toHaveCount(5, PATIENTLY);
   await expect(runningValue(page)).toHaveText(/^8(19|2\d|30)\.\d\d SF$/);
-  await page.screenshot({
-    path: `/tmp/team/shots/rooms/ui_${test.info().project.name}.png`,
-  });
 
   await tap('Done', 'Back', 'Bid');
   await expect(page.getByTestId('bid-total')).toHaveText(/^\$\d+,\d{3}\.\d\d$/);

@@ -1,12 +1,17 @@
 import { Path } from 'react-native-svg';
-import type { Segment } from '../../../../shared/domain/geometry/points';
+import {
+  boxAround,
+  type Segment,
+} from '../../../../shared/domain/geometry/points';
 import type { Shape } from '../../../../shared/domain/geometry/shape';
 import { areaAnchor } from '../../../../shared/domain/markup/labels';
 import { shapePath } from '../../../../shared/domain/markup/paths';
 import { INK, toScreen, type BoardView } from '../../../../shared/ui/board';
 import type { FoundRoom } from '../../../reading';
 import { onScreen } from './Handles';
-import { Pill } from './Pill';
+import { Pill, pillSize } from './Pill';
+
+const NOT_SURE = 'Not sure';
 
 interface Props {
   view: BoardView;
@@ -57,14 +62,24 @@ export function RoomMarks({ view, colour, rooms, lines, reading }: Props) {
           strokeLinecap="round"
         />
       )}
-      {rooms.map(({ outline, isSure }, index) => (
-        <Pill
-          key={index}
-          {...toScreen(view, areaAnchor(outline))}
-          text={isSure ? reading(outline) : `Not sure · ${reading(outline)}`}
-          fill={isSure ? INK.text : INK.doubt}
-        />
-      ))}
+      {rooms.map(({ outline, isSure }, index) => {
+        const whole = isSure
+          ? reading(outline)
+          : `${NOT_SURE} · ${reading(outline)}`;
+        const fits =
+          pillSize(whole).width <
+          boxAround(onScreen(view, outline).points).width;
+        return (
+          (fits || !isSure) && (
+            <Pill
+              key={index}
+              {...toScreen(view, areaAnchor(outline))}
+              text={fits ? whole : NOT_SURE}
+              fill={isSure ? INK.text : INK.doubt}
+            />
+          )
+        );
+      })}
     </>
   );
 }

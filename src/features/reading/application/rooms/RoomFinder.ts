@@ -87,30 +87,24 @@ export class RoomFinder {
       return this.answer(document, quick);
     }
 
-    let best: (Trace & { box: Box }) | undefined;
+    const isCentred = quick && this.surveyAround(tap, FIRST_REACH - 1);
+    const lookIn = async (window: SurveyWindow) =>
+      traceIn(await this.survey({ document, work }, window, signal));
     let window: SurveyWindow | null = firstWindow(sheet, tap);
-    do {
-      const trace = await traceIn(
-        await this.survey({ document, work }, window, signal),
-      );
-      const { box } = trace;
-      if (
-        !best ||
-        (trace.outline && (!best.outline || trace.spills.length === 0))
-      ) {
-        // A small room that the first, finest survey could not close is in doubt, whatever a coarser one says.
-        const isSmall = trace.outline?.corners.every(
-          ({ x, y }) =>
-            Math.max(
-              Math.abs(x - (tap[0] - box.x) * scale),
-              Math.abs(y - (tap[1] - box.y) * scale),
-            ) <
-            FIRST_REACH - 1,
+    let best = isCentred ? quick : await lookIn(window);
+    for (
+      let trace = best;
+      (window = widerWindow(sheet, window, trace.spills));
+    ) {
+      trace = await lookIn(window);
+      if (trace.outline && (!best.outline || trace.spills.length === 0)) {
+        // A room that the first, finest survey held whole and could not close is in doubt, whatever a coarser one says.
+        const isLarge = this.placed(trace.box, trace.outline.corners).some(
+          corner => this.reachOf(tap, corner) > FIRST_REACH - 1,
         );
-        best = { ...trace, isSure: trace.isSure && !(best && isSmall) };
+        best = { ...trace, isSure: trace.isSure && isLarge };
       }
-      window = widerWindow(sheet, tap, window, trace.spills);
-    } while (window);
+    }
     return this.answer(document, best);
   }
 
@@ -158,48 +152,58 @@ export class RoomFinder {
   }
 
   /** The nearest survey that reaches at least `margin` metres beyond a point. */
-  private surveyAround(
-    [x, y]: SheetPoint,
-    margin: number,
-  ): Surveyed | undefined {
-    const depthIn = ({ centre }: Surveyed) =>
-      FIRST_REACH -
-      this.scale * Math.max(Math.abs(x - centre[0]), Math.abs(y - centre[1]));
+  private surveyAround(at: SheetPoint, margin: number): Surveyed | undefined {
+    const reach = ({ centre }: Surveyed) => this.reachOf(centre, at);
     return this.surveyed
-      .filter(known => depthIn(known) > margin)
-      .sort((a, b) => depthIn(b) - depthIn(a))[0];
+      .filter(known => reach(known) < FIRST_REACH - margin)
+      .sort((a, b) => reach(a) - reach(b))[0];
+  }
+
+  /** Half the side, in metres, of the square about one point that reaches another. */
+  private reachOf(from: SheetPoint, to: SheetPoint): number {
+    return (
+      this.scale *
+      Math.max(Math.abs(to[0] - from[0]), Math.abs(to[1] - from[1]))
+    );
+  }
+
+  private placed(box: Box, spots: readonly Spot[]): SheetPoint[] {
+    return spots.map(({ x, y }) => [
+      box.x + x / this.scale,
+      box.y + y / this.scale,
+    ]);
   }
 
   private async answer(
     document: Opened['document'],
-    { box, outline, isSure, spills }: Trace & { box: Box },
+    { box, outline, others, isSure, spills }: Trace & { box: Box },
   ): Promise<RoomAnswer> {
     if (!outline) {
       return spills.length > 0 ? 'not enclosed' : 'on a wall';
     }
-    const { scale } = this;
-    const pointOf = ({ x, y }: Spot): SheetPoint => [
-      box.x + x / scale,
-      box.y + y / scale,
-    ];
-    const points = outline.corners.map(pointOf);
-    const label = readRoomLabel(
-      await this.readLettering(document),
-      points,
-      outline.area,
-    );
+    const lettering = await this.readLettering(document);
+    const [first, ...rest] = [outline, ...others].map(reading => {
+      const points = this.placed(box, reading.corners);
+      return {
+        ...reading,
+        points,
+        ...readRoomLabel(lettering, points, reading.area),
+      };
+    });
+    // A printed area only chooses among outlines; it never becomes the quantity.
+    const { points, name, openEdges, doorways } =
+      (first.disagrees && rest.find(({ hasItsArea }) => hasItsArea)) || first;
     return {
-      isSure: isSure && !label.disagrees,
+      isSure: isSure && !first.disagrees,
       outline: {
         points,
         closed: true,
         arcs: [],
-        name: label.name,
-        openEdges: outline.openEdges,
-        doorways: outline.doorways.map(([from, to]) => [
-          pointOf(from),
-          pointOf(to),
-        ]),
+        name,
+        openEdges,
+        doorways: doorways
+          .map(ends => this.placed(box, ends))
+          .map(([from, to]) => [from, to]),
       },
     };
   }

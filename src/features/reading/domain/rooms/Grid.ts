@@ -1,6 +1,13 @@
 import { boundsOf } from '../lines/Line';
 import { passage, type Strip } from './Strip';
 
+/** Part of a sheet, and the side of the pixels that it was read in, all in metres. */
+export interface Extent {
+  readonly width: number;
+  readonly height: number;
+  readonly pixel: number;
+}
+
 /** Square cells over part of a sheet, numbered row by row. */
 export class Grid {
   readonly columns: number;
@@ -8,8 +15,7 @@ export class Grid {
   readonly rows: number;
 
   constructor(
-    width: number,
-    height: number,
+    { width, height }: Extent,
     readonly cell: number,
   ) {
     this.columns = Math.ceil(width / cell);

@@ -1,6 +1,6 @@
 import type { Work } from '../Work';
 import { CERTAIN, NEARLY_CERTAIN, type Barrier } from './Barrier';
-import type { Grid } from './Grid';
+import { Grid, type Extent } from './Grid';
 import { SIZES } from './sizes';
 
 /** Square metres of clear floor, away from its walls, that the smallest room has. */
@@ -13,9 +13,10 @@ const SMALLEST_CUPBOARD = 0.04;
  * a counter's edge, a tag, a dimension line beside a wall.
  */
 export function* withoutClutter(
-  grid: Grid,
+  extent: Extent,
   barriers: readonly Barrier[],
 ): Work<Barrier[]> {
+  const grid = new Grid(extent, Math.max(0.07, 4 * extent.pixel));
   const { columns, rows, cell } = grid;
   const covers = new Uint16Array(columns * rows);
   const cover = (barrier: Barrier, change: number) => {

@@ -107,6 +107,7 @@ export function readRoomLabel(
     name:
       (fitting && nameAmong(stackAround(fitting.line, inside))) ||
       nameAmong(inside),
+    hasItsArea: !!fitting,
     disagrees: !fitting && (printed.length > 0 || hasSeveralNames(inside)),
   };
 }

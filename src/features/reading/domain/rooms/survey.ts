@@ -14,7 +14,7 @@ import {
 } from './Barrier';
 import type { Strip } from './Strip';
 import { withoutClutter } from './clutter';
-import { Grid } from './Grid';
+import type { Extent } from './Grid';
 import { closeOpenings, isLeaf } from './openings';
 import { withoutPatterns } from './patterns';
 import { SIZES } from './sizes';
@@ -24,11 +24,7 @@ import { mannerOf } from './manner';
 import { gradeWalls } from './walls';
 
 /** The walls and openings in part of a sheet, in metres from its top left, read in several ways. */
-export interface Survey {
-  readonly width: number;
-  readonly height: number;
-  readonly pixel: number;
-
+export interface Survey extends Extent {
   readonly usual: readonly Barrier[];
   /** With doubtful walls too. */
   readonly lenient: readonly Barrier[];
@@ -36,8 +32,8 @@ export interface Survey {
   readonly crowded: readonly Barrier[];
   /** Where each drawn door would be when shut. */
   readonly doors: readonly Strip[];
-  /** Every long line. */
-  readonly lines: readonly Barrier[];
+  /** Every long line and possible barrier, clutter and all. */
+  readonly everything: readonly Barrier[];
 }
 
 /** An edge carries on behind a line that crosses it, but not past the mouth of a partition. */
@@ -78,18 +74,24 @@ export function* surveyWalls({
       ? barrier
       : barrierOn(barrier, barrier.kind, NEARLY_CERTAIN),
   );
-  const [width, height] = [image.width * pixel, image.height * pixel];
-  const grid = new Grid(width, height, Math.max(0.07, 4 * pixel));
-  return {
-    width,
-    height,
+  const extent = {
+    width: image.width * pixel,
+    height: image.height * pixel,
     pixel,
-    usual: yield* withoutClutter(grid, atLeast(LIKELY, barriers)),
-    lenient: yield* withoutClutter(grid, barriers),
+  };
+  return {
+    ...extent,
+    usual: yield* withoutClutter(extent, atLeast(LIKELY, barriers)),
+    lenient: yield* withoutClutter(extent, barriers),
     crowded: atLeast(PROBABLE, walls).filter(({ length }) => length > 1),
-    lines: edges
-      .filter(edge => !edge.nearPattern && edge.length > SIZES.widestDoor + 0.2)
-      .map(edge => barrierOn({ ...edge, thickness: 0 }, 'wall', 0)),
+    everything: [
+      ...edges
+        .filter(
+          edge => !edge.nearPattern && edge.length > SIZES.widestDoor + 0.2,
+        )
+        .map(edge => barrierOn({ ...edge, thickness: 0 }, 'wall', edge.weight)),
+      ...barriers,
+    ],
     doors: swings.map(({ shut }) => ({ ...shut, thickness: 0 })),
   };
 }

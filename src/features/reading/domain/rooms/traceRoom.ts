@@ -1,7 +1,8 @@
 import { spansAt } from '../../../../shared/domain/markup/rings';
 import { spotOn, type Line, type Spot } from '../lines/Line';
 import type { Work } from '../Work';
-import { barrierOn, CERTAIN, type Barrier } from './Barrier';
+import { barrierOn, CERTAIN, LIKELY, type Barrier } from './Barrier';
+import { withoutClutter } from './clutter';
 import { facesAlong } from './faces';
 import { FloorGrid, type Side } from './FloorGrid';
 import { outlineOf, type Outline } from './outline';
@@ -24,6 +25,8 @@ interface Reading {
 
 export interface Trace extends Reading {
   readonly isSure: boolean;
+  /** What other readings of the walls give. */
+  readonly others: readonly Outline[];
 }
 
 /** Readings that differ by less than this share of the area agree. */
@@ -45,11 +48,7 @@ function* read(
     ...lines.map(line => barrierOn({ ...line, thickness: 0 }, 'line', CERTAIN)),
     ...found.filter(barrier => !isDrawnOver(barrier)),
   ];
-  const grid = new FloorGrid(
-    survey.width,
-    survey.height,
-    Math.max(0.03, 2 * survey.pixel),
-  );
+  const grid = new FloorGrid(survey, Math.max(0.03, 2 * survey.pixel));
   yield* grid.lay(barriers);
   const floor = yield* grid.pour(tap);
   if (!floor || floor.spills.length > 0) {
@@ -75,54 +74,75 @@ function lengthWithin({ corners }: Outline, strips: readonly Strip[]): number {
     .reduce((total, { length }) => total + length, 0);
 }
 
-/** Each check is a way in which wrong outlines were seen to give themselves away. */
-function* isSound(asked: Asked, outline: Outline): Work<boolean> {
-  const { usual, lenient, crowded, doors } = asked.survey;
-  function* agrees(barriers: readonly Barrier[]): Work<boolean> {
-    const other = (yield* read(asked, barriers)).outline;
-    return (
-      other !== null && Math.abs(other.area / outline.area - 1) < AGREEMENT
-    );
-  }
-  const walls = usual.filter(({ kind }) => kind === 'wall');
-  return (
-    outline.corners.length <= MOST_CORNERS &&
-    outline.walled > LEAST_WALLED &&
-    outline.guessed < SIZES.narrowestDoor &&
-    outline.islands < AGREEMENT * outline.area &&
-    // A door or a long wall with this floor on both sides shows a leak into the next room.
-    lengthWithin(
-      outline,
-      doors.filter(({ length }) => length > WIDEST_CUPBOARD_DOOR),
-    ) === 0 &&
-    lengthWithin(outline, walls) < LONGEST_STUB &&
-    (yield* agrees(lenient)) &&
-    (yield* agrees([...crowded, ...usual]))
-  );
-}
+/** A door or a long wall with one floor on both sides shows a leak into the next room. */
+const leaks = ({ doors, usual }: Survey, outline: Outline) =>
+  lengthWithin(
+    outline,
+    doors.filter(({ length }) => length > WIDEST_CUPBOARD_DOOR),
+  ) > 0 ||
+  lengthWithin(
+    outline,
+    usual.filter(({ kind }) => kind === 'wall'),
+  ) > LONGEST_STUB;
+
+const looksSound = (outline: Outline) =>
+  outline.corners.length <= MOST_CORNERS &&
+  outline.walled > LEAST_WALLED &&
+  outline.guessed < SIZES.narrowestDoor &&
+  outline.islands < AGREEMENT * outline.area;
 
 /** The last resort, for a sketch with one-line walls or a room with one wall unread: any long line stops the floor. */
 function* withinLines(asked: Asked): Work<Outline | null> {
-  const { usual, lines } = asked.survey;
-  const { outline } = yield* read(asked, [...lines, ...usual]);
+  const { survey } = asked;
+  const { outline } = yield* read(
+    asked,
+    yield* withoutClutter(survey, survey.everything),
+  );
   // Otherwise the space between a building and its dimension lines would be a room.
-  const hasWalls = usual.some(({ points }) => points >= CERTAIN);
-  return outline && outline.area > 2 && (!hasWalls || outline.walled > 0.55)
+  const hasWalls = survey.usual.some(({ points }) => points >= CERTAIN);
+  return outline && outline.area > 2 && (!hasWalls || outline.walled > 0.52)
     ? outline
     : null;
 }
 
 /** Outlines the room around a tap, and says whether it can be trusted. */
 export function* traceRoom(asked: Asked): Work<Trace> {
-  const { usual, lenient } = asked.survey;
-  const { outline, spills } = yield* read(asked, usual);
-  if (outline) {
-    return { outline, spills, isSure: yield* isSound(asked, outline) };
+  const { survey } = asked;
+  const { outline, spills } = yield* read(asked, survey.usual);
+  const lenient = (yield* read(asked, survey.lenient)).outline;
+  if (!outline) {
+    const guess =
+      spills.length > 0 ? (lenient ?? (yield* withinLines(asked))) : null;
+    return { outline: guess, spills, isSure: false, others: [] };
   }
-  if (spills.length === 0) {
-    return { outline: null, spills, isSure: false };
+  const isLeaky = leaks(survey, outline);
+  if (
+    isLeaky &&
+    lenient &&
+    !leaks(survey, lenient) &&
+    lenient.walled > LEAST_WALLED
+  ) {
+    return { outline: lenient, spills, isSure: false, others: [outline] };
   }
-  const guess =
-    (yield* read(asked, lenient)).outline ?? (yield* withinLines(asked));
-  return { outline: guess, spills, isSure: false };
+  const others = [
+    lenient,
+    (yield* read(asked, [...survey.crowded, ...survey.usual])).outline,
+  ];
+  const agrees = (other: Outline | null) =>
+    other !== null && Math.abs(other.area / outline.area - 1) < AGREEMENT;
+  const isSure = !isLeaky && looksSound(outline) && others.every(agrees);
+  if (!isSure) {
+    others.push(
+      (yield* read(
+        asked,
+        survey.usual.filter(({ points }) => points > LIKELY),
+      )).outline,
+    );
+  }
+  return {
+    outline,
+    spills,
+    isSure,
+    others: others.flatMap(other => other ?? []),
+  };
 }

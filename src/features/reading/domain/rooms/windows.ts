@@ -72,8 +72,7 @@ export const firstWindow = (
 /** Reaches further on the sides that the floor ran off. Null when there is nowhere further to look. */
 export function widerWindow(
   sheet: ScaledDrawing,
-  tap: SheetPoint,
-  { step, box }: SurveyWindow,
+  { centre, step, box }: SurveyWindow,
   spills: readonly Side[],
 ): SurveyWindow | null {
   const beyond = {
@@ -85,6 +84,6 @@ export function widerWindow(
   return step + 1 < STEPS.length &&
     spills.length > 0 &&
     spills.every(side => beyond[side] > 1)
-    ? windowOf(sheet, tap, step + 1, box, spills)
+    ? windowOf(sheet, centre, step + 1, box, spills)
     : null;
 }
