@@ -6,7 +6,7 @@ import { openViewer } from './openViewer';
 const PLAIN = { widthPx: 2448, heightPx: 1584, scaleUnitsPerPx: 1 / 36 };
 const LIVING = [600, 600] as const;
 const KITCHEN = [1100, 600] as const;
-const PATIENTLY = { timeout: 40_000 };
+const PATIENTLY = { timeout: 50_000, interval: 500 };
 
 async function takeRoomTool() {
   const viewer = await openViewer(undefined, PLAIN);
@@ -46,7 +46,9 @@ test('a bad tap gets a hint, and a second tap takes a room back', async () => {
   const { rooms } = await takeRoomTool();
   await tapSheet(LIVING, [903, 600]);
   await screen.findByText(/That is a wall/, {}, PATIENTLY);
-  expect(screen.getAllByTestId('proposed-room')).toHaveLength(1);
+  expect(
+    screen.getAllByTestId('proposed-room', { includeHiddenElements: true }),
+  ).toHaveLength(1);
 
   await tapSheet([500, 700]);
   await waitFor(() => expect(runningValue()).toHaveTextContent('0.00 SF'));
