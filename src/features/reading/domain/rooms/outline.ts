@@ -1,5 +1,15 @@
 import { signedArea } from '../../../../shared/domain/geometry/points';
-import { apart, beside, lineBetween, spotOn, type Spot } from '../lines/Line';
+import {
+  across,
+  apart,
+  beside,
+  crossing,
+  endOf,
+  lineBetween,
+  spotOn,
+  type Line,
+  type Spot,
+} from '../lines/Line';
 import { cornersBetween, type Face } from './faces';
 import { SIZES } from './sizes';
 import { areParallel, centreLine } from './Strip';
@@ -21,6 +31,36 @@ export interface Outline {
 
 const areaOf = (ring: readonly Spot[]) =>
   signedArea(ring.map(({ x, y }) => [x, y]));
+
+/** `isOpen` is of the edge that starts here. */
+type Corner = Spot & { readonly isOpen: boolean };
+
+/** Faces drawn on to meet can cross others near by. The smaller loop at each crossing is dropped. */
+function untangled(ring: readonly Corner[]): readonly Corner[] {
+  const edges = ring.map((from, i) =>
+    lineBetween(from, ring[(i + 1) % ring.length]),
+  );
+  const straddles = (a: Line, b: Line) =>
+    across(a, b) * across(a, endOf(b)) < -1e-9;
+  for (let i = 0; i < edges.length; i++) {
+    for (let j = i + 2; j < edges.length; j++) {
+      if (straddles(edges[i], edges[j]) && straddles(edges[j], edges[i])) {
+        const knot = crossing(edges[i], edges[j]);
+        const outer = [
+          ...ring.slice(0, i + 1),
+          { ...knot, isOpen: ring[j].isOpen },
+          ...ring.slice(j + 1),
+        ];
+        const inner = [
+          { ...knot, isOpen: ring[i].isOpen },
+          ...ring.slice(i + 1, j + 1),
+        ];
+        return untangled(areaOf(outer) > areaOf(inner) ? outer : inner);
+      }
+    }
+  }
+  return ring;
+}
 
 function doorwaysOn(from: Spot, to: Spot, doors: readonly Barrier[]) {
   const edge = lineBetween(from, to);
@@ -52,14 +92,18 @@ export function outlineOf(
   barriers: readonly Barrier[],
   floorArea: number,
 ): Outline {
-  const corners: Spot[] = [];
-  const openEdges: number[] = [];
-  faces.forEach((face, i) => {
-    corners.push(...cornersBetween(faces[(i || faces.length) - 1], face));
-    if (face.isOpen) {
-      openEdges.push(corners.length - 1);
-    }
-  });
+  const corners = untangled(
+    faces.flatMap((face, i) =>
+      cornersBetween(faces[(i || faces.length) - 1], face).map(
+        ({ x, y }, nth, all) => ({
+          x,
+          y,
+          isOpen: face.isOpen && nth === all.length - 1,
+        }),
+      ),
+    ),
+  );
+  const openEdges = corners.flatMap(({ isOpen }, i) => (isOpen ? [i] : []));
   const edges = corners.map(
     (from, i) => [from, corners[(i + 1) % corners.length]] as const,
   );
