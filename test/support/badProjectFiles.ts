@@ -74,6 +74,7 @@ export const BAD_FILES: [fault: string, bytes: Uint8Array, refusal: RegExp][] =
       IMPOSSIBLE,
     ],
     ['a scale of 0', withValue(JOB, 'sheets.0.scaleUnitsPerPx', 0), IMPOSSIBLE],
+    ['no projects', withValue(MANIFEST_ENTRY, 'projects', []), /holds no/],
     ['150% waste', withValue(JOB, 'lineItems.0.wastePct', 150), IMPOSSIBLE],
     [
       'a negative price',

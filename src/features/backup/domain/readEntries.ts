@@ -36,7 +36,11 @@ export function readManifest(text: string): Manifest {
       'This file was saved by a newer version of Tallyrod. Update the app to open it.',
     );
   }
-  return checked(manifestRules, value);
+  const manifest = checked(manifestRules, value);
+  if (manifest.projects.length === 0 && !manifest.library) {
+    throw new DamagedFileError('It holds no Tallyrod project.');
+  }
+  return manifest;
 }
 
 function fitsTogether(
