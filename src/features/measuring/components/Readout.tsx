@@ -5,6 +5,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { Button, IconButton, Text } from '../../../shared/ui/kit';
 import { useFace, useOpenSheet } from '../hooks/useOpenSheet';
 
+const NARROW = 360;
+
 function RunningValue() {
   const { value, hint, problem } = useFace(
     useShallow(face => ({
@@ -13,13 +15,14 @@ function RunningValue() {
       problem: face.problem,
     })),
   );
-  const isFigure = /^\d/.test(value);
+  const figureSize = useWindowDimensions().width < NARROW || value.length > 11 ? 'heading' : 'title';
+ const isFigure = /^\d/.test(value);
   return (
-    <View className="min-w-28 flex-1">
+    <View className="min-w-24 flex-1">
       <Text
         testID="running-value"
         aria-live="polite"
-        variant={isFigure ? 'title' : 'row'}
+        variant={isFigure ? figureSize : 'row'}
         figures={isFigure}
         numberOfLines={isFigure ? 1 : 2}
         adjustsFontSizeToFit
@@ -40,7 +43,7 @@ function RunningValue() {
 
 function Buttons() {
   const { faces } = useOpenSheet();
-  const hasRoomForIcon = useWindowDimensions().width >= 360;
+  const hasRoomForIcon = useWindowDimensions().width >= NARROW;
   const { canCancel, canFinish, label, icon, isDestructive } = useFace(
     useShallow(({ cancel, done, action }) => ({
       canCancel: !!cancel,

@@ -85,7 +85,8 @@ export class WindowKeysAndWheel implements KeysAndWheel {
     }
     const key = nameOf(event);
     this.held.add(key);
-    if (this.isTabbing && (key === 'Enter' || key === 'Space')) {
+    const isForControl = this.isTabbing && (key === 'Enter' || key === 'Space');
+ if (isForControl || ['Control', 'Meta', 'Shift'].includes(key)) {
       return;
     }
     const press = {
