@@ -64,6 +64,8 @@ export function useKitForm(
       setAskingRate(true);
       return;
     }
+    // An answer can change what a pack covers, so linked prices are converted after it.
+    const priced = await linked.toAdd(answered(kit, questions.answers));
     if (
       isInJob(desk.job, kit) &&
       !(await askFirst({
@@ -75,8 +77,6 @@ export function useKitForm(
     ) {
       return;
     }
-    // An answer can change what a pack covers, so linked prices are converted after it.
-    const priced = await linked.toAdd(answered(kit, questions.answers));
     const items = withoutUnticked(priced.items, ticks.unticked);
     const addition = addKit(desk.job, { ...kit, items }, sources);
     if (

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { outsideFile } from '../../../../test/standins/MemoryFiles';
 import { standInPorts } from '../../../../test/standins/standInPorts';
 import { aProject, squareJob } from '../../../../test/support/builders';
@@ -72,10 +72,16 @@ test('a price is added, never twice, and deleted with Undo', async () => {
   await press('Price book menu');
   await press('Delete the prices shown');
   await press('Delete');
-  expect(await ports.records.list('prices')).toMatchObject([{ name: 'Board' }]);
+  await waitFor(async () =>
+    expect(await ports.records.list('prices')).toMatchObject([
+      { name: 'Board' },
+    ]),
+  );
   await press('Undo');
   await screen.findByText('2 prices');
-  expect(await ports.records.list('prices')).toHaveLength(2);
+  await waitFor(async () =>
+    expect(await ports.records.list('prices')).toHaveLength(2),
+  );
 });
 
 test('linking asks what a carton covers, for a rate, and for the labour in a lump cost', async () => {

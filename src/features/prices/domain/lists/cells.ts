@@ -59,7 +59,8 @@ const WRITTEN_PRICE =
 /** "$1,250.00 / MSF", taken apart. */
 function partsOf(text: string) {
   const [, minus, figure, per = ''] =
-    WRITTEN_PRICE.exec(text.replace(CURRENCY, '').trim()) ?? [];
+    WRITTEN_PRICE.exec(text.normalize('NFKC').replace(CURRENCY, '').trim()) ??
+    [];
   // What follows the stroke of a date or a fraction is no unit.
   return figure && !/^\/ ?(?!1,?000?(?:$|[ a-z]))\d/i.test(per)
     ? { sign: minus ? -1 : 1, figure: figure.replace(/’/g, "'"), per }
@@ -71,8 +72,8 @@ export function readAmount(
   cell: Cell,
   mark: DecimalMark,
 ): { amount: number; per: string } | null {
-  if (typeof cell === 'number') {
-    return { amount: cell, per: '' };
+  if (typeof cell === 'number' || /^\d(\.\d+)?e[+-]\d\d?$/i.test(cell)) {
+    return { amount: Number(cell), per: '' };
   }
   const parts = partsOf(cell);
   const size = parts && readUnsigned(parts.figure, mark);

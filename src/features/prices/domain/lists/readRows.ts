@@ -164,7 +164,10 @@ export class RowReader {
   private isSection(row: Row): boolean {
     const { code, unit, section } = this.table.columns;
     return section === undefined
-      ? (code ?? unit) !== undefined && !row.cells.some(isAmount)
+      ? (code ?? unit) !== undefined &&
+          !row.cells.some(isAmount) &&
+          !this.cell(row, 'price') &&
+          !this.cell(row, 'unit')
       : this.cell(row, 'section') !== '';
   }
 

@@ -35,9 +35,8 @@ const SPELLINGS: Record<string, string> = {
 
 const squeezed = (label: string) =>
   label
+    .normalize('NFKC')
     .toLowerCase()
-    .replace('²', '2')
-    .replace('³', '3')
     .replace(/[\s.^-]/g, '');
 
 const BY_SPELLING = new Map(
