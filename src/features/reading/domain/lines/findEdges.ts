@@ -47,9 +47,15 @@ function* markBorders(ink: Ink): Work<Borders[]> {
     }
   };
   const markRow = (row: number) => {
-    for (let i = row * width + 2, end = i + width - 4; i < end; i++) {
+    let i = row * width + 2;
+    let before = pixels[i - 1];
+    let here = pixels[i];
+    for (const end = i + width - 4; i < end; i++) {
+      const after = pixels[i + 1];
       const down = pixels[i + width] - pixels[i - width];
-      const right = pixels[i + 1] - pixels[i - 1];
+      const right = after - before;
+      before = here;
+      here = after;
       if ((down | right) !== 0) {
         const downward = down < 0 ? -down : down;
         const rightward = right < 0 ? -right : right;

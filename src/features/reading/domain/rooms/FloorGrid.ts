@@ -2,7 +2,6 @@ import type { Spot } from '../lines/Line';
 import type { Work } from '../Work';
 import type { Barrier } from './Barrier';
 import { Grid } from './Grid';
-import { SIZES } from './sizes';
 
 /** What a cell is. A margin is floor too near a barrier to pass along. */
 const CLEAR = 0;
@@ -27,11 +26,14 @@ export class FloorGrid extends Grid {
 
   private firstFloor = Infinity;
 
-  /** Where barriers overlap, the later one is what the floor meets. */
-  *lay(barriers: readonly Barrier[]): Work<void> {
+  private passage = 0;
+
+  /** Floor will pass no slot narrower than `passage`. Where barriers overlap, it meets the later one. */
+  *lay(barriers: readonly Barrier[], passage: number): Work<void> {
+    this.passage = passage;
     this.barriers = barriers;
     for (const barrier of barriers) {
-      this.eachRun(barrier, SIZES.narrowestPassage / 2, (from, to) =>
+      this.eachRun(barrier, this.passage / 2, (from, to) =>
         this.cells.fill(MARGIN, from, to),
       );
       yield;
@@ -100,7 +102,7 @@ export class FloorGrid extends Grid {
       }
     }
     if (spills.size === 0) {
-      const rings = Math.ceil((0.6 * SIZES.narrowestPassage) / this.cell);
+      const rings = Math.ceil((0.6 * this.passage) / this.cell);
       for (let ring = 0; ring < rings; ring++) {
         shore = this.spread(shore);
         count += shore.length;
@@ -142,14 +144,20 @@ export class FloorGrid extends Grid {
   private spread(shore: readonly number[]): number[] {
     const { cells, columns } = this;
     const gained: number[] = [];
+    const gain = (i: number) => {
+      if (cells[i] === MARGIN) {
+        cells[i] = FLOOR;
+        gained.push(i);
+        this.firstFloor = Math.min(this.firstFloor, i);
+      }
+      return cells[i] === FLOOR;
+    };
     for (const at of shore) {
-      for (let row = at - columns; row <= at + columns; row += columns) {
-        for (let i = row - 1; i <= row + 1; i++) {
-          if (cells[i] === MARGIN) {
-            cells[i] = FLOOR;
-            gained.push(i);
-            this.firstFloor = Math.min(this.firstFloor, i);
-          }
+      // Corners are reached by way of a side, so that the floor stays in one piece.
+      for (let i = at - 1; i <= at + 1; i++) {
+        if (gain(i)) {
+          gain(i - columns);
+          gain(i + columns);
         }
       }
     }
@@ -161,7 +169,7 @@ export class FloorGrid extends Grid {
     const reached = new Set([
       Math.floor(y / cell) * columns + Math.floor(x / cell),
     ]);
-    const most = ((1.5 * SIZES.narrowestPassage) / cell) ** 2;
+    const most = ((1.5 * this.passage) / cell) ** 2;
     for (const at of reached) {
       if (cells[at] === CLEAR) {
         return at;

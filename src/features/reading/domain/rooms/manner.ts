@@ -73,7 +73,12 @@ export function mannerOf(
 
 /** Points for how a band is drawn. `run` is the length of it with the piers and windows in its line. */
 export function looksOf(band: Band, run: number, manner: Manner): number {
-  const { body, pen, heavierPen, thickness } = band;
+  const { pen, heavierPen, thickness } = band;
+  // Two faint lines of a tiled floor have the other tiles' lines between them.
+  const body =
+    band.body === 'hatched' && pen < 0.6 * manner.usualPen
+      ? 'hollow'
+      : band.body;
   const isCounterDeep = thickness > 2 * SIZES.thickestPartition;
   if (body === 'solid') {
     const isPale = band.fill < 0.5 * manner.wallFill;

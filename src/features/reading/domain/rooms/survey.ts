@@ -83,7 +83,9 @@ export function* surveyWalls({
     ...extent,
     usual: yield* withoutClutter(extent, atLeast(LIKELY, barriers)),
     lenient: yield* withoutClutter(extent, barriers),
-    crowded: atLeast(PROBABLE, walls).filter(({ length }) => length > 1),
+    crowded: atLeast(PROBABLE, walls).filter(
+      ({ length, points }) => length > 1 || points >= NEARLY_CERTAIN,
+    ),
     everything: [
       ...edges
         .filter(

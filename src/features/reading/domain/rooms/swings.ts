@@ -99,8 +99,15 @@ export function* findSwings(
       // A shut door is in line with, or square to, the wall at its hinge.
       const open = Math.atan2(leaf.dy, leaf.dx);
       const turn = way * (Math.atan2(wall.dy, wall.dx) - open) + 4 * Math.PI;
-      const sweep = ((turn - 25 * DEGREE) % (90 * DEGREE)) + 25 * DEGREE;
+      let sweep = ((turn - 25 * DEGREE) % (90 * DEGREE)) + 25 * DEGREE;
       const fit = arcFit(ink, leaf, way * sweep, 0.6);
+      // Some doors are drawn folded right back.
+      if (
+        fit > 0.5 &&
+        arcFit(ink, leaf, way * (sweep + 90 * DEGREE), 0.72) > 0.5
+      ) {
+        sweep += 90 * DEGREE;
+      }
       if (fit > 0.5) {
         const angle = open + way * sweep;
         const shut = { ...leaf, dx: Math.cos(angle), dy: Math.sin(angle) };
@@ -124,7 +131,7 @@ export function* findSwings(
 
   // A door shuts against a wall or its twin, and best of all in line with a wall.
   const seatOf = (shut: Line) => {
-    const around = near(shut, -HINGE_TO_WALL, HINGE_TO_WALL, 2 * HINGE_TO_WALL);
+    const around = near(shut, -HINGE_TO_WALL, HINGE_TO_WALL, 3 * HINGE_TO_WALL);
     const at = (far: number, margin: number) =>
       around.filter(wall => holds(wall, spotOn(shut, far), margin));
     const hasTwin = found.some(
@@ -133,7 +140,8 @@ export function* findSwings(
         apart(endOf(shut), endOf(twin.shut)) < HINGE_TO_WALL,
     );
     if (!hasTwin && at(shut.length + 0.15, HINGE_TO_WALL).length === 0) {
-      return 0;
+      // The jamb itself may be too short to have been found.
+      return Math.min(1, at(shut.length + 0.6, HINGE_TO_WALL).length);
     }
     const isInLine = (far: number) =>
       Number(

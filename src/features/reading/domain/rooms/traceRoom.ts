@@ -31,6 +31,8 @@ export interface Trace extends Reading {
 
 /** Readings that differ by less than this share of the area agree. */
 const AGREEMENT = 0.04;
+/** With less of its floor than this on the tap's side of a door-wide neck, an outline may be two rooms. */
+const MAIN_PART = 0.75;
 const MOST_CORNERS = 20;
 const LEAST_WALLED = 0.4;
 /** In metres. */
@@ -40,6 +42,7 @@ const LONGEST_STUB = 2.5;
 function* read(
   { survey, tap, lines }: Asked,
   found: readonly Barrier[],
+  passage: number = SIZES.narrowestPassage,
 ): Work<Reading> {
   const isDrawnOver = (barrier: Barrier) =>
     barrier.kind !== 'wall' &&
@@ -49,7 +52,7 @@ function* read(
     ...found.filter(barrier => !isDrawnOver(barrier)),
   ];
   const grid = new FloorGrid(survey, Math.max(0.03, 2 * survey.pixel));
-  yield* grid.lay(barriers);
+  yield* grid.lay(barriers, passage);
   const floor = yield* grid.pour(tap);
   if (!floor || floor.spills.length > 0) {
     return { outline: null, spills: floor?.spills ?? [] };
@@ -110,39 +113,46 @@ export function* traceRoom(asked: Asked): Work<Trace> {
   const { survey } = asked;
   const { outline, spills } = yield* read(asked, survey.usual);
   const lenient = (yield* read(asked, survey.lenient)).outline;
-  if (!outline) {
-    const guess =
-      spills.length > 0 ? (lenient ?? (yield* withinLines(asked))) : null;
-    return { outline: guess, spills, isSure: false, others: [] };
+  if (!outline && spills.length === 0) {
+    return { outline, spills, isSure: false, others: [] };
   }
-  const isLeaky = leaks(survey, outline);
-  if (
-    isLeaky &&
-    lenient &&
-    !leaks(survey, lenient) &&
-    lenient.walled > LEAST_WALLED
-  ) {
-    return { outline: lenient, spills, isSure: false, others: [outline] };
-  }
-  const others = [
-    lenient,
-    (yield* read(asked, [...survey.crowded, ...survey.usual])).outline,
-  ];
-  const agrees = (other: Outline | null) =>
-    other !== null && Math.abs(other.area / outline.area - 1) < AGREEMENT;
-  const isSure = !isLeaky && looksSound(outline) && others.every(agrees);
-  if (!isSure) {
-    others.push(
-      (yield* read(
-        asked,
-        survey.usual.filter(({ points }) => points > LIKELY),
-      )).outline,
-    );
-  }
-  return {
-    outline,
+  // Whatever doorway was missed, this reading does not get through it.
+  const crowded = [...survey.crowded, ...survey.usual];
+  const shut = (yield* read(asked, crowded, SIZES.widestDoor)).outline;
+  const isWhole = (other: Outline | null) =>
+    other !== null && !leaks(survey, other) && other.walled > LEAST_WALLED;
+  const second = [lenient, shut].find(isWhole);
+  const doubted = (
+    best: Outline | null,
+    ...others: (Outline | null)[]
+  ): Trace => ({
+    outline: best,
     spills,
-    isSure,
-    others: others.flatMap(other => other ?? []),
-  };
+    isSure: false,
+    others: [outline, lenient, shut, ...others].flatMap(other => other ?? []),
+  });
+  if (!outline) {
+    return doubted(second ?? lenient ?? shut ?? (yield* withinLines(asked)));
+  }
+  const shareIn = (other: Outline | null) => (other?.area ?? 0) / outline.area;
+  const isLeaky = leaks(survey, outline);
+  if (isLeaky && second && shareIn(second) < MAIN_PART) {
+    return doubted(second);
+  }
+  const furnished = (yield* read(asked, crowded)).outline;
+  const isSure =
+    !isLeaky &&
+    looksSound(outline) &&
+    (!shut || shareIn(shut) > MAIN_PART) &&
+    [lenient, furnished].every(
+      other => Math.abs(shareIn(other) - 1) < AGREEMENT,
+    );
+  if (isSure) {
+    return { outline, spills, isSure, others: shut ? [shut] : [] };
+  }
+  const strict = yield* read(
+    asked,
+    survey.usual.filter(({ points }) => points > LIKELY),
+  );
+  return doubted(outline, furnished, strict.outline);
 }

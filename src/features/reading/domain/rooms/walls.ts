@@ -60,7 +60,7 @@ const isScrap = ({ body, length, thickness }: Band) =>
     ? thickness < 0.08
       ? LONG
       : LONG / 2
-    : Math.max(LONG / 2, 3.5 * thickness));
+    : Math.max((body === 'hatched' ? 0.75 : 0.5) * LONG, 3.5 * thickness));
 
 function* byLooks(bands: readonly Band[], manner: Manner): Work<Rival[]> {
   const hopeful = bands.filter(
@@ -170,9 +170,7 @@ function vouchFor(wall: Rival, near: Near): Rival[] {
         );
       }
       return (
-        (inLine &&
-          band.thickness >
-            0.7 * Math.min(wall.thickness, SIZES.thickestPartition)) ||
+        (inLine && band.thickness > Math.min(0.7 * wall.thickness, 0.09)) ||
         (touches && (band.body !== 'hollow' || isPartition(band)))
       );
     },

@@ -21,7 +21,8 @@ export const FIRST_REACH = 6;
 /** Metres from the tap, and the most pixels to read. Most rooms fit in the first. */
 const STEPS = [
   { reach: FIRST_REACH, pixels: 1_000_000 },
-  { reach: 14, pixels: 2_500_000 },
+  { reach: 9, pixels: 1_700_000 },
+  { reach: 18, pixels: 3_000_000 },
   { reach: 45, pixels: 5_000_000 },
 ];
 
