@@ -1,4 +1,5 @@
 import { stopIfCancelled } from '../../../../shared/domain/errors';
+import { ANALYSES } from '../../application/analyses';
 import type {
   AnalysisName,
   InputOf,
@@ -17,7 +18,6 @@ export async function runInSlices<Name extends AnalysisName>(
   { signal, onProgress }: WorkOptions,
   pause: () => Promise<void>,
 ): Promise<ResultOf<Name>> {
-  const { ANALYSES } = await import('../../application/analyses');
   const analyse = ANALYSES[name] as (given: InputOf<Name>) => Work<unknown>;
   const work = analyse(input);
   for (;;) {
