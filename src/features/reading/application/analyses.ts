@@ -7,7 +7,7 @@ import { readScaleText } from '../domain/scale/readScaleText';
 import { findSymbols } from '../domain/symbols/findSymbols';
 import { judgeSightings } from '../domain/symbols/judge';
 import { learnSymbol } from '../domain/symbols/learnSymbol';
-import { byItsMiddle, refineSymbol } from '../domain/symbols/refineSymbol';
+import { refineSymbol } from '../domain/symbols/refineSymbol';
 
 /** Everything that can run in the background. Each takes one plain value and gives one, as both cross to a worker. */
 export const ANALYSES = {
@@ -18,7 +18,6 @@ export const ANALYSES = {
   measureDimension,
   offerScales,
   learnSymbol,
-  byItsMiddle,
   findSymbols,
   refineSymbol,
   judgeSightings,

@@ -25,9 +25,8 @@ async function findAndRefine(
 ): Promise<Finding> {
   const { work } = open;
   const { signal } = options;
-  const middle = await work.run('byItsMiddle', first, { signal });
-  const swept = await sweep(open, middle ? [first, middle] : [first], options);
-  let found = bestAtEachPlace(swept.flat(), first.box);
+  const [swept] = await sweep(open, [first], options);
+  let found = bestAtEachPlace(swept, first.box);
   const sightings = found.map(({ centre, seen }) => ({ centre, seen }));
   const refined = await work.run(
     'refineSymbol',

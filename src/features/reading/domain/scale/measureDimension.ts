@@ -145,8 +145,8 @@ export function* measureDimension(given: {
 
   const under = range(left, right);
   const flanks = [
-    ...range(left - 2 * size, left - 1.2 * size),
-    ...range(right + 1.2 * size, right + 2 * size),
+    ...range(left - 2.8 * size, left - 1.8 * size),
+    ...range(right + 1.8 * size, right + 2.8 * size),
   ];
   const far = FURTHEST_LINE * size;
   const spans: Span[] = [];

@@ -42,7 +42,9 @@ export interface Pattern {
   readonly outline: Outline;
   /** Edges of the body, spread so that any first few cover the whole of it. */
   readonly probes: readonly Edge[];
-  /** Every way of turning and mirroring it that looks different, right angles first. */
+  /** The same from the middle of the user's box alone, for where other linework is tangled with the sample or a match. */
+readonly innerProbes: readonly Edge[];
+/** Every way of turning and mirroring it that looks different, right angles first. */
   readonly poses: readonly Pose[];
   readonly sample: Sample & { readonly x: number; readonly y: number };
   readonly faintest: number;
@@ -50,9 +52,8 @@ export interface Pattern {
 
 const FEWEST_EDGES = 20;
 const MOST_PROBES = 96;
-const ANGLES = [0, 45, 30, 60, 15, 75].flatMap(start =>
-  [0, 90, 180, 270].map(right => ((start + right) * Math.PI) / 180),
-);
+/** In degrees past a right angle. A symmetrical symbol has half the poses to try, so it gets finer steps. */
+const SLANTS = { coarse: [45, 30, 60, 15, 75], fine: [45, 30, 60, 10, 20, 37.5, 52.5, 70, 80] };
 
 /** Each next edge is the one furthest from those before it, in place or in the way it faces. */
 export function* spreadOut(edges: readonly Edge[], size: number): Work<Edge[]> {
@@ -85,18 +86,22 @@ function* differentPoses(
   isInSample: (edge: Edge) => boolean,
 ): Work<Pose[]> {
   const poses: Pose[] = [];
-  for (const angle of ANGLES) {
-    for (const mirrored of [false, true]) {
-      const pose = { x: 0, y: 0, angle, mirrored };
+  function* add(slant: number): Work<void> {
+    for (let i = 0; i < 8; i++) {
+      const angle = ((slant + 90 * (i >> 1)) * Math.PI) / 180;
+      const pose = { x: 0, y: 0, angle, mirrored: i % 2 === 1 };
       const turned = posed(probes, pose);
-      let isNew = true;
-      for (let i = 0; isNew && i < poses.length; i++) {
-        const back = posed(turned, reversed(poses[i]));
-        isNew = back.filter(e => isInSample(e)).length < 0.97 * probes.length;
-        yield;
+      const isSameAs = (other: Pose, count: number) =>
+        posed(turned.slice(0, count), reversed(other)).filter(e => !isInSample(e)).length <= 0.03 * probes.length;
+      if (!poses.some(other => isSameAs(other, 12) && isSameAs(other, probes.length))) {
+        poses.push(pose);
       }
-      poses.push(...(isNew ? [pose] : []));
+      yield;
     }
+  }
+  yield* add(0);
+  for (const slant of poses.length > 4 ? SLANTS.coarse : SLANTS.fine) {
+    yield* add(slant);
   }
   return poses;
 }
@@ -109,7 +114,7 @@ export function* patternOf(
   if (edges.length < FEWEST_EDGES || isOneLine(edges)) {
     return null;
   }
-  const { map, covers, zoom } = sample;
+  const { map, covers, zoom, boxed } = sample;
   const place = boxOf(edges);
   const [x, y] = centreOf(place);
   const size = sizeOf(place);
@@ -130,8 +135,11 @@ export function* patternOf(
     steady.length > body.length / 2 ? steady : body,
     size,
   );
-  return {
-    box: {
+  const [midX, midY] = centreOf(boxed);
+const away = (edge: Edge) => Math.hypot((x + edge.x - midX) / boxed.width, (y + edge.y - midY) / boxed.height);
+const limit = body.map(away).sort((a, b) => a - b)[Math.floor(0.6 * body.length)];
+const innerProbes = yield* spreadOut(body.filter(edge => away(edge) <= limit), size);
+return { innerProbes, box: {
       x: covers.x + (place.x + 0.5) / zoom,
       y: covers.y + (place.y + 0.5) / zoom,
       width: place.width / zoom,

@@ -34,6 +34,9 @@ const SMALLEST_MARK = 8;
 /** In a thicket of lines anything could be hidden, so only this share of a symbol is allowed to be. */
 const MOST_COVERED = 0.22;
 
+/** Added ink counts for little past this, so that a boldly marked lookalike is still shown as doubtful. */
+const PLAINLY_MARKED = 0.23;
+
 /** What each kind of difference weighs, beside a stroke that is plainly missing. */
 const WEIGHT = {
   /** A stroke hidden under a wall or another line. */
@@ -194,9 +197,11 @@ export function* compare(
       .map(e => ({ ...e, strength: edgeNear(map, e.x, e.y, e.facing) }))
       .filter(e => e.strength > 0 && isPassing(map, e, size, outside)).length /
     few.length;
-  const ofGrid = Math.max(0, borrowed - 0.4);
+  const total = body.length + tag.length;
+const extra = added / total;
+const ofGrid = Math.max(0, borrowed - 0.4);
   return {
-    unlikeness: (lacking + added) / (body.length + tag.length) + ofGrid,
+    unlikeness: lacking / total + Math.min(extra, PLAINLY_MARKED + (extra - PLAINLY_MARKED) / 8) + ofGrid,
     ofRim: rimLacks + ofGrid,
     seen: Uint8Array.from(body, (edge, i) => Number(isThere(edge, i))),
   };

@@ -3,7 +3,7 @@ import type { Patch } from '../Patch';
 import type { Work } from '../Work';
 import { compare, type Likeness } from './compare';
 import { mapEdges, type EdgeMap } from './EdgeMap';
-import type { Pattern } from './Pattern';
+import { squareOn, type Pattern } from './Pattern';
 import { posed, type Pose } from './Pose';
 import { settle, shareFound } from './settle';
 import { packPlanes, shortlist, type Lead } from './shortlist';
@@ -18,10 +18,10 @@ export interface Sighting extends Likeness {
 
 const POSES_TRIED = 4;
 const LEAST_FOUND = 0.7;
-const GOOD_FIT = 0.9;
+const GOOD_FIT = 0.1;
 const MOST_DIFFERENT = 0.7;
 /** In one patch. A very plain symbol is half seen all over a page of text. */
-const MOST_POOR_FITS = 150;
+const MOST_POOR_FITS = 120;
 
 /** Gathers leads that point to one place, the best of each place first. */
 function* byPlace(leads: readonly Lead[], apart: number): Work<Lead[][]> {
@@ -76,16 +76,18 @@ function cutOut(
   };
 }
 
+/** `fitted` gathers the good fits, whose places need no second look. */
 function* examine(
   patch: Patch,
   map: EdgeMap,
   pattern: Pattern,
-  leads: readonly Lead[],
-): Work<Sighting[]> {
+  leads: readonly Lead[], fitted: Pose[]): Work<Sighting[]> {
   const sightings: Sighting[] = [];
   let poorFits = 0;
   for (const place of yield* byPlace(leads, Math.max(2, pattern.size / 10))) {
-    const [{ pose, share }] = place
+    const [{ x, y }] = place;
+if (fitted.some(fit => Math.hypot(fit.x - x, fit.y - y) < pattern.size / 3)) { continue; }
+const [{ pose, share }] = place
       .map(lead => settle(map, pattern.probes.slice(0, 48), lead))
       .map(fit => ({
         pose: fit,
@@ -93,12 +95,11 @@ function* examine(
       }))
       .sort((a, b) => b.share - a.share);
     yield;
-    if (share < GOOD_FIT && ++poorFits > MOST_POOR_FITS) {
-      break;
-    }
+    
     const likeness =
       share < LEAST_FOUND ? null : yield* compare(map, pattern, pose);
-    if (likeness && likeness.unlikeness < MOST_DIFFERENT) {
+    if (likeness && likeness.unlikeness < GOOD_FIT) { fitted.push(pose); } else if (++poorFits > MOST_POOR_FITS + 2 * fitted.length) { break; }
+if (likeness && likeness.unlikeness < MOST_DIFFERENT) {
       sightings.push({
         ...likeness,
         centre: [
@@ -123,8 +124,12 @@ export function* findSymbols(given: {
     const map = yield* mapEdges(patch.image, faintest, sample.inkIsLight);
     const planes = yield* packPlanes(map);
     for (const [i, pattern] of given.patterns.entries()) {
-      const leads = yield* shortlist(planes, map, pattern);
-      sightings[i].push(...(yield* examine(patch, map, pattern, leads)));
+      const byItsMiddle = squareOn({ ...pattern, probes: pattern.innerProbes });
+const fitted: Pose[] = [];
+for (const tried of [pattern, byItsMiddle]) {
+const leads = yield* shortlist(planes, map, tried);
+sightings[i].push(...(yield* examine(patch, map, tried, leads, fitted)));
+}
     }
   }
   return sightings;

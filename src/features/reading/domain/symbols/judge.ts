@@ -24,7 +24,7 @@ const SURE_WITHIN = 0.14;
 const MOST_BLUR = 0.09;
 const DOUBTFUL_WITHIN = 0.38;
 /** Past this many, or as many as are sure, doubtful ones are chance and not worth the user's time. */
-const MOST_DOUBTFUL = 40;
+const MOST_DOUBTFUL = 30;
 
 /** Door and room tags each have a number of their own, which is no difference of kind. */
 function areNumbered(tags: readonly string[], own: string): boolean {
@@ -76,19 +76,18 @@ export function* judgeSightings(given: {
     one => distance(one.centre, home) > size / 2 && !one.isLetter,
   );
   const within = (most: number) => others.filter(one => one.unlikeness < most);
-  const good = within(
-    SURE_WITHIN + (within(MOST_BLUR).length > 0 ? 0 : MOST_BLUR),
-  );
-  const blur = Math.min(
-    MOST_BLUR,
-    good[Math.floor(good.length / 2)]?.unlikeness ?? 0,
-  );
+  // A plain symbol is half seen all over a busy sheet, and chance alone then comes near the mark.
+const isCrowded = within(0.33).length - within(SURE_WITHIN).length > Math.max(15, within(SURE_WITHIN).length);
+const leeway = isCrowded ? 0.7 * SURE_WITHIN : SURE_WITHIN;
+const isCrisp = isCrowded || within(MOST_BLUR / 3).length > 1;
+const good = within(isCrisp ? leeway : leeway + MOST_BLUR);
+const blur = Math.min(MOST_BLUR, good[Math.floor(good.length / 2)]?.unlikeness ?? 0);
 
   const matches: Match[] = [];
   let room = Math.max(MOST_DOUBTFUL, good.length);
   for (const { centre, unlikeness, tag, isLetter } of ranked) {
     if (
-      unlikeness < blur + SURE_WITHIN &&
+      unlikeness < blur + leeway &&
       !isLetter &&
       !areOtherKinds(tag, ownTag)
     ) {

@@ -6,7 +6,7 @@ import { COS, edgeNear, SIN, type Edge } from './EdgeMap';
 import type { Sighting } from './findSymbols';
 
 import { beyond, outlineOf, outsideBox } from './Outline';
-import { patternOf, spreadOut, squareOn, type Pattern } from './Pattern';
+import { patternOf, type Pattern } from './Pattern';
 import { posed } from './Pose';
 
 /** Whether an edge goes on past the side of the user's box, as the symbol's own would not. */
@@ -27,25 +27,7 @@ function runsOut({ sample }: Pattern, edge: Edge): boolean {
   );
 }
 
-/**
- * Where other linework is tangled with the sample, its matches lack too much of it to be noticed.
- * This is the same pattern, led by the middle of the box alone.
- */
-export function* byItsMiddle(pattern: Pattern): Work<Pattern | null> {
-  const { body, sample, size } = pattern;
-  const [x, y] = centreOf(sample.boxed);
-  const away = (edge: Edge) =>
-    Math.hypot(
-      (sample.x + edge.x - x) / sample.boxed.width,
-      (sample.y + edge.y - y) / sample.boxed.height,
-    );
-  const inner = [...body]
-    .sort((a, b) => away(a) - away(b))
-    .slice(0, 0.6 * body.length);
-  return body.some(edge => runsOut(pattern, edge))
-    ? squareOn({ ...pattern, probes: yield* spreadOut(inner, size) })
-    : null;
-}
+
 
 const LEAST_SEEN = 0.55;
 const WORTH_CUTTING = 0.04;
