@@ -13,12 +13,20 @@ export const asRead = ({ box, upright }: Lettering): Box =>
     ? { x: -box.y - box.height, y: box.x, width: box.height, height: box.width }
     : box;
 
+const FURTHEST_REACH = 3.5;
+
 /** How far an entry stands after or under a caption, in letter heights; Infinity when it cannot be its value. */
 function reach(caption: Lettering, entry: Lettering): number {
+  const size = (caption.size + entry.size) / 2;
+  const away = caption.upright
+    ? entry.box.x - caption.box.x
+    : entry.box.y - caption.box.y;
+  if (Math.abs(away) > 2 * FURTHEST_REACH * size) {
+    return Infinity;
+  }
   const from = asRead(caption);
   const to = asRead({ ...entry, upright: caption.upright });
   const [across, down] = gapsBetween(from, to);
-  const size = (caption.size + entry.size) / 2;
   if (entry.size < 0.6 * caption.size || to.x + to.width < from.x) {
     return Infinity;
   }
@@ -29,8 +37,6 @@ function reach(caption: Lettering, entry: Lettering): number {
     ? 0.3 + (Math.max(0, down) + Math.max(0, across) / 2) / size
     : Infinity;
 }
-
-const FURTHEST_REACH = 3.5;
 
 /** "SHEET NO: A-101" is a caption and its value in one run. */
 function splitOwnCaption(lettering: Lettering): Entry | null {

@@ -6,6 +6,7 @@ import {
   type UnitSystem,
 } from '../../../../shared/domain/units/units';
 import { centreOf, type Lettering, type SheetSize } from '../Lettering';
+import type { Work } from '../Work';
 
 /** One thing that a printed number could mean. */
 export interface Reading {
@@ -79,15 +80,19 @@ const ZONES = 4;
  * The sheet's possible dimensions, in the order worth measuring: each zone of the sheet in turn
  * gives its longest, so that every view is heard from, and a number already taken waits.
  */
-export function findPrintedLengths(
+export function* findPrintedLengths(
   all: readonly Lettering[],
   { widthPx, heightPx }: SheetSize,
-): PrintedLength[] {
+): Work<PrintedLength[]> {
   const systems = systemsOf(all);
-  const lengths = all
-    .filter(({ text }) => /^\W{0,4}\d.{2,22}$/.test(text))
-    .map(run => readLength(run, systems))
-    .filter(({ readings }) => readings.length > 0);
+  const lengths: PrintedLength[] = [];
+  for (const run of all.filter(({ text }) => /^\W{0,4}\d.{2,22}$/.test(text))) {
+    yield;
+    const length = readLength(run, systems);
+    if (length.readings.length > 0) {
+      lengths.push(length);
+    }
+  }
   // Beside feet and inches, bare numbers are rooms and doors.
   const isImperial = lengths.filter(({ text }) => /'.*"/.test(text)).length > 3;
   const taken = new Map<string, number>();

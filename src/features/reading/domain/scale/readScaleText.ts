@@ -23,7 +23,7 @@ export function* readScaleText(given: {
   yield;
   const stated = [
     ...statedInFile(embedded),
-    ...findScaleNotes(lettering, sheet),
+    ...(yield* findScaleNotes(lettering, sheet)),
   ];
   yield;
   const letters =
@@ -31,6 +31,6 @@ export function* readScaleText(given: {
   return {
     stated,
     looksReduced: letters < SMALLEST_LETTERS,
-    lengths: findPrintedLengths(lettering, sheet),
+    lengths: yield* findPrintedLengths(lettering, sheet),
   };
 }

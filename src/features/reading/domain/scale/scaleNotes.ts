@@ -9,6 +9,7 @@ import {
   type SheetSize,
 } from '../Lettering';
 import { namesADrawing } from '../names/titleBlockWords';
+import type { Work } from '../Work';
 import { PAPER_METRES_PER_PX } from './paper';
 import { sheetUnitFor, type Ratio } from './ScaleOffer';
 
@@ -67,11 +68,12 @@ function sourceOf(
   run: Lettering,
   all: readonly Lettering[],
 ): 'captioned' | 'note' | 'ratio' | null {
-  const near = all
-    .map(other => ({ ...other, away: spaceBetween(other.box, run.box) }))
-    .filter(({ away, box }) => away < 8 * run.size && box !== run.box)
-    .sort((a, b) => a.away - b.away);
-  const beside = [run, ...near.filter(({ away }) => away < 2 * run.size)];
+  const within =
+    (letters: number) =>
+    ({ box }: Lettering) =>
+      spaceBetween(box, run.box) < letters * run.size;
+  const near = all.filter(within(8));
+  const beside = near.filter(within(2));
   const isCaption = ({ text }: Lettering) =>
     SCALE_WORD.test(text) && text.length < 16 && !/\d/.test(text);
   if (SCALE_WORD.test(run.text)) {
@@ -92,10 +94,10 @@ function sourceOf(
   return beside.some(isViewTitle) ? 'note' : 'ratio';
 }
 
-export function findScaleNotes(
+export function* findScaleNotes(
   all: readonly Lettering[],
   sheet: SheetSize,
-): StatedScale[] {
+): Work<StatedScale[]> {
   const ratiosIn = (run: Lettering): StatedScale[] =>
     [...run.text.matchAll(RATIO)].flatMap(match => {
       const [whole, sign, digits] = match;
@@ -115,13 +117,13 @@ export function findScaleNotes(
           }
         : [];
     });
-  return all
-    .filter(({ text }) => /[=:/]/.test(text))
-    .flatMap(run => {
-      const equations = equationsIn(run);
-      return equations.length > 0 ? equations : ratiosIn(run);
-    })
-    .filter(({ ratio }) => ratio > 1);
+  const notes: StatedScale[] = [];
+  for (const run of all.filter(({ text }) => /[=:/]/.test(text))) {
+    const equations = equationsIn(run);
+    notes.push(...(equations.length > 0 ? equations : ratiosIn(run)));
+    yield;
+  }
+  return notes.filter(({ ratio }) => ratio > 1);
 }
 
 /** Those of a page's viewports that name their unit, and measure more than the paper itself. */

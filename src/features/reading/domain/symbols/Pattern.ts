@@ -43,8 +43,8 @@ export interface Pattern {
   /** Edges of the body, spread so that any first few cover the whole of it. */
   readonly probes: readonly Edge[];
   /** The same from the middle of the user's box alone, for where other linework is tangled with the sample or a match. */
-readonly innerProbes: readonly Edge[];
-/** Every way of turning and mirroring it that looks different, right angles first. */
+  readonly innerProbes: readonly Edge[];
+  /** Every way of turning and mirroring it that looks different, right angles first. */
   readonly poses: readonly Pose[];
   readonly sample: Sample & { readonly x: number; readonly y: number };
   readonly faintest: number;
@@ -53,7 +53,10 @@ readonly innerProbes: readonly Edge[];
 const FEWEST_EDGES = 20;
 const MOST_PROBES = 96;
 /** In degrees past a right angle. A symmetrical symbol has half the poses to try, so it gets finer steps. */
-const SLANTS = { coarse: [45, 30, 60, 15, 75], fine: [45, 30, 60, 10, 20, 37.5, 52.5, 70, 80] };
+const SLANTS = {
+  coarse: [45, 30, 60, 15, 75],
+  fine: [45, 30, 60, 10, 20, 37.5, 52.5, 70, 80],
+};
 
 /** Each next edge is the one furthest from those before it, in place or in the way it faces. */
 export function* spreadOut(edges: readonly Edge[], size: number): Work<Edge[]> {
@@ -92,8 +95,15 @@ function* differentPoses(
       const pose = { x: 0, y: 0, angle, mirrored: i % 2 === 1 };
       const turned = posed(probes, pose);
       const isSameAs = (other: Pose, count: number) =>
-        posed(turned.slice(0, count), reversed(other)).filter(e => !isInSample(e)).length <= 0.03 * probes.length;
-      if (!poses.some(other => isSameAs(other, 12) && isSameAs(other, probes.length))) {
+        posed(turned.slice(0, count), reversed(other)).filter(
+          e => !isInSample(e),
+        ).length <=
+        0.03 * probes.length;
+      if (
+        !poses.some(
+          other => isSameAs(other, 12) && isSameAs(other, probes.length),
+        )
+      ) {
         poses.push(pose);
       }
       yield;
@@ -136,10 +146,21 @@ export function* patternOf(
     size,
   );
   const [midX, midY] = centreOf(boxed);
-const away = (edge: Edge) => Math.hypot((x + edge.x - midX) / boxed.width, (y + edge.y - midY) / boxed.height);
-const limit = body.map(away).sort((a, b) => a - b)[Math.floor(0.6 * body.length)];
-const innerProbes = yield* spreadOut(body.filter(edge => away(edge) <= limit), size);
-return { innerProbes, box: {
+  const away = (edge: Edge) =>
+    Math.hypot(
+      (x + edge.x - midX) / boxed.width,
+      (y + edge.y - midY) / boxed.height,
+    );
+  const limit = body.map(away).sort((a, b) => a - b)[
+    Math.floor(0.6 * body.length)
+  ];
+  const innerProbes = yield* spreadOut(
+    body.filter(edge => away(edge) <= limit),
+    size,
+  );
+  return {
+    innerProbes,
+    box: {
       x: covers.x + (place.x + 0.5) / zoom,
       y: covers.y + (place.y + 0.5) / zoom,
       width: place.width / zoom,

@@ -198,10 +198,13 @@ export function* compare(
       .filter(e => e.strength > 0 && isPassing(map, e, size, outside)).length /
     few.length;
   const total = body.length + tag.length;
-const extra = added / total;
-const ofGrid = Math.max(0, borrowed - 0.4);
+  const extra = added / total;
+  const ofGrid = Math.max(0, borrowed - 0.4);
   return {
-    unlikeness: lacking / total + Math.min(extra, PLAINLY_MARKED + (extra - PLAINLY_MARKED) / 8) + ofGrid,
+    unlikeness:
+      lacking / total +
+      Math.min(extra, PLAINLY_MARKED + (extra - PLAINLY_MARKED) / 8) +
+      ofGrid,
     ofRim: rimLacks + ofGrid,
     seen: Uint8Array.from(body, (edge, i) => Number(isThere(edge, i))),
   };

@@ -17,11 +17,13 @@ export interface Sighting extends Likeness {
 }
 
 const POSES_TRIED = 4;
+/** Shares of a pattern's probes. */
 const LEAST_FOUND = 0.7;
+const MOSTLY_FOUND = 0.85;
 const GOOD_FIT = 0.1;
 const MOST_DIFFERENT = 0.7;
 /** In one patch. A very plain symbol is half seen all over a page of text. */
-const MOST_POOR_FITS = 120;
+const MOST_POOR_FITS = 50;
 
 /** Gathers leads that point to one place, the best of each place first. */
 function* byPlace(leads: readonly Lead[], apart: number): Work<Lead[][]> {
@@ -81,13 +83,18 @@ function* examine(
   patch: Patch,
   map: EdgeMap,
   pattern: Pattern,
-  leads: readonly Lead[], fitted: Pose[]): Work<Sighting[]> {
+  leads: readonly Lead[], least: number, fitted: Pose[],
+): Work<Sighting[]> {
   const sightings: Sighting[] = [];
   let poorFits = 0;
   for (const place of yield* byPlace(leads, Math.max(2, pattern.size / 10))) {
     const [{ x, y }] = place;
-if (fitted.some(fit => Math.hypot(fit.x - x, fit.y - y) < pattern.size / 3)) { continue; }
-const [{ pose, share }] = place
+    if (
+      fitted.some(fit => Math.hypot(fit.x - x, fit.y - y) < pattern.size / 3)
+    ) {
+      continue;
+    }
+    const [{ pose, share }] = place
       .map(lead => settle(map, pattern.probes.slice(0, 48), lead))
       .map(fit => ({
         pose: fit,
@@ -95,11 +102,15 @@ const [{ pose, share }] = place
       }))
       .sort((a, b) => b.share - a.share);
     yield;
-    
+
     const likeness =
-      share < LEAST_FOUND ? null : yield* compare(map, pattern, pose);
-    if (likeness && likeness.unlikeness < GOOD_FIT) { fitted.push(pose); } else if (++poorFits > MOST_POOR_FITS + 2 * fitted.length) { break; }
-if (likeness && likeness.unlikeness < MOST_DIFFERENT) {
+      share < least ? null : yield* compare(map, pattern, pose);
+    if (likeness && likeness.unlikeness < GOOD_FIT) {
+      fitted.push(pose);
+    } else if (share < MOSTLY_FOUND && ++poorFits > MOST_POOR_FITS + 2 * fitted.length) {
+      break;
+    }
+    if (likeness && likeness.unlikeness < MOST_DIFFERENT) {
       sightings.push({
         ...likeness,
         centre: [
@@ -125,11 +136,13 @@ export function* findSymbols(given: {
     const planes = yield* packPlanes(map);
     for (const [i, pattern] of given.patterns.entries()) {
       const byItsMiddle = squareOn({ ...pattern, probes: pattern.innerProbes });
-const fitted: Pose[] = [];
-for (const tried of [pattern, byItsMiddle]) {
-const leads = yield* shortlist(planes, map, tried);
-sightings[i].push(...(yield* examine(patch, map, tried, leads, fitted)));
-}
+      const fitted: Pose[] = [];
+      for (const [tried, least] of [[pattern, LEAST_FOUND], [byItsMiddle, MOSTLY_FOUND]] as const) {
+        const leads = yield* shortlist(planes, map, tried);
+        sightings[i].push(
+          ...(yield* examine(patch, map, tried, leads, least, fitted)),
+        );
+      }
     }
   }
   return sightings;

@@ -77,14 +77,19 @@ export function* judgeSightings(given: {
   );
   const within = (most: number) => others.filter(one => one.unlikeness < most);
   // A plain symbol is half seen all over a busy sheet, and chance alone then comes near the mark.
-const isCrowded = within(0.33).length - within(SURE_WITHIN).length > Math.max(15, within(SURE_WITHIN).length);
-const leeway = isCrowded ? 0.7 * SURE_WITHIN : SURE_WITHIN;
-const isCrisp = isCrowded || within(MOST_BLUR / 3).length > 1;
-const good = within(isCrisp ? leeway : leeway + MOST_BLUR);
-const blur = Math.min(MOST_BLUR, good[Math.floor(good.length / 2)]?.unlikeness ?? 0);
+  const isCrowded =
+    within(0.33).length - within(SURE_WITHIN).length >
+    Math.max(15, within(SURE_WITHIN).length);
+  const leeway = isCrowded ? 0.7 * SURE_WITHIN : SURE_WITHIN;
+  const isCrisp = isCrowded || within(MOST_BLUR / 3).length > 1;
+  const good = within(isCrisp ? leeway : leeway + MOST_BLUR);
+  const blur = Math.min(
+    MOST_BLUR,
+    good[Math.floor(good.length / 2)]?.unlikeness ?? 0,
+  );
 
   const matches: Match[] = [];
-  let room = Math.max(MOST_DOUBTFUL, good.length);
+  let room = Math.max(MOST_DOUBTFUL, good.length) / (isCrowded ? 2 : 1);
   for (const { centre, unlikeness, tag, isLetter } of ranked) {
     if (
       unlikeness < blur + leeway &&

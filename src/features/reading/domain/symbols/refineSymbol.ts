@@ -27,8 +27,6 @@ function runsOut({ sample }: Pattern, edge: Edge): boolean {
   );
 }
 
-
-
 const LEAST_SEEN = 0.55;
 const WORTH_CUTTING = 0.04;
 

@@ -141,7 +141,8 @@ function sieve(
   return (words: Int32Array) => {
     for (let w = 0; w < words.length; w++) {
       const word = words[w];
-      // Misses are counted in binary for all 32 places at once, and a place is out at eight.
+      // Misses are counted in binary for all 32 places at once, and a place is out at eight,
+// or at four of the first eight.
       let ones = 0;
       let twos = 0;
       let fours = 0;
@@ -152,7 +153,7 @@ function sieve(
         const missed = ~((bits[i] >>> shift) | ((bits[i + 1] << 1) << ~shift));
         const toTwos = ones & missed;
         const toFours = twos & toTwos;
-        out |= fours & toFours;
+        out |= k < 8 ? toFours : fours & toFours;
         ones ^= missed;
         twos ^= toTwos;
         fours ^= toFours;

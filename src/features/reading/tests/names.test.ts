@@ -1,0 +1,105 @@
+import { savedWay } from '../../../../test/support/planFiles';
+import type { TextRun } from '../../../shared/domain/page';
+import { readSheetText } from '../domain/names/readSheetText';
+import { openPlan } from './draughtsman';
+
+const SHEET = { widthPx: 5000, heightPx: 3400 };
+
+/** Placed back from the bottom right corner, in sheet pixels. */
+function run(
+  text: string,
+  left: number,
+  up: number,
+  size = 14,
+  upright = false,
+): TextRun {
+  const length = 0.7 * size * text.length;
+  return {
+    text,
+    box: {
+      x: 1 - left / SHEET.widthPx,
+      y: 1 - up / SHEET.heightPx,
+      width: (upright ? size : length) / SHEET.widthPx,
+      height: (upright ? length : size) / SHEET.heightPx,
+    },
+  };
+}
+
+const PLAN = ['KITCHEN', 'A-501', 'D12', '101', 'BATH', 'W3', 'HALL', 'UP'].map(
+  (text, i) => run(text, 4200 - 350 * i, 2400 - 150 * i),
+);
+
+const nameOf = (...block: TextRun[]) =>
+  readSheetText([...PLAN, ...block], SHEET).name;
+
+test.each(['plain.pdf', 'rotate-90.pdf', 'cropped.pdf', 'half-size-print.pdf'])(
+  '%s is A-101 Floor Plan, and is found by its rooms',
+  async file => {
+    const { document, sheet } = await openPlan(savedWay(file));
+    const { name, searchText } = readSheetText(
+      await document.readText(0),
+      sheet,
+    );
+    expect(name).toBe('A-101 Floor Plan');
+    expect(searchText).toContain('BEDROOM 2');
+  },
+);
+
+test('a larger revision, job number or paper size is not the sheet number', () => {
+  expect(
+    nameOf(
+      run('REV 2', 300, 400, 60),
+      run('PROJECT NO.', 700, 300, 10),
+      run('P-2041', 700, 280, 44),
+      run('SIZE', 300, 300, 10),
+      run('A1', 300, 280, 44),
+      run('SHEET NO.', 700, 160, 10),
+      run('M2.1', 690, 135, 30),
+      run('2ND FLOOR', 700, 560, 24),
+      run('HVAC PLAN', 700, 525, 24),
+    ),
+  ).toBe('M2.1 2nd Floor HVAC Plan');
+});
+
+test('a block with no captions is read by size and place, with its title up the side', () => {
+  expect(
+    nameOf(
+      run('S-201', 320, 160, 56),
+      run('FOUNDATION PLAN', 260, 620, 26, true),
+      run('Harbour Architects', 180, 1500, 40, true),
+    ),
+  ).toBe('S-201 Foundation Plan');
+});
+
+test.each([
+  ['Zeichnungs-Nr.', 'Planinhalt', '4711-EG-03', 'Grundriss Erdgeschoss'],
+  ['N° de plan', 'Titre', '1024', 'Réseaux enterrés'],
+  ['Tekeningnummer:', 'Onderwerp:', 'E-PL-03-B1', 'Verlichting'],
+  ['Nº de plano', 'Título', 'IE.04', 'Instalación eléctrica'],
+])('the caption %s marks the number', (numberIs, titleIs, number, title) => {
+  expect(
+    nameOf(
+      run(titleIs, 1000, 300, 10),
+      run(title, 1000, 280, 20),
+      run('Datum', 1000, 160, 10),
+      run('03.10.2019', 1000, 140, 20),
+      run(numberIs, 500, 160, 10),
+      run(number, 500, 140, 20),
+    ),
+  ).toBe(`${number} ${title}`);
+});
+
+test('a caption may share its run with the number', () => {
+  expect(nameOf(run('DWG NO: C - 300', 500, 150))).toBe('C-300');
+});
+
+test('a page with no title block has no name', () => {
+  expect(nameOf()).toBeNull();
+  expect(
+    nameOf(run('REV 2', 300, 150, 60), run('12/03/2024', 600, 150, 30)),
+  ).toBeNull();
+  expect(readSheetText([], SHEET)).toMatchObject({
+    name: null,
+    searchText: '',
+  });
+});
