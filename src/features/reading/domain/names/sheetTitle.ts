@@ -72,7 +72,8 @@ export function findSheetTitle(
       (isSmallPrint(text) || text.endsWith(':') ? 5 : 0) +
       (namesADrawing(text) ? 3 : -text.length / 40) +
       1.5 * Math.min(1.2, Math.log2(size / bodySize)) -
-      (caption || namesADrawing(text) ? 12 : 30) * Math.min(...lines.map(away)) +
+      (caption || namesADrawing(text) ? 12 : 30) *
+        Math.min(...lines.map(away)) +
       0.5;
     if (score > bestScore) {
       [best, bestScore] = [text, score];

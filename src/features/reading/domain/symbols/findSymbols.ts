@@ -83,7 +83,9 @@ function* examine(
   patch: Patch,
   map: EdgeMap,
   pattern: Pattern,
-  leads: readonly Lead[], least: number, fitted: Pose[],
+  leads: readonly Lead[],
+  least: number,
+  fitted: Pose[],
 ): Work<Sighting[]> {
   const sightings: Sighting[] = [];
   let poorFits = 0;
@@ -103,11 +105,13 @@ function* examine(
       .sort((a, b) => b.share - a.share);
     yield;
 
-    const likeness =
-      share < least ? null : yield* compare(map, pattern, pose);
+    const likeness = share < least ? null : yield* compare(map, pattern, pose);
     if (likeness && likeness.unlikeness < GOOD_FIT) {
       fitted.push(pose);
-    } else if (share < MOSTLY_FOUND && ++poorFits > MOST_POOR_FITS + 2 * fitted.length) {
+    } else if (
+      share < MOSTLY_FOUND &&
+      ++poorFits > MOST_POOR_FITS + 2 * fitted.length
+    ) {
       break;
     }
     if (likeness && likeness.unlikeness < MOST_DIFFERENT) {
@@ -137,7 +141,10 @@ export function* findSymbols(given: {
     for (const [i, pattern] of given.patterns.entries()) {
       const byItsMiddle = squareOn({ ...pattern, probes: pattern.innerProbes });
       const fitted: Pose[] = [];
-      for (const [tried, least] of [[pattern, LEAST_FOUND], [byItsMiddle, MOSTLY_FOUND]] as const) {
+      for (const [tried, least] of [
+        [pattern, LEAST_FOUND],
+        [byItsMiddle, MOSTLY_FOUND],
+      ] as const) {
         const leads = yield* shortlist(planes, map, tried);
         sightings[i].push(
           ...(yield* examine(patch, map, tried, leads, least, fitted)),

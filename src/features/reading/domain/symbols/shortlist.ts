@@ -142,7 +142,7 @@ function sieve(
     for (let w = 0; w < words.length; w++) {
       const word = words[w];
       // Misses are counted in binary for all 32 places at once, and a place is out at eight,
-// or at four of the first eight.
+      // or at four of the first eight.
       let ones = 0;
       let twos = 0;
       let fours = 0;
