@@ -1,8 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import {
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   ScrollView,
   useWindowDimensions,
   View,
@@ -60,6 +67,12 @@ function Presented({
   children,
 }: PropsWithChildren<Pick<DialogProps, 'title' | 'onClose'>>) {
   const [ownStage] = useState(() => new Stage());
+  useLayoutEffect(() => {
+    // Android would not tell the dialog of a keyboard that was up before it.
+    if (Platform.OS === 'android') {
+      Keyboard.dismiss();
+    }
+  }, []);
   return (
     useIsOnStage() && (
       <Modal
