@@ -172,6 +172,26 @@ onEachPhone(() => {
     await screen.findAllByText(/\$1,270\.50/);
   });
 
+  test("the system's Back closes a dialog, and on Android asks before it loses typing", async () => {
+    const back = () =>
+      act(async () => {
+        fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'requestClose');
+      });
+    await press('New project');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Maple');
+    await back();
+    if (device.os === 'android') {
+      await screen.findByText('Discard what you typed?');
+      await back();
+      expect(screen.getByLabelText('Name')).toHaveDisplayValue('Maple');
+      await back();
+      await press('Discard');
+    }
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen(),
+    );
+  });
+
   test('the scale, a room and the outlets are read from the drawing', async () => {
     await importPlan(PLAN);
     await openFirstSheet();
@@ -195,16 +215,16 @@ onEachPhone(() => {
     await enter('Name', 'Site visit');
     await enter('Floor finish name', 'Tile');
     await enter('Room name', 'Kitchen');
-    await enter('Length', '12’ 6”');
+    // A kind of reading has the same name. iOS curls the quotes.
+    fireEvent.changeText(screen.getAllByLabelText('Length').at(-1), '12’ 6”');
     await enter('Width', '8');
-    await press('Add reading');
+    await enter('Height', '8');
     expect(await screen.findByTestId('reading')).toHaveTextContent(
       /100\.00 SF/,
     );
 
     await press('Back');
-    await press('Takeoff', 'tab');
-    await press('Add kit');
+    await press('Add from cost kit');
     await enter('Search kits', 'slab');
     await press('4 in slab on grade');
     await press('Add kit');

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { StoredPicture } from '../../../shared/ui/job/StoredPicture';
 import { Dialog, Field, Tappable, Text } from '../../../shared/ui/kit';
@@ -17,6 +17,8 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
   const { open } = useSheetCommands();
   const [query, setQuery] = useState('');
   const wanted = query.trim().toLowerCase();
+  const height =
+    ROW_HEIGHT * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   const isLong = sheets.length >= SEARCH_FROM;
   return (
     <Dialog title="Go to sheet" content="list" onClose={onClose}>
@@ -39,8 +41,8 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
         windowSize={5}
         getItemLayout={(_, index) => ({
           index,
-          length: ROW_HEIGHT,
-          offset: index * ROW_HEIGHT,
+          length: height,
+          offset: index * height,
         })}
         initialScrollIndex={
           wanted
@@ -62,7 +64,7 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
           <Tappable
             aria-label={sheet.name}
             className={`flex-row items-center gap-3 px-4 ${sheet.id === openId ? 'bg-selected' : 'bg-card'}`}
-            style={{ height: ROW_HEIGHT }}
+            style={{ height }}
             onPress={() => {
               onClose();
               open(sheet.id);

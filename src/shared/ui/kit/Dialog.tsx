@@ -1,12 +1,39 @@
+import { useCallback, useRef } from 'react';
+import { Platform } from 'react-native';
 import { afterClosing } from './afterClosing';
 import { Row } from './Card';
 import { DialogFrame, type DialogProps } from './DialogFrame';
 import type { Glyph } from './Icon';
 import { NoticeLayer } from './NoticeLayer';
+import { askFirst } from './notices';
+import { UnsavedTextContext } from './typing';
 
 /** Open for as long as it is rendered. Escape and Android's Back close it. */
 export function Dialog(props: DialogProps) {
-  return <DialogFrame {...props} above={<NoticeLayer />} />;
+  const hasText = useRef(false);
+  const noteText = useCallback(() => (hasText.current = true), []);
+
+  // Back also puts the keyboard away, so one press too many is easy.
+  async function onBack() {
+    const mustAsk =
+      Platform.OS === 'android' && !!props.footer && hasText.current;
+    if (
+      !mustAsk ||
+      (await askFirst({
+        title: 'Discard what you typed?',
+        action: 'Discard',
+        danger: true,
+      }))
+    ) {
+      props.onClose();
+    }
+  }
+
+  return (
+    <UnsavedTextContext value={noteText}>
+      <DialogFrame {...props} onBack={onBack} above={<NoticeLayer />} />
+    </UnsavedTextContext>
+  );
 }
 
 export interface MenuEntry {

@@ -103,11 +103,12 @@ export function DialogFrame({
   content = 'form',
   children,
   above,
-}: DialogProps & { above?: ReactNode }) {
+  onBack = onClose,
+}: DialogProps & { above?: ReactNode; onBack?(): void }) {
   const isCentred = useWindowDimensions().width >= 600;
   const insets = useSafeAreaInsets();
   return (
-    <Presented title={title} onClose={onClose}>
+    <Presented title={title} onClose={onBack}>
       {/* A stray tap beside a form must not throw away what was typed in it. */}
       <Scrim onPress={footer ? undefined : onClose} />
       <KeyboardAvoidingView

@@ -1,4 +1,5 @@
 import {
+  use,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -10,6 +11,7 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../theme';
 import { Icon, type Glyph } from './Icon';
 import { Text, typeface } from './Text';
+import { UnsavedTextContext } from './typing';
 
 export interface LabelProps {
   /** Also the control's accessible name. */
@@ -69,6 +71,7 @@ export function Field({
   dense,
   onFocus,
   onBlur,
+  onChangeText,
   autoFocus,
   selectTextOnFocus,
   ref,
@@ -84,6 +87,7 @@ export function Field({
   }, [autoFocus]);
   const [hasFocus, setFocus] = useState(false);
   const palette = usePalette();
+  const noteUnsaved = use(UnsavedTextContext);
   const border = problem
     ? 'border-danger'
     : hasFocus
@@ -119,6 +123,10 @@ export function Field({
           onBlur={event => {
             setFocus(false);
             onBlur?.(event);
+          }}
+          onChangeText={text => {
+            noteUnsaved?.();
+            onChangeText?.(text);
           }}
           {...input}
         />

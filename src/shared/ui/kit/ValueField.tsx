@@ -8,7 +8,7 @@ import {
 } from '../../domain/numbers/parseNumber';
 import { useNotation } from '../hooks/useServices';
 import { Field, type FieldProps } from './Field';
-import { whileTyping } from './typing';
+import { UnsavedTextContext, whileTyping } from './typing';
 
 export const parseName: Parser<string> = text =>
   text.trim() ? accepted(text.trim()) : refused('Enter a name.');
@@ -75,20 +75,23 @@ export function ValueField<T>({
   };
 
   return (
-    <Field
-      value={draft?.text ?? text}
-      problem={draft?.problem}
-      onChangeText={type}
-      onBlur={event => {
-        commit();
-        onBlur?.(event);
-      }}
-      onSubmitEditing={event => {
-        commit();
-        onSubmitEditing?.(event);
-      }}
-      {...field}
-    />
+    <UnsavedTextContext value={null}>
+      {' '}
+      <Field
+        value={draft?.text ?? text}
+        problem={draft?.problem}
+        onChangeText={type}
+        onBlur={event => {
+          commit();
+          onBlur?.(event);
+        }}
+        onSubmitEditing={event => {
+          commit();
+          onSubmitEditing?.(event);
+        }}
+        {...field}
+      />
+    </UnsavedTextContext>
   );
 }
 

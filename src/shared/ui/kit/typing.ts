@@ -1,3 +1,8 @@
+import { createContext } from 'react';
+
+/** How a field tells its dialog that it holds text which closing would lose. */
+export const UnsavedTextContext = createContext<(() => void) | null>(null);
+
 let finish: (() => void) | null = null;
 
 /** Called by the field being typed in, with the way to commit its text. */
