@@ -22,7 +22,8 @@ export interface Aim {
 /** In screen pixels. */
 const SNAP_REACH = 8;
 const LOCK_REACH = 5;
-const HEAD_START = 2;
+/** In sheet pixels, so that at no zoom does it carry a point across a wall. */
+const HEAD_START = 0.5;
 /** A line further off than this is meant to be, however short it is. */
 const LOCK_ANGLE = (1.5 * Math.PI) / 180;
 const STEP = Math.PI / 4;
@@ -60,9 +61,7 @@ export function snap(
 ): Aim {
   const offers = sources.flatMap((source, rank) => {
     const point = source(at, SNAP_REACH / zoom);
-    return point
-      ? { point, gap: distance(point, at) * zoom + rank * HEAD_START }
-      : [];
+    return point ? { point, gap: distance(point, at) + rank * HEAD_START } : [];
   });
   const best = closest(offers, ({ gap }) => gap);
   if (best) {

@@ -113,6 +113,12 @@ describe('crossing', () => {
   });
 });
 
+test('the next room’s measured corner does not pull a point through the wall', () => {
+  expect(snap([0, 2], 0.5, [() => [0, 0], () => [0, 2.4]], []).at).toEqual([
+    0, 2.4,
+  ]);
+});
+
 describe('angle lock', () => {
   test('squares the last corner of a room from both its neighbours', () => {
     expect(

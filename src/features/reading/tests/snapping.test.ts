@@ -2,8 +2,9 @@ import { NodePlanRenderer } from '../../../../test/standins/NodePlanRenderer';
 import { savedWay } from '../../../../test/support/planFiles';
 import { PlanShelf } from '../../../shared/application/PlanShelf';
 import type { SheetPoint } from '../../../shared/domain/geometry/points';
+import { readGrey } from '../application/readGrey';
 import { DrawingSnaps } from '../application/snapping/DrawingSnaps';
-import { openPlan } from './draughtsman';
+import { drawPlan, openPlan } from './draughtsman';
 
 /** In the pixels of `plain.pdf`, whatever the file's own size. */
 async function snapsOn(file: string) {
@@ -53,6 +54,22 @@ test('a line’s loose end is a point, but lettering and bare floor are not', as
   ]);
   expect(await settled([606, 506])).toBeUndefined();
   expect(await settled([640, 640])).toBeUndefined();
+});
+
+test('each face of a thin partition has its own corner', async () => {
+  const { sheet, document, work } = await drawPlan([100, 100], pen =>
+    pen.path('M20 10 V50 H80 M20 90 V51.2 H80', { width: 0.3 }),
+  );
+  const box = { x: 0, y: 0, width: 200, height: 200 };
+  const points = await work.run(
+    'findSnapPoints',
+    await readGrey(document, sheet, box, 2),
+  );
+  expect(points.map(({ at }) => at)).toEqual(
+    expect.arrayContaining(
+      [100, 102.4].map(y => [expect.closeTo(40, 0), expect.closeTo(y, 0)]),
+    ),
+  );
 });
 
 test('a sweeping pointer never waits, and only where it stops is read, once', async () => {

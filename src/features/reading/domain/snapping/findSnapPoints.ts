@@ -27,6 +27,9 @@ const SHORTEST = 5;
 /** Longer than the strokes of lettering. */
 const LONG = 24;
 const SAME_PLACE = 3;
+/** At a small scale a partition's two faces are closer than that, and each has a firm corner of its own. */
+const THINNEST_WALL = 1.5;
+const FIRM = 10;
 
 /** The middle of each drawn line, and the faces of filled shapes. */
 function* linesAmong(
@@ -107,7 +110,8 @@ export function* findSnapPoints({
   // A dimension's tick crosses its two lines too, but those two place the point best.
   const kept: typeof found = [];
   for (const point of found.sort((a, b) => b.firmness - a.firmness)) {
-    if (kept.every(({ spot }) => apart(spot, point.spot) > SAME_PLACE)) {
+    const room = point.firmness >= FIRM ? THINNEST_WALL : SAME_PLACE;
+    if (kept.every(({ spot }) => apart(spot, point.spot) > room)) {
       kept.push(point);
     }
     yield;
