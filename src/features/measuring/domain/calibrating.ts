@@ -13,6 +13,7 @@ import { metresPerPx } from '../../../shared/domain/quantities/measure';
 import {
   amountIn,
   INCH,
+  TAPE_UNITS,
   toBase,
   unitOf,
   type Amount,
@@ -80,22 +81,39 @@ export function isAcross([a, b]: Segment, [c, d]: Segment): boolean {
 /** Beyond these a drawing is a map, and more likely millimetres were typed as metres or feet. */
 const WIDEST_METRES = 1000;
 const SMALLEST_RATIO = 2500;
+/** No paper is narrower, so more likely "46.040" had a point between its thousands. */
+const NARROWEST_METRES = 0.25;
 
-/** How wide the sheet would be, and the likelier reading, when a known distance is hard to believe. */
+export interface Doubt {
+  /** The same figure, in the unit that was more likely meant. */
+  readonly likelier: TapeLength;
+  /** How wide the sheet would be, where that is what is hard to believe. */
+  readonly metresWide?: number;
+}
+
+/** Catches a known distance in the wrong unit. `printed` is the scale that the sheet's own dimensions agree on. */
 export function doubtAbout(
   sheet: Sheet,
   span: Segment,
   known: TapeLength,
-): { kilometres: number; likelier: TapeLength } | null {
+  printed?: SheetScale,
+): Doubt | null {
+  const { value } = known;
   const scale = metresPerPx(scaleFrom(span, known));
-  const metres = scale * Math.max(sheet.widthPx, sheet.heightPx);
+  const metresWide = scale * Math.max(sheet.widthPx, sheet.heightPx);
   const isSitePlan =
     sheet.sourceType === 'pdf' &&
     (scale * 72 * PX_PER_POINT) / INCH <= SMALLEST_RATIO;
-  return metres < WIDEST_METRES || isSitePlan
-    ? null
-    : {
-        kilometres: metres / 1000,
-        likelier: { value: known.value, unit: 'mm' },
-      };
+  if (known.unit === 'mm' && metresWide < NARROWEST_METRES) {
+    return { metresWide, likelier: { value, unit: 'm' } };
+  }
+  if (known.unit !== 'mm' && metresWide >= WIDEST_METRES && !isSitePlan) {
+    return { metresWide, likelier: { value, unit: 'mm' } };
+  }
+  const unit =
+    printed &&
+    TAPE_UNITS.find(
+      each => checkAgainst(printed, span, { value, unit: each }).agrees,
+    );
+  return unit && unit !== known.unit ? { likelier: { value, unit } } : null;
 }

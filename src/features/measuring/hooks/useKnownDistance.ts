@@ -5,11 +5,7 @@ import {
   lengthParser,
   type TapeLength,
 } from '../../../shared/domain/numbers/parseLength';
-import {
-  amountIn,
-  TAPE_UNITS,
-  unitOf,
-} from '../../../shared/domain/units/units';
+import { TAPE_UNITS, unitOf } from '../../../shared/domain/units/units';
 import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { usePreference } from '../../../shared/ui/hooks/usePreference';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
@@ -20,10 +16,12 @@ import {
   doubtAbout,
   riskOfSpan,
   scaleFrom,
+  type Doubt,
 } from '../domain/calibrating';
 import { sizesOf } from '../domain/sizes';
 import type { Action } from './Face';
 import { useOpenSheet, useReadings } from './useOpenSheet';
+import { useScaleOffer } from './useScaleOffer';
 
 /** Says what another scale would do to the open sheet's measurements; '' if nothing. */
 export function useScaleEffect(): (scale: SheetScale) => string {
@@ -68,6 +66,8 @@ export function useKnownDistance({
   const notation = useNotation();
   const edit = useEdit();
   const effectOf = useScaleEffect();
+  const offered = useScaleOffer();
+  const printed = offered?.offer.isChecked ? offered.offer.scale : undefined;
   const system = useJob(job => job.project.unitSystem);
   const [unit, setUnit] = usePreference(
     `calibrationUnit.${system}`,
@@ -96,26 +96,35 @@ export function useKnownDistance({
     }
   };
 
+  const reasonFor = ({ likelier, metresWide }: Doubt) => {
+    if (metresWide === undefined) {
+      return `By the sheet's printed dimensions, that is ${spelt(likelier, likelier)}.`;
+    }
+    const width =
+      metresWide < 1
+        ? `${notation.number(metresWide * 100, 0, 1)} cm`
+        : `${notation.number(metresWide / 1000, 0, 1)} km`;
+    return `That would make this sheet ${width} wide.`;
+  };
+
   const queryAbout = (length: TapeLength): Query | null => {
-    const doubt = doubtAbout(sheet, span, length);
+    const doubt = doubtAbout(sheet, span, length, printed);
     const keep = {
       label: `Keep ${notation.amount(length)}`,
       run: () => calibrateFrom(length),
     };
     if (doubt) {
-      const inMillimetres = () => {
-        setUnit('mm');
-        saveLength(doubt.likelier);
+      const { likelier } = doubt;
+      const correct = {
+        label: `Use ${spelt(likelier, likelier)}`,
+        run() {
+          setUnit(likelier.unit);
+          saveLength(likelier);
+        },
       };
       return {
-        message: `That would make this sheet ${notation.number(doubt.kilometres, 0, 1)} km wide. Is the dimension in millimetres?`,
-        answers: [
-          keep,
-          {
-            label: `Use ${notation.number(amountIn(doubt.likelier, 'm'))} m`,
-            run: inMillimetres,
-          },
-        ],
+        message: `${reasonFor(doubt)} Is the dimension in ${unitOf(likelier.unit).name}?`,
+        answers: [keep, correct],
       };
     }
     const { reads, outBy, agrees } = checkAgainst(sheet, span, length);

@@ -48,6 +48,30 @@ test('a bare 9635 is questioned, with 9.635 m one tap away, and the picker remem
   expect(screen.getByRole('radio', { name: 'mm' })).toBeChecked();
 });
 
+test('a dimension with a point between its thousands is not taken for a few millimetres', async () => {
+  const { sheet } = await openViewer(undefined, UNSCALED);
+  await calibrateSheet([0, 0], [1000, 0], '46.040 mm');
+  expect(screen.getByText(/cm wide.*in metres\?/)).toBeOnTheScreen();
+  await press('Use 46.04 m');
+  expect(sheet().scaleUnitsPerPx).toBeCloseTo(0.04604, 9);
+});
+
+test('the right figure in the wrong unit is questioned where the sheet’s dimensions were read', async () => {
+  const { sheet } = await openViewer(undefined, {
+    ...UNSCALED,
+    widthPx: 2448,
+    heightPx: 1584,
+  });
+  await screen.findByText(/Checked against/);
+  await calibrateSheet([300, 154], [1740, 154], '40 m');
+  expect(sheet().scaleUnitsPerPx).toBeNull();
+  await press('Use 40\'-0"');
+  expect(sheet()).toMatchObject({
+    scaleUnit: 'ft',
+    scaleUnitsPerPx: expect.closeTo(40 / 1440, 9),
+  });
+});
+
 test('recalibrating shows its effect first, and is one undo step', async () => {
   const { measured } = await openViewer((project, sheet) => {
     const lineItems = (['length', 'area', 'count'] as const).map(kind =>
