@@ -6,6 +6,7 @@ import {
   useSyncExternalStore,
   type PropsWithChildren,
 } from 'react';
+import { View } from 'react-native';
 import { ArrivingFiles } from '../../features/projects';
 import { OpenJobContext, useDesk } from '../../shared/ui/hooks/useJob';
 import { InViewContext } from '../../shared/ui/hooks/useServices';
@@ -72,8 +73,17 @@ function Resting({ children }: PropsWithChildren) {
   );
 }
 
+/** In a browser the navigator only puts a tab behind the others, where the Tab key would still reach its controls. */
+function Tab({ children }: PropsWithChildren) {
+  return (
+    <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>
+      <Resting>{children}</Resting>
+    </View>
+  );
+}
+
 export const tabLayout = ({ children }: PropsWithChildren) => (
-  <Resting>{children}</Resting>
+  <Tab>{children}</Tab>
 );
 
 /** Wraps every screen of the stack: opens its project first, and takes the files that arrive on it. */
