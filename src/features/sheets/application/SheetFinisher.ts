@@ -17,6 +17,7 @@ import { Watched } from '../../../shared/application/Watched';
 import { newId, type Sheet } from '../../../shared/domain/entities';
 import { updated } from '../../../shared/domain/job/changes';
 import { readSheetText } from '../../reading';
+import { nameFromTitle } from '../domain/sheetNames';
 
 const THUMBNAIL_SIDE = 720;
 const NO_SHEETS: readonly Sheet[] = [];
@@ -135,7 +136,10 @@ class SheetFinisher extends Watched {
             updated('sheets', now, {
               thumbnailUri,
               searchText: text?.searchText ?? now.searchText,
-              name: (!keepsName && text?.name) || now.name,
+              name:
+                text?.name && !keepsName
+                  ? nameFromTitle(this.openSheets(), now, text.name)
+                  : now.name,
             }),
           ]);
         }

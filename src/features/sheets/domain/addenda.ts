@@ -1,6 +1,6 @@
 import type { Sheet } from '../../../shared/domain/entities';
 import type { JobView } from '../../../shared/domain/job/Job';
-import { sheetNumberIn } from './sheetNames';
+import { sheetNumberIn, titleIn } from './sheetNames';
 
 /** A newly imported sheet, and the earlier one that it seems to revise. */
 export interface Addendum {
@@ -20,7 +20,7 @@ export function findAddenda(job: JobView): Addendum[] {
   const keysOf = ({ name }: Sheet) => {
     const number = sheetNumberIn(name);
     return [
-      `name ${name.toLowerCase()}`,
+      `name ${titleIn(name).toLowerCase()}`,
       ...(number ? [`number ${number}`] : []),
     ];
   };

@@ -12,6 +12,24 @@ export function nameFromFile(
   return pageCount > 1 ? `${name}, page ${pageIndex + 1}` : name;
 }
 
+/** The name in a sheet's title block, with its page where another page of the file has that name already. */
+export function nameFromTitle(
+  sheets: readonly Sheet[],
+  { sourceFile, pageIndex }: Sheet,
+  title: string,
+): string {
+  const isTaken = sheets.some(
+    other =>
+      other.name === title &&
+      other.sourceFile === sourceFile &&
+      other.pageIndex !== pageIndex,
+  );
+  return isTaken ? `${title} (page ${pageIndex + 1})` : title;
+}
+
+export const titleIn = (name: string): string =>
+  name.replace(/ \(page \d+\)$/, '');
+
 /** "Floor Plan (2)", or the next such name that is free. */
 export function nextFreeName(sheets: readonly Sheet[], name: string): string {
   const taken = new Set(sheets.map(sheet => sheet.name));

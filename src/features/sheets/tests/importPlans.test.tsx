@@ -180,6 +180,16 @@ describe('nothing is left behind by', () => {
   });
 });
 
+test('pages with one title block can be told apart', async () => {
+  const { bringIn, finished, desk } = await device();
+  await bringIn([picked('three-mixed-pages.pdf')]);
+  await finished();
+  const names = desk.job.sheets.map(({ name }) => name);
+  expect([...new Set(names)]).toEqual(
+    Array(3).fill(expect.stringMatching(/^A-101 Floor Plan( \(page \d\))?$/)),
+  );
+});
+
 test('a name typed before the title block is read stays', async () => {
   const { bringIn, finished, desk } = await device();
   const { sheets } = await bringIn([picked('three-mixed-pages.pdf')]);

@@ -116,6 +116,11 @@ describe('an imported sheet is offered as a revision', () => {
     ).toEqual([]);
     expect(
       offers(
+        jobOf('Site', { name: 'Site (page 2)', pageIndex: 1 }, later('Site')),
+      ),
+    ).toEqual([]);
+    expect(
+      offers(
         jobOf(
           'A1 set, page 1',
           { name: 'A1 set, page 2', pageIndex: 1 },
