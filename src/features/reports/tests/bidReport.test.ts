@@ -112,12 +112,19 @@ test('no name, note or figure runs off the page', async () => {
   expect(Math.max(...texts.map(mark => mark.y))).toBeLessThan(760);
 });
 
+test('a name that came from a file breaks at its hyphens', () => {
+  expect(wrap('gym-floor-plan-printed-areas', 110, { size: 9 })).toEqual([
+    'gym-floor-plan-printed-',
+    'areas',
+  ]);
+});
+
 test('wrapping keeps every letter, in lines that fit', () => {
   const look = { size: 9 };
   fc.assert(
     fc.property(
       fc.string({
-        unit: fc.constantFrom(...'Wi ж長\n'),
+        unit: fc.constantFrom(...'Wi -ж長\n'),
         maxLength: 200,
         size: 'max',
       }),

@@ -31,7 +31,7 @@ export function widthOf(text: string, { size, bold }: Lettering): number {
   return (width * size) / 1000;
 }
 
-/** Breaks text into lines at spaces and its own line breaks, and inside a word that is longer than a line. */
+/** Breaks text into lines at spaces and its own line breaks, and inside a word that is longer than a line, at a hyphen if it has one. */
 export function wrap(text: string, room: number, look: Lettering): string[] {
   const lines: string[] = [];
   const fits = (line: string) => widthOf(line, look) <= room;
@@ -46,12 +46,15 @@ export function wrap(text: string, room: number, look: Lettering): string[] {
         lines.push(line);
         line = word;
       } else {
-        for (const letter of line ? ` ${word}` : word) {
-          if (!fits(line + letter)) {
+        const parts = (line ? ` ${word}` : word).match(/[^-_/]+.?|./gu) ?? [];
+        for (const piece of parts.flatMap(part =>
+          fits(part) ? part : [...part],
+        )) {
+          if (!fits(line + piece)) {
             lines.push(line);
             line = '';
           }
-          line = (line + letter).trimStart();
+          line = (line + piece).trimStart();
         }
       }
     }
