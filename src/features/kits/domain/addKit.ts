@@ -11,6 +11,7 @@ import {
   updated,
   type ChangeSet,
 } from '../../../shared/domain/job/changes';
+import { isUnnamed } from '../../../shared/domain/job/itemNames';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { isUnpriced } from '../../../shared/domain/quantities/Line';
 import { headsOf, isMeasuredByHand, type Kit, type KitItem } from './Kit';
@@ -30,9 +31,10 @@ export const isInJob = (job: JobView, kit: Kit): boolean =>
     kit.items.some(({ id }) => id === kitItemId),
   );
 
-/** The kit now prices it, so it is no longer "unpriced", and it joins the kit's trade if it had none. */
-const carrying = (source: LineItem, leader: KitItem) =>
+/** The kit now prices it, so it is no longer "unpriced", and it takes the kit's name and trade if it had none. */
+const carrying = (source: LineItem, leader: KitItem, name: string) =>
   updated('lineItems', source, {
+    name: isUnnamed(source) ? name : source.name,
     measureOnly: true,
     wastePct: 0,
     tradeId:
@@ -92,9 +94,12 @@ export function addKit(
       ? undefined
       : copies.find(({ template }) => isMeasuredByHand(template))?.item,
     changes: [
-      ...kit.items.flatMap(leader => {
+      ...kit.items.flatMap((leader, index) => {
         const source = sources[leader.id];
-        return source && isUnpriced(source) ? [carrying(source, leader)] : [];
+        const name = index === 0 ? kit.name : `${kit.name}: ${leader.name}`;
+        return source && isUnpriced(source)
+          ? [carrying(source, leader, unusedName(job, name))]
+          : [];
       }),
       ...copies.map(({ item }) => added('lineItems', item)),
       ...copies.flatMap(({ item, quantity }) =>

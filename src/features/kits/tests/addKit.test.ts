@@ -86,6 +86,17 @@ describe('what is already measured', () => {
     expect(addition.toMeasure).toBeUndefined();
   });
 
+  test.each([
+    ['Area 1', 'Carpet and pad'],
+    ['Bedrooms', 'Bedrooms'],
+  ])('as “%s” is then called “%s”', (name, after) => {
+    const { job, area } = withArea({ name });
+    job.apply(
+      addKit(job, kitCalled('carpet'), { 'carpet.carpet': area }).changes,
+    );
+    expect(job.item(area.id)?.name).toBe(after);
+  });
+
   test('keeps its own price, and takes the kit into its alternate', () => {
     const alternate = { id: 'porch', role: 'add' } as const;
     const { job, area } = withArea({ unitCost: 2, alternate });

@@ -14,8 +14,9 @@ import {
   updated,
   type ChangeSet,
 } from '../../../shared/domain/job/changes';
+import { freshItemName } from '../../../shared/domain/job/itemNames';
 import type { JobView } from '../../../shared/domain/job/Job';
-import { freshItemName, itemFor } from '../domain/activeItem';
+import { itemFor } from '../domain/activeItem';
 
 /** Each tap saves its whole count again, so a long count goes on in a new measurement. */
 const MARKERS_IN_ONE = 500;

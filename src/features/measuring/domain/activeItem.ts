@@ -2,12 +2,6 @@ import type { Kind, LineItem } from '../../../shared/domain/entities';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { unitOf } from '../../../shared/domain/units/units';
 
-export const KIND_NAMES: Record<Kind, string> = {
-  length: 'Length',
-  area: 'Area',
-  count: 'Count',
-};
-
 /** Whether shapes can be drawn for it. A follower takes its leader's, and would count its own on top. */
 export const takesShapes = (item: LineItem): boolean =>
   !item.isBudget && item.follows.length === 0;
@@ -37,16 +31,6 @@ export function itemFor(
     }
   }
   return latest.item;
-}
-
-/** "Area 1", or the first such name that is free. */
-export function freshItemName(job: JobView, kind: Kind): string {
-  const taken = new Set(job.items.map(item => item.name));
-  let number = 1;
-  while (taken.has(`${KIND_NAMES[kind]} ${number}`)) {
-    number++;
-  }
-  return `${KIND_NAMES[kind]} ${number}`;
 }
 
 /** The item to draw for, to give this one its quantity: itself, or the leader at the head of its assembly. */

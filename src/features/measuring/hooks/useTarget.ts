@@ -4,6 +4,7 @@ import {
   type Measurement,
 } from '../../../shared/domain/entities';
 import type { ChangeSet } from '../../../shared/domain/job/changes';
+import { freshItemName } from '../../../shared/domain/job/itemNames';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { fromBase } from '../../../shared/domain/units/units';
 import { INK } from '../../../shared/ui/board';
@@ -14,7 +15,7 @@ import {
   useTrade,
 } from '../../../shared/ui/hooks/useServices';
 import { measurementsAfter, type Target } from '../application/addShapes';
-import { freshItemName, itemFor } from '../domain/activeItem';
+import { itemFor } from '../domain/activeItem';
 import { useChoices } from './useChoices';
 import { useOpenSheet } from './useOpenSheet';
 

@@ -7,6 +7,7 @@ import {
   wordsSlot,
 } from '../../../shared/domain/forms/slots';
 import { added } from '../../../shared/domain/job/changes';
+import { KIND_NAMES } from '../../../shared/domain/job/itemNames';
 import {
   parseAboveZero,
   parseWholeNumber,
@@ -32,8 +33,6 @@ interface Props {
   onAdded(): void;
   onClose(): void;
 }
-
-const KIND_NAMES = { length: 'Length', area: 'Area', count: 'Count' };
 
 function useNameAndTrade(placeholder: string, tradeId = GENERAL_TRADE.id) {
   const trades = useTrades().map(({ id, name, color }) => ({

@@ -76,9 +76,12 @@ function ItemPicker({ onClose }: { onClose(): void }) {
 
 /** Says which item the next shape goes to, and opens the picker. */
 export function ActiveItem({ isCompact }: { isCompact?: boolean }) {
-  const { item, name, colour, isJustMeasuring } = useActiveItem(
-    useChoices(choices => choices.kind),
-  );
+  const kind = useChoices(choices => choices.kind);
+  const isMeasuring = useChoices(choices => choices.tool === kind);
+  const { item, colour, isJustMeasuring, ...active } = useActiveItem(kind);
+  // "Length 1" means something only once the tool that would make it is in hand.
+  const isChosen = !!item || isJustMeasuring || isMeasuring;
+  const name = isChosen ? active.name : 'No item chosen';
   const soFar = useSoFar(isCompact ? undefined : item?.id);
   const [isOpen, setOpen] = useState(false);
   return (
@@ -88,11 +91,11 @@ export function ActiveItem({ isCompact }: { isCompact?: boolean }) {
         className={`h-11 flex-row items-center gap-2 rounded-xl border border-line px-3 ${isCompact ? 'max-w-56' : ''}`}
         onPress={() => setOpen(true)}
       >
-        <Dot colour={colour} />
+        {isChosen && <Dot colour={colour} />}
         <Text weight="semibold" numberOfLines={1} className="shrink grow">
           {name}
         </Text>
-        {!isCompact && (
+        {!isCompact && isChosen && (
           <Text variant="caption" tone="soft" figures className="shrink-0">
             {soFar
               ? `${soFar} so far`

@@ -6,6 +6,10 @@ import {
   type LineItem,
 } from '../../../../shared/domain/entities';
 import { added } from '../../../../shared/domain/job/changes';
+import {
+  freshItemName,
+  KIND_NAMES,
+} from '../../../../shared/domain/job/itemNames';
 import { parseUnitCost } from '../../../../shared/domain/numbers/parseNumber';
 import { plainUnit } from '../../../../shared/domain/units/units';
 import { useEdit, useJob } from '../../../../shared/ui/hooks/useJob';
@@ -22,7 +26,6 @@ import {
   Segmented,
   useEntry,
 } from '../../../../shared/ui/kit';
-import { freshItemName, KIND_NAMES } from '../../domain/activeItem';
 
 const KINDS = (['length', 'area', 'count'] as const).map(value => ({
   value,
