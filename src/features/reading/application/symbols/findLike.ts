@@ -15,7 +15,7 @@ interface Finding {
 }
 
 /** With less than this share of the sample left, the first sweep may have passed over some matches. */
-const MOSTLY_KEPT = 0.85;
+const MOSTLY_KEPT = 0.65;
 
 /** Sweeps the sheet, and looks again once the matches have shown what in the box was not the symbol. */
 async function findAndRefine(

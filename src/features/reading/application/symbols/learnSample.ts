@@ -9,6 +9,8 @@ import { readGrey } from '../readGrey';
 /** A symbol is drawn this many pixels across: the least, unless its strokes would then run together. */
 const SYMBOL_PIXELS = { least: 36, most: 72 };
 const STROKES_APART_ZOOM = 0.5;
+/** Past this size of sheet, speed is worth a smaller symbol. */
+const LARGE_SHEET = { pixels: 12_000_000, symbolPixels: 29 };
 /** No sheet is drawn larger, however small its symbols. */
 const SHEET_PIXELS = 28_000_000;
 /** In sheet pixels. */
@@ -49,6 +51,10 @@ export async function learnSample(
     Math.min(
       Math.max(SYMBOL_PIXELS.least / size, STROKES_APART_ZOOM),
       SYMBOL_PIXELS.most / size,
+      Math.max(
+        LARGE_SHEET.symbolPixels / size,
+        Math.sqrt(LARGE_SHEET.pixels / widthPx / heightPx),
+      ),
       Math.sqrt(SHEET_PIXELS / widthPx / heightPx),
     );
   // The first look only finds how much of the box is symbol.

@@ -18,7 +18,7 @@ export function showsText({ width, height, pixels }: GreyImage): boolean {
     const isPrinted = lightest - darkest > LEAST_CONTRAST;
     blank = isPrinted ? 0 : blank + 1;
     printed += Number(isPrinted);
-    if (blank > length / 3) {
+    if (blank > Math.max(length / 3, 1.5 * size)) {
       return false;
     }
   }

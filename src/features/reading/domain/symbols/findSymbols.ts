@@ -106,10 +106,11 @@ function* examine(
     yield;
 
     const likeness = share < least ? null : yield* compare(map, pattern, pose);
-    if (likeness && likeness.unlikeness < GOOD_FIT) {
+    const unlikeness = likeness?.unlikeness ?? 1;
+    if (unlikeness < GOOD_FIT) {
       fitted.push(pose);
     } else if (
-      share < MOSTLY_FOUND &&
+      (share < MOSTLY_FOUND || unlikeness > MOST_DIFFERENT / 2) &&
       ++poorFits > MOST_POOR_FITS + 2 * fitted.length
     ) {
       break;

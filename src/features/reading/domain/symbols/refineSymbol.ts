@@ -27,6 +27,8 @@ function runsOut({ sample }: Pattern, edge: Edge): boolean {
   );
 }
 
+/** Only the few most alike have a say, or a crowd of plain circles would vote the ticks off a light. */
+const VOTERS = 6;
 const LEAST_SEEN = 0.55;
 const WORTH_CUTTING = 0.04;
 
@@ -36,27 +38,23 @@ const WORTH_CUTTING = 0.04;
  */
 export function* refineSymbol(given: {
   pattern: Pattern;
+  /** The most alike first. */
   sightings: readonly Pick<Sighting, 'centre' | 'seen'>[];
 }): Work<Pattern | null> {
   const { pattern } = given;
   const { body, tag, sample, box, radius, zoom } = pattern;
   const shareSeen = (seen: Uint8Array) =>
     seen.reduce((sum, one) => sum + one, 0) / seen.length;
-  const votes = body.map(() => 0);
-  let voters = 0;
-  for (const { centre, seen } of given.sightings) {
-    if (
-      distance(centre, centreOf(box)) > radius / zoom &&
-      shareSeen(seen) > LEAST_SEEN
-    ) {
-      seen.forEach((one, i) => (votes[i] += one));
-      voters++;
-    }
-    yield;
-  }
-  const weighed = body.map((edge, i) => ({
+  const others = given.sightings
+    .filter(({ centre }) => distance(centre, centreOf(box)) > radius / zoom)
+    .slice(0, 3 * VOTERS)
+    .map(({ seen }) => seen)
+    .filter(seen => shareSeen(seen) > LEAST_SEEN)
+    .slice(0, VOTERS);
+  const weighed = body.map((edge, index) => ({
     ...edge,
-    support: votes[i] / voters,
+    index,
+    support: others.filter(seen => seen[index]).length / others.length,
   }));
   const agreed = weighed.filter(({ support }) => support > 0.7);
   const core = yield* clustersOf(agreed, 3);
@@ -72,23 +70,20 @@ export function* refineSymbol(given: {
       .filter(piece => {
         const support =
           piece.reduce((sum, edge) => sum + edge.support, 0) / piece.length;
-        return (
-          piece.some(({ x, y }) => beyond(outline, x, y) > 1) &&
-          support < (piece.some(edge => runsOut(pattern, edge)) ? 0.8 : 0.45)
+        const sharing = others.filter(
+          seen =>
+            piece.filter(({ index }) => seen[index]).length >
+            0.8 * piece.length,
         );
+        // Several that share a stroke are a kind of their own, and the rest only look like them.
+        const isStray = piece.some(edge => runsOut(pattern, edge))
+          ? support < 0.75
+          : support < 0.45 && sharing.length < 2;
+        return isStray && piece.some(({ x, y }) => beyond(outline, x, y) > 1);
       })
       .flat(),
   );
-  const isSharedWhole = (seen: Uint8Array) => shareSeen(seen) > 0.96;
-  const twins =
-    given.sightings.filter(({ seen }) => isSharedWhole(seen)).length - 1;
-  const isTangled = [...cut].some(edge => runsOut(pattern, edge));
-  // Several that match in every stroke are a kind of their own, and the rest only look like them.
-  if (
-    cut.size < WORTH_CUTTING * body.length ||
-    cut.size > body.length / 2 ||
-    (twins > 1 && !isTangled)
-  ) {
+  if (cut.size < WORTH_CUTTING * body.length || cut.size > body.length / 2) {
     return null;
   }
   const kept = [...weighed.filter(edge => !cut.has(edge)), ...tag];

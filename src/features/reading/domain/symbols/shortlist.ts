@@ -68,24 +68,28 @@ export function* packPlanes(map: EdgeMap): Work<Planes> {
   return planes;
 }
 
-/** The words that have any edge near enough to be part of a symbol centred in them. */
+/** The words near edges that face in more than two ways. Blank paper and straight lines hold no symbol. */
 function* busyWords(
   { bits, across, rows }: Planes,
   radius: number,
 ): Work<Int32Array> {
   const reach = Math.ceil(radius / 2) + 2;
+  const [size, plane] = [bits.length, across * rows];
   const words: number[] = [];
-  const lastBusy = new Int32Array(across).fill(-rows);
+  const lastBusy = new Int32Array(8 * across).fill(-rows);
   for (let row = 0; row < rows - 2; row++) {
     for (let column = 1; column < across - 1; column++) {
       const word = row * across + column;
-      for (let i = word; i < bits.length; i += across * rows) {
+      let ways = 0;
+      for (let i = word, slot = 8 * column; i < size; i += plane, slot++) {
         if (bits[i] !== 0) {
-          lastBusy[column] = row;
-          break;
+          lastBusy[slot] = row;
+        }
+        if (row - lastBusy[slot] <= 2 * reach) {
+          ways++;
         }
       }
-      if (row >= 2 * reach && row - lastBusy[column] <= 2 * reach) {
+      if (row >= 2 * reach && ways > 2) {
         words.push(word - reach * across);
       }
     }
@@ -115,6 +119,13 @@ function sieve(
   );
   const ways = Int32Array.from(probes, e => e.facing - SWAY);
 
+  const [round, slack] = [TURN - 1, 2 * SWAY];
+  // Most of a drawing is square, so slanting edges are the quickest to rule a word out.
+  const slanting = offsets.filter(
+    (_, k) => planeOf(probes[k].facing) % 2 === 1,
+  );
+  const gate = slanting.length > PROBES / 3 ? slanting : offsets;
+
   const lookCloser = (left: number, top: number) => {
     let fewest = Math.floor(count * (1 - LEAST_SHARE)) + 1;
     let best = -1;
@@ -123,7 +134,7 @@ function sieve(
       let missed = 0;
       for (let k = 0; k < count && missed < fewest; k++) {
         const way = facing[at + pixels[k]];
-        if (way === 0 || ((way - ways[k]) & (TURN - 1)) > 2 * SWAY) {
+        if (way === 0 || ((way - ways[k]) & round) > slack) {
           missed++;
         }
       }
@@ -139,8 +150,20 @@ function sieve(
   };
 
   return (words: Int32Array) => {
-    for (let w = 0; w < words.length; w++) {
+    const [a, b, c] = gate;
+    for (let w = 0, end = words.length; w < end; w++) {
       const word = words[w];
+      if (
+        (bits[word + a] |
+          bits[word + a + 1] |
+          bits[word + b] |
+          bits[word + b + 1] |
+          bits[word + c] |
+          bits[word + c + 1]) ===
+        0
+      ) {
+        continue;
+      }
       // Misses are counted in binary for all 32 places at once, and a place is out at eight,
       // or at four of the first eight.
       let ones = 0;
@@ -167,7 +190,7 @@ function sieve(
   };
 }
 
-const WORDS_AT_ONCE = 128;
+const WORDS_AT_ONCE = 256;
 
 /** Tries a few of the symbol's edges at every place and in every pose. */
 export function* shortlist(
