@@ -30,6 +30,7 @@ test("a supplier's workbook prices an item, and pasted cells reprice it", async 
   await tap('Create project');
   await press(page.getByRole('tab', { name: 'Takeoff' }));
   await tap('New item');
+  await press(page.getByRole('radio', { name: 'Area' }));
   await fill('Name', 'Floor');
   await page.keyboard.press('Enter');
   await tap('Back');

@@ -1,3 +1,4 @@
+import type { Desk } from '../../../shared/application/Desk';
 import { toPut, toRemove } from '../../../shared/application/ports/RecordStore';
 import type { SaveQueue } from '../../../shared/application/SaveQueue';
 import type { LineItem, Price } from '../../../shared/domain/entities';
@@ -14,18 +15,33 @@ export interface LinkableKit {
 /** By the id of the kit item. */
 type LinkedPrices = ReadonlyMap<string, Price>;
 
-/** Has the kit item that this item came from take its link, or lack of one, into the next job. */
+/** Has the kit item that this item came from take its link, or lack of one, into the next job. Undo and Redo count too. */
 export function rememberLink(
   saves: SaveQueue,
-  { kitItemId: id, priceId }: LineItem,
+  desk: Desk,
+  item: LineItem,
 ): void {
-  if (id) {
+  const id = item.kitItemId;
+  if (!id) {
+    return;
+  }
+  let { priceId } = item;
+  const write = () =>
     saves.save([
       priceId
         ? toPut('priceLinks', { id, priceId })
         : toRemove('priceLinks', id),
     ]);
-  }
+  write();
+  const stop = desk.subscribe(() => {
+    const now = desk.projectId === item.projectId && desk.job.item(item.id);
+    if (!now) {
+      stop();
+    } else if (now.priceId !== priceId) {
+      priceId = now.priceId;
+      write();
+    }
+  });
 }
 
 export async function readLinkedPrices(

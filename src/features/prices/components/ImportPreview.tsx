@@ -3,6 +3,7 @@ import {
   readUnsigned,
   type DecimalMark,
 } from '../../../shared/domain/numbers/parseNumber';
+import { useNotation } from '../../../shared/ui/hooks/useServices';
 import {
   ActionBar,
   Button,
@@ -34,6 +35,7 @@ type Choosing = Pick<ImportPreviewModel, 'choices' | 'choose'> & {
 
 /** What the list leaves in doubt. Import waits for the answers. */
 function Doubts({ plan, choices, choose }: Choosing) {
+  const notation = useNotation();
   const figure = plan.doubtfulFigure;
   return (
     <>
@@ -47,7 +49,7 @@ function Doubts({ plan, choices, choose }: Choosing) {
             hideLabel
             options={(['.', ','] as const).map(value => ({
               value,
-              label: `${figure.includes(value) ? 'About' : 'Exactly'} ${Math.round(readUnsigned(figure, value) ?? 0)}`,
+              label: `${notation.editable(readUnsigned(figure, value) ?? 0)} (${figure.includes(value) ? 'decimal' : 'whole'})`,
             }))}
             value={choices.mark}
             onChange={mark => choose({ mark })}

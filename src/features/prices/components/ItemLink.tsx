@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { SAVE_QUEUE } from '../../../shared/application/SaveQueue';
 import type { LineItem, Price } from '../../../shared/domain/entities';
 import { updated } from '../../../shared/domain/job/changes';
-import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
+import { useDesk, useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { useService, useTrade } from '../../../shared/ui/hooks/useServices';
 import {
   afterClosing,
@@ -50,6 +50,7 @@ function PricePicker({
 }
 
 function LinkControls({ item, book }: { item: LineItem; book: PriceBook }) {
+  const desk = useDesk();
   const edit = useEdit();
   const saves = useService(SAVE_QUEUE);
   const currency = useJob(job => job.project.currency);
@@ -61,7 +62,7 @@ function LinkControls({ item, book }: { item: LineItem; book: PriceBook }) {
   const relink = (next: LineItem, toast: string) => {
     const label = next.priceId ? 'Link price' : 'Unlink price';
     if (edit(label, () => [updated('lineItems', item, next)], toast)) {
-      rememberLink(saves, next);
+      rememberLink(saves, desk, next);
     }
   };
   /** The item linked to a price, if that leaves its cost as it is. */

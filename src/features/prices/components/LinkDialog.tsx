@@ -11,6 +11,7 @@ import {
   NUMBER_KEYBOARD,
   Text,
 } from '../../../shared/ui/kit';
+import { coverageOf } from '../domain/takePrice';
 import { useLinking } from '../hooks/useLinking';
 import { usePriceBook } from '../hooks/usePriceBook';
 import { PriceLine } from './PriceLine';
@@ -61,6 +62,8 @@ export function LinkDialog({ item, price, onLink, onClose }: Props) {
 
   const number = { ...NUMBER_KEYBOARD, onSubmitEditing: apply };
   const money = { ...number, prefix: notation.currencySign(currency) };
+  const packSize =
+    price.unit === item.unit && !price.covers && coverageOf(item);
   const parts = priced?.costParts;
   return (
     <Dialog
@@ -78,6 +81,11 @@ export function LinkDialog({ item, price, onLink, onClose }: Props) {
           hint="Kept with the price, for the next item too."
           {...number}
           {...asked.covers.field}
+        />
+      )}
+      {packSize && (
+        <Note
+          message={`The item counts on one ${item.unit} covering ${notation.amount(packSize)}. If this one differs, change the item's conversion.`}
         />
       )}
       {asked.exchange && (

@@ -84,6 +84,14 @@ test('rows with no usable price are skipped and listed, and a 0 is a price', asy
   ]);
 });
 
+test('an unpriced item that reads like a header does not end its table', async () => {
+  expect(
+    await briefly(
+      'Group,Name,Unit,Price\nMaterials,Nut,EA,6.2E-01\nMaterials,Bolt,unit,\n\nSundries,Product data,set,\nSundries,Tape,roll,４',
+    ),
+  ).toEqual(['Nut 0.62 EA', 'Tape 4 roll']);
+});
+
 test('section rows tell like names apart, and row numbers are no codes', async () => {
   const { prices } = await imported(
     'Item,Description,Unit,Rate (€)\n,STEEL,,\n1,Bend,each,4\n,PVC,,\n2,Bend,each,1\n3,Tee,each,2',

@@ -4,6 +4,7 @@ import { standInPorts } from '../../../../test/standins/standInPorts';
 import { aProject, squareJob } from '../../../../test/support/builders';
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
 import { toPut } from '../../../shared/application/ports/RecordStore';
+import { SAVE_QUEUE } from '../../../shared/application/SaveQueue';
 import type { LineItem, Price } from '../../../shared/domain/entities';
 import { StorageFullError } from '../../../shared/domain/errors';
 import { pricedByParts } from '../../../shared/domain/pricing/unitCost';
@@ -157,6 +158,11 @@ test('a kit item takes its link into the next job', async () => {
   await press('Save to price book');
   await enter('Price', '222');
   await press('Apply');
+  act(() => app.desk.undo());
+  await act(async () =>
+    expect(await app.services.get(SAVE_QUEUE).list('priceLinks')).toEqual([]),
+  );
+  await press('Redo');
 
   app = await app.restart(`/projects/${next.id}/kits`);
   await addKit();

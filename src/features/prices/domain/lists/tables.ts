@@ -41,6 +41,19 @@ function isHeader(row: Row, opensBlock: boolean): boolean {
   return sure >= 2 || (opensBlock && likely >= 1 && !isUnpricedItem);
 }
 
+/** A header has words over each column of figures, where an item with no price has a blank among them. */
+const isBlankAmongFigures = (
+  above: Row | undefined,
+  row: Row,
+  below: readonly Row[],
+) =>
+  above?.cells.some(
+    (cell, index) =>
+      !row.cells[index] &&
+      isAmount(cell) &&
+      below.some(next => isAmount(next.cells[index] ?? '')),
+  );
+
 function tablesOn({ name: tab, rows }: PriceList['tabs'][number]) {
   const startingAt = (row: Row, headings: string[]) => ({
     tab,
@@ -49,17 +62,27 @@ function tablesOn({ name: tab, rows }: PriceList['tabs'][number]) {
     rows: [] as Row[],
   });
   const tables = [startingAt(rows[0], [])];
-  let hasAmounts = false;
+  let lastWithAmounts: Row | undefined;
   rows.forEach((row, index) => {
     const table = tables[tables.length - 1];
     const followsGap = index > 0 && rows[index - 1].number < row.number - 1;
     // After a gap, two cells are more often a code and a name with no price than a new header.
     const opensBlock =
-      (tables.length === 1 && !hasAmounts) ||
+      (tables.length === 1 && !lastWithAmounts) ||
       (followsGap && filledCells(row).length > 2);
-    if (!isHeader(row, opensBlock)) {
+    if (
+      !isHeader(row, opensBlock) ||
+      (table.headings.length > 0 &&
+        isBlankAmongFigures(
+          lastWithAmounts,
+          row,
+          rows.slice(index + 1, index + 20),
+        ))
+    ) {
       table.rows.push(row);
-      hasAmounts ||= filledCells(row).length > 1 && row.cells.some(isAmount);
+      if (filledCells(row).length > 1 && row.cells.some(isAmount)) {
+        lastWithAmounts = row;
+      }
     } else if (row.cells.join('\n') !== table.headings.join('\n')) {
       tables.push(startingAt(row, row.cells.map(textOf)));
     }
