@@ -98,6 +98,8 @@ function follower(
     let base = v0 + (marks[seed] * sign - CENTRED) / 100;
     let slope = 0;
     let count = 1;
+    /** Marks a step off the line, as on a rough scan: they are no break, but do not bend it. */
+    let ragged = 0;
     let sumU = 0;
     let sumV = base;
     let sumUU = 0;
@@ -114,7 +116,7 @@ function follower(
         if (
           missed > longestBreak ||
           // Lettering gives many short borders, which must not add up to an edge.
-          last - first + missed > 1.5 * count - 1 ||
+          last - first + missed > 1.5 * count - 1 + ragged ||
           u0 + u < 0 ||
           u0 + u >= sizeU ||
           expected < 1 ||
@@ -127,7 +129,10 @@ function follower(
         for (let row = (expected - 0.5) | 0, end = row + 3; row < end; row++) {
           const i = (u0 + u) * stepU + row * stepV;
           const mark = marks[i] * sign;
-          const v = mark > 0 ? row + (mark - CENTRED) / 100 : -1;
+          if (mark <= 0) {
+            continue;
+          }
+          const v = row + (mark - CENTRED) / 100;
           if (v - expected < stray && expected - v < stray) {
             taken[count++] = i;
             sumU += u;
@@ -141,6 +146,13 @@ function follower(
             last = u > last ? u : last;
             missed = 0;
             break;
+          }
+          if (
+            count > 3 &&
+            v - expected < 2 * STRAY &&
+            expected - v < 2 * STRAY
+          ) {
+            ragged++;
           }
         }
       }
@@ -162,7 +174,7 @@ function follower(
     const { x, y, dx, dy, length } = inkOnRight
       ? lineBetween(start, end)
       : lineBetween(end, start);
-    return { x, y, dx, dy, length, cover: count / run };
+    return { x, y, dx, dy, length, cover: Math.min(1, (count + ragged) / run) };
   };
 }
 

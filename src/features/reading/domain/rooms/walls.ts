@@ -101,7 +101,12 @@ function settle(band: Rival, near: Near): void {
       const share = Math.max(0, to - from) / band.length;
       const overhang =
         Math.abs(offset) + (band.thickness - other.thickness) / 2;
-      isLayer ||= overhang < 0.02 && share > 0.9;
+      // A lined band may yet prove to be this wall with a door's leaf beside it.
+      const standsAlone =
+        other.body === 'lined' &&
+        band.body === 'hollow' &&
+        band.points >= CERTAIN;
+      isLayer ||= overhang < 0.02 && share > 0.9 && !standsAlone;
       against +=
         overhang >= 0.02 && overhang < band.thickness + 0.04 ? share : 0;
     }
