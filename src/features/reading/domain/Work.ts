@@ -3,13 +3,3 @@
  * desktop time (phones run some twenty times slower), with the share done when it knows it.
  */
 export type Work<Result> = Generator<number | void, Result, void>;
-
-/** Runs work to its end without a pause. */
-export function finish<Result>(work: Work<Result>): Result {
-  for (;;) {
-    const step = work.next();
-    if (step.done) {
-      return step.value;
-    }
-  }
-}
