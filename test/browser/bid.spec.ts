@@ -35,6 +35,7 @@ test('a bid is taxed, and goes out in every form', async ({ page }) => {
   });
   await press(page.getByRole('tab', { name: 'Bid' }));
   await expect(page.getByTestId('bid-total')).toHaveText('$63.53');
+  await expect(page.getByTestId('sheet-tile')).toBeHidden();
 
   await press(button(page, 'Tax'));
   await press(page.getByRole('radio', { name: 'Selling price' }));
