@@ -50,7 +50,7 @@ export function Segmented<T>({
               aria-checked={isChosen}
               onPress={choose}
               {...onSpace(choose)}
-              className={`min-h-11 flex-auto items-center justify-center border-field-line px-2 ${index > 0 ? 'border-l' : ''} ${isChosen ? 'bg-selected' : 'bg-card'}`}
+              className={`min-h-11 shrink grow items-center justify-center border-field-line px-2 ${index > 0 ? 'border-l' : ''} ${isChosen ? 'bg-selected' : 'bg-card'}`}
             >
               <Text
                 weight="medium"
