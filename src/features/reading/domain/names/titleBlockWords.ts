@@ -18,7 +18,7 @@ const SHEET = anyOf(`
 `);
 const TITLE = anyOf(`
   title titel titre titulo titolo tytul tittel contents? onderwerp onderdeel
-  betreft omschrijving benaming inhalt bezeichnung benennung intitule contenido assunto
+  betreft benaming inhalt bezeichnung benennung intitule contenido assunto
   conteudo oggetto наименование
 `);
 const NAME = anyOf('name naam nom nombre nazwa description');
