@@ -1,4 +1,5 @@
 import { chromium, type Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { setTimeout as after } from 'node:timers/promises';
 import type { JobContents } from '../../../src/shared/domain/job/Job';
 import { largeJob } from '../../support/largeJob';
@@ -13,9 +14,32 @@ import {
   openJob,
 } from './steps';
 
-const EDITED = largeJob({ items: 1, shapes: 1 });
+const EDITED = largeJob({ items: 1, shapes: 0 });
 const RESTORED = largeJob({ shapes: 500 });
 const THREE_PAGES = 'test/fixtures/saved-ways/three-mixed-pages.pdf';
+
+/** Each marker has a square of its own on a grid this wide, which tells afterwards which were kept. */
+const GRID = 50;
+const squareOf = (marker: number) =>
+  [3 + (marker % 44), 3 + Math.floor(marker / 44)] as const;
+
+const squaresIn = ({ sheets: [{ widthPx }], measurements }: JobContents) =>
+  measurements
+    .flatMap(({ points }) => points)
+    .map(point => point.map(px => Math.round((px * GRID) / widthPx)).join());
+
+const restore = (page: Page, name: string) =>
+  pickFiles(
+    button(page, 'Open project file'),
+    fileOf({ ...RESTORED, project: { ...RESTORED.project, name } }),
+  );
+
+const importPlan = (page: Page, name: string) =>
+  pickFiles(button(page, 'Import plan'), {
+    name: `${name}.pdf`,
+    mimeType: 'application/pdf',
+    buffer: readFileSync(THREE_PAGES),
+  });
 
 function killIfAlive(id: number) {
   try {
@@ -25,10 +49,12 @@ function killIfAlive(id: number) {
   }
 }
 
-async function launch(profile: string) {
-  const context = await chromium.launchPersistentContext(profile);
+async function launch(address: string) {
+  const context = await chromium.launchPersistentContext(
+    test.info().outputPath('profile'),
+  );
   const [page] = context.pages();
-  await page.goto('/');
+  await page.goto(address);
   const devTools = await context.browser()!.newBrowserCDPSession();
   return {
     page,
@@ -44,41 +70,6 @@ async function launch(profile: string) {
   };
 }
 
-type Browser = Awaited<ReturnType<typeof launch>>;
-
-const markersIn = ({ measurements }: JobContents) =>
-  measurements.flatMap(each => (each.kind === 'count' ? each.points : []))
-    .length;
-
-/** Places markers, each a saved edit, until the browser dies. */
-async function countUntilKilled(
-  { page, kill }: Browser,
-  address: string,
-  placed: number,
-  delay: number,
-) {
-  await page.goto(address);
-  await press(firstSheet(page));
-  const board = await openBoard(page, 50);
-  await press(button(page, 'Count'));
-  const tappedAt: number[] = [];
-  let shownSaved = 0;
-  const counting = async () => {
-    for (let next = placed; ; next++) {
-      await board.tap([3 + (next % 44), 3 + Math.floor(next / 44)]);
-      tappedAt.push(performance.now());
-      if (await showsSaved(page)) {
-        shownSaved = tappedAt.length;
-      }
-    }
-  };
-  const [killedAt] = await Promise.all([
-    after(delay).then(kill),
-    counting().catch(() => undefined),
-  ]);
-  return { shownSaved, ages: tappedAt.map(moment => killedAt - moment) };
-}
-
 const showsSaved = (page: Page) =>
   page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
@@ -86,16 +77,50 @@ const showsSaved = (page: Page) =>
     return /^Saved$/m.test(document.body.innerText);
   });
 
-async function bringInUntilKilled(
-  { page, kill }: Browser,
-  isRestore: boolean,
-  delay: number,
-) {
-  await (isRestore
-    ? pickFiles(button(page, 'Open project file'), fileOf(RESTORED))
-    : pickFiles(button(page, 'Import plan'), THREE_PAGES));
-  await after(delay);
-  await kill();
+/** Places markers, each a saved edit, until the browser dies. */
+async function countUntilKilled(address: string, first: number, delay: number) {
+  const { page, kill } = await launch(address);
+  const board = await openBoard(page, GRID);
+  await press(button(page, 'Count'));
+  const taps: { square: string; at: number; wasShownSaved: boolean }[] = [];
+  const counting = async () => {
+    for (;;) {
+      const square = squareOf(first + taps.length);
+      await board.tap(square);
+      const at = performance.now();
+      const tap = { square: square.join(), at, wasShownSaved: false };
+      taps.push(tap);
+      tap.wasShownSaved = await showsSaved(page);
+    }
+  };
+  const [killedAt] = await Promise.all([
+    expect
+      .poll(() => taps.some(tap => tap.wasShownSaved), { intervals: [20] })
+      .toBe(true)
+      .then(() => after(delay))
+      .then(kill),
+    counting().catch(() => undefined),
+  ]);
+  return taps.map(tap => ({ ...tap, age: Math.round(killedAt - tap.at) }));
+}
+
+/** Makes the job to edit, and times each way of bringing a file in, so that the kills can fall across it. */
+async function prepare() {
+  const { page } = await launch('/');
+  await openJob(page, EDITED);
+  await press(firstSheet(page));
+  await openBoard(page, GRID);
+  const sheetAddress = page.url();
+  const ways = [];
+  for (const bringIn of [restore, importPlan]) {
+    await page.goto('/');
+    await bringIn(page, bringIn.name);
+    const started = performance.now();
+    await page.waitForURL(/sheets/);
+    ways.push({ bringIn, span: 1.5 * (performance.now() - started) });
+  }
+  await page.context().close();
+  return { sheetAddress, ways };
 }
 
 test(
@@ -105,45 +130,50 @@ test(
     test.slow();
     const kills = isFullLength() ? 100 : 3;
     const chance = seeded(5805);
-    const profile = test.info().outputPath('profile');
-    let browser = await launch(profile);
-    await expect(button(browser.page, 'Settings')).toBeVisible();
-    const started = performance.now();
-    await openJob(browser.page, EDITED);
-    // Kills fall across the time that this machine takes to bring a file in.
-    const span = performance.now() - started;
-    await expect(browser.page).toHaveURL(/sheets/);
-    const address = browser.page.url();
-    await press(button(browser.page, 'Back'));
+    const { sheetAddress, ways } = await prepare();
 
-    const tally = { markers: 0, oldestLostMs: 0, projects: 0 };
+    const edits: Awaited<ReturnType<typeof countUntilKilled>> = [];
+    const arrivals: { name: string; wasShown: boolean }[] = [];
     for (let round = 0; round < kills; round++) {
-      const delay = chance.fraction() * span;
-      const edits = await (round % 3 === 0
-        ? countUntilKilled(browser, address, tally.markers, span / 2 + delay)
-        : bringInUntilKilled(browser, round % 3 === 1, delay));
-
-      browser = await launch(profile);
-      const [edited, ...others] = await auditedJobs(browser.page);
-      for (const { sheets, measurements } of others) {
-        expect([
-          [3, 0],
-          [1, RESTORED.measurements.length],
-        ]).toContainEqual([sheets.length, measurements.length]);
-      }
-      const kept = markersIn(edited) - tally.markers;
-      expect(kept).toBeGreaterThanOrEqual(edits?.shownSaved ?? 0);
-      expect(others.length).toBeGreaterThanOrEqual(tally.projects);
-      tally.markers += kept;
-      tally.projects = others.length;
-      tally.oldestLostMs = Math.max(tally.oldestLostMs, edits?.ages[kept] ?? 0);
-      if (isFullLength()) {
-        console.log(
-          `Kill ${round + 1}: ${tally.markers} edits kept, the oldest lost was ${Math.round(tally.oldestLostMs)} ms old; ${tally.projects} imports and restores whole, the rest absent.`,
-        );
-        expect(tally.oldestLostMs).toBeLessThan(100);
-      }
+      await test.step(`Kill ${round + 1}`, async () => {
+        const way = ways[round % 3];
+        if (way) {
+          const name = `Round ${round}`;
+          const { page, kill } = await launch('/');
+          await way.bringIn(page, name);
+          await after(chance.fraction() * way.span);
+          arrivals.push({ name, wasShown: /sheets/.test(page.url()) });
+          await kill();
+        } else {
+          // The tap under way at a kill may have landed unrecorded, so its square is passed over.
+          const first = edits.length + Math.floor(round / 3);
+          const delay = chance.fraction() * 800;
+          edits.push(...(await countUntilKilled(sheetAddress, first, delay)));
+        }
+      });
     }
-    await browser.kill();
+
+    // Nothing brings back a lost edit or completes half an import, so one audit covers every kill.
+    const { page } = await launch('/');
+    const [edited, ...others] = await auditedJobs(page);
+    await page.context().close();
+    const kept = new Set(squaresIn(edited));
+    const lost = edits.filter(({ square }) => !kept.has(square));
+    const names = new Set(others.map(({ project }) => project.name));
+    const absent = arrivals.filter(({ name }) => !names.has(name));
+    if (isFullLength()) {
+      console.log(
+        `Of ${edits.length} edits, ${lost.length} were lost, aged [${lost.map(({ age }) => age)}] ms. Of ${arrivals.length} imports and restores, ${absent.length} are absent.`,
+      );
+      expect.soft(lost.filter(({ age }) => age >= 100)).toEqual([]);
+    }
+    expect.soft(lost.filter(edit => edit.wasShownSaved)).toEqual([]);
+    expect.soft(absent.filter(arrival => arrival.wasShown)).toEqual([]);
+    for (const { sheets, measurements } of others) {
+      expect([
+        [3, 0],
+        [1, RESTORED.measurements.length],
+      ]).toContainEqual([sheets.length, measurements.length]);
+    }
   },
 );

@@ -1,31 +1,14 @@
-import startSqlite, { type PreparedStatement } from '@sqlite.org/sqlite-wasm';
+import startSqlite from '@sqlite.org/sqlite-wasm';
 import { StorageFullError } from '../../../domain/errors';
 import { holdLock } from '../../workers/browser/holdLock';
-import type { SqlDriver, SqlValue } from '../SqlDriver';
-
-/** Binding is the slow part, and a value stays bound, so only those that differ from the last run's are bound again. */
-function runEach(
-  statement: PreparedStatement,
-  runs: readonly SqlValue[][],
-): void {
-  let bound: SqlValue[] = [];
-  for (const params of runs) {
-    params.forEach(
-      (value, index) =>
-        value !== bound[index] && statement.bind(index + 1, value),
-    );
-    statement.stepReset();
-    bound = params;
-  }
-}
+import type { SqlDriver } from '../SqlDriver';
+import { execute } from './execute';
 
 /** SQLite on the browser's private files. It works only in a worker, and in one worker at a time. */
 export async function openWasmDriver(folder: string): Promise<SqlDriver> {
   // After a reload, the last page's worker can outlive it for a moment, with the files still open.
-  const [{ capi, installOpfsSAHPoolVfs, SQLite3Error }] = await Promise.all([
-    startSqlite(),
-    holdLock(folder),
-  ]);
+  const [sqlite] = await Promise.all([startSqlite(), holdLock(folder)]);
+  const { capi, installOpfsSAHPoolVfs, SQLite3Error } = sqlite;
   const pool = await installOpfsSAHPoolVfs({
     directory: folder,
     initialCapacity: 4,
@@ -56,25 +39,12 @@ export async function openWasmDriver(folder: string): Promise<SqlDriver> {
 
   return {
     query: (sql, params = []) =>
-      guarded(
-        () =>
-          db.selectArrays(
-            sql,
-            params.length > 0 ? params : undefined,
-          ) as SqlValue[][],
-      ),
+      guarded(() => execute(sqlite, db, { sql, runs: [params] })),
     transact: statements =>
       guarded(() => {
         db.exec('BEGIN');
         try {
-          for (const { sql, runs } of statements) {
-            const statement = db.prepare(sql);
-            try {
-              runEach(statement, runs);
-            } finally {
-              statement.finalize();
-            }
-          }
+          statements.forEach(statement => execute(sqlite, db, statement));
           db.exec('COMMIT');
         } finally {
           if (!capi.sqlite3_get_autocommit(db)) {
