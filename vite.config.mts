@@ -36,6 +36,30 @@ const workerSafeGlobal = (): Plugin => ({
   config: () => ({ define: { global: 'globalThis' } }),
 });
 
+/** The entry starts the database and then imports the screens, which Vite would leave unfetched until that moment. */
+const preloadScreens = (): Plugin => ({
+  name: 'preload-screens',
+  apply: 'build',
+  transformIndexHtml(_, { bundle, chunk: entry }) {
+    const scripts = new Set(entry?.dynamicImports);
+    const styles = new Set<string>();
+    for (const name of scripts) {
+      const chunk = bundle?.[name];
+      if (chunk?.type === 'chunk') {
+        chunk.imports.forEach(each => scripts.add(each));
+        chunk.viteMetadata?.importedCss.forEach(each => styles.add(each));
+      }
+    }
+    const links = (names: Set<string>, rel: string) =>
+      [...names].map(name => ({
+        tag: 'link',
+        attrs: { rel, crossorigin: true, href: `./${name}` },
+        injectTo: 'head' as const,
+      }));
+    return [...links(scripts, 'modulepreload'), ...links(styles, 'stylesheet')];
+  },
+});
+
 const icon = (name: string, side: number, purpose = 'any') => ({
   src: `${name}-${side}.png`,
   sizes: `${side}x${side}`,
@@ -77,6 +101,7 @@ export default defineConfig({
     worklets(),
     rnw({ jsxImportSource: 'nativewind' }),
     workerSafeGlobal(),
+    preloadScreens(),
     installable(),
   ],
   css: { postcss: { plugins: [tailwind()] } },

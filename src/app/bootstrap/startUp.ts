@@ -40,8 +40,7 @@ export async function startUp(ports: AppPorts): Promise<Services> {
   provide(SETTINGS_BOOK, settings);
   provide(DESK, new Desk(saves, trades));
 
-  await settings.load();
-  await trades.load();
-  await tidyFiles(services);
+  // Tidying must see the database before a first start has put the built-in trades in it.
+  await Promise.all([tidyFiles(services), settings.load(), trades.load()]);
   return services;
 }

@@ -15,6 +15,7 @@ import { Refusal, stopIfCancelled } from '../../../shared/domain/errors';
 import { LIMITS } from '../../../shared/domain/limits';
 import { safeFileName } from '../../../shared/domain/words';
 import {
+  DamagedFileError,
   ENDING,
   fileEntry,
   FORMAT,
@@ -25,6 +26,7 @@ import {
   type Library,
   type Manifest,
 } from '../domain/format';
+import { readJobEntry, readManifest } from '../domain/readEntries';
 import { sizeInWords } from '../domain/sizeInWords';
 import { ARCHIVER, type ArchiveWatch } from './Archiver';
 import { discard } from './tidyFiles';
@@ -33,6 +35,25 @@ interface Order {
   readonly name: string;
   readonly projectIds: readonly string[];
   readonly library: Library | null;
+}
+
+/** A file that could not be opened again is worse than none, since the user may delete the original. */
+function provenText(
+  what: string,
+  value: object,
+  read: (text: string) => unknown,
+): string {
+  const text = JSON.stringify(value);
+  try {
+    read(text);
+  } catch (error) {
+    throw error instanceof DamagedFileError
+      ? new Refusal(
+          `No file was saved, since ${what} would not open again. ${error.fault}`,
+        )
+      : error;
+  }
+  return text;
 }
 
 /** Writes the records out as JSON, and lists them with the plans that go beside them. */
@@ -49,38 +70,42 @@ async function gather(
     if (size !== null) {
       entries.push({ name, path, size });
     }
-    return size !== null;
+    return size;
   };
-  const addJson = async (name: string, value: object) => {
-    await files.writeText(`${scratch}/${name}`, JSON.stringify(value));
-    await add(name, `${scratch}/${name}`);
+  const addJson = async (name: string, text: string) => {
+    await files.writeText(`${scratch}/${name}`, text);
+    const size = await add(name, `${scratch}/${name}`);
+    if ((size ?? 0) > LIMITS.projectRecordBytes) {
+      throw new Refusal(
+        `No file was saved, since a project's records can take up to ${sizeInWords(LIMITS.projectRecordBytes)} in one.`,
+      );
+    }
   };
 
+  const trades = services.get(TRADE_LIST).all;
   const tradeIds = new Set<string>();
   const projects = [];
   for (const folder of projectIds) {
     stopIfCancelled(signal);
     const contents = await readJob(services.get(SAVE_QUEUE), folder);
     contents.lineItems.forEach(item => tradeIds.add(item.tradeId));
-    await addJson(jobEntry(folder), portable(contents));
+    await addJson(jobEntry(folder), provenText(`“${contents.project.name}”`, portable(contents), text => readJobEntry(text, trades)));
     const missingFiles = [];
     for (const path of filesOf(contents)) {
-      if (!(await add(fileEntry(folder, nameOf(path)), path))) {
+      if ((await add(fileEntry(folder, nameOf(path)), path)) === null) {
         missingFiles.push(nameOf(path));
       }
     }
     projects.push({ folder, missingFiles });
   }
-  const trades = services
-    .get(TRADE_LIST)
-    .all.filter(trade => library || tradeIds.has(trade.id));
-  await addJson(MANIFEST_ENTRY, {
+  const manifest: Manifest = {
     ...FORMAT,
     savedAt: timestamp(),
     projects,
-    trades,
+    trades: trades.filter(trade => library || tradeIds.has(trade.id)),
     library,
-  } satisfies Manifest);
+  };
+  await addJson(MANIFEST_ENTRY, provenText('it', manifest, readManifest));
   return entries;
 }
 
@@ -94,7 +119,6 @@ async function pack(
   const path = `${folder}/${safeFileName(order.name, ENDING)}`;
   try {
     const entries = await gather(services, order, scratch, watch.signal);
-    // A file that could not be opened again is worse than none.
     if (
       entries.reduce((sum, { size }) => sum + size, 0) >
       LIMITS.unpackedArchiveBytes

@@ -63,7 +63,15 @@ export async function tidyFiles(
       .catch((): string[] => []);
   const pathsIn = async (folder: string) =>
     (await list(folder)).map(name => `${folder}/${name}`);
-  const [scratch, exported, projects] = await Promise.all([
+  const [isInUse, scratch, exported, projects] = await Promise.all([
+    // A database with no trades has never been used, so it cannot say which plans are wanted.
+    services
+      .get(SAVE_QUEUE)
+      .list('trades')
+      .then(
+        trades => trades.length > 0,
+        () => false,
+      ),
     pathsIn(SCRATCH_FOLDER),
     pathsIn(EXPORTS_FOLDER),
     list(PROJECTS_FOLDER).then(ids =>
@@ -74,7 +82,7 @@ export async function tidyFiles(
   ]);
   const remove = async () => {
     await discard(services, ...scratch, ...exported);
-    for (const { id, names } of projects) {
+    for (const { id, names } of isInUse ? projects : []) {
       await removeStrays(services, id, names);
     }
   };

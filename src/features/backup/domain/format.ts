@@ -41,7 +41,7 @@ export interface Manifest {
 }
 
 export class DamagedFileError extends Refusal {
-  constructor(fault: string) {
+  constructor(readonly fault: string) {
     super(
       `This project file can't be opened, and nothing was changed. ${fault}`,
     );

@@ -44,7 +44,6 @@ export function readManifest(text: string): Manifest {
 }
 
 function fitsTogether(
-  job: Job,
   { project, sheets, lineItems, measurements }: JobContents,
   trades: readonly Trade[],
 ) {
@@ -53,15 +52,7 @@ function fitsTogether(
   return (
     new Set(parts.map(part => part.id)).size === parts.length &&
     parts.every(part => part.projectId === project.id) &&
-    lineItems.every(
-      item =>
-        tradeIds.has(item.tradeId) &&
-        item.follows.every(({ itemId }) => job.item(itemId)),
-    ) &&
-    measurements.every(
-      ({ cutsOutOf }) =>
-        cutsOutOf === null || job.measurement(cutsOutOf)?.cutsOutOf === null,
-    )
+    lineItems.every(item => tradeIds.has(item.tradeId))
   );
 }
 
@@ -72,7 +63,7 @@ export function readJobEntry(
 ): JobContents {
   const contents = checked(jobRules, parseJson(text));
   const job = new Job(contents);
-  if (!fitsTogether(job, contents, trades)) {
+  if (!fitsTogether(contents, trades)) {
     throw new DamagedFileError('Some of its records are missing or repeated.');
   }
   for (const collection of ['sheets', 'lineItems', 'measurements'] as const) {

@@ -3,7 +3,7 @@ import { contentsOf } from '../../../../test/support/projectFiles';
 import { filesOf } from '../../../shared/application/copyOfJob';
 import { readJob } from '../../../shared/application/storedJobs';
 import { Cancelled, StorageFullError } from '../../../shared/domain/errors';
-import { updated } from '../../../shared/domain/job/changes';
+import { added, updated } from '../../../shared/domain/job/changes';
 import { packEverything, packProject } from '../application/saveProjectFile';
 import { isProjectFile } from '../domain/format';
 import { newDevice, usedDevice } from './device';
@@ -90,6 +90,36 @@ test('an edit that could not be saved is in the file', async () => {
   expect(contentsOf(await fileFrom(office)).jobs[0].lineItems[0].unitCost).toBe(
     9,
   );
+});
+
+test('no file is handed over that would not open again', async () => {
+  const { services, records, job, everything } = await usedDevice();
+  await records.put('sheets', { ...job.sheets[0], widthPx: 0 });
+  const before = await everything();
+  const refusal = `“${job.project.name}” would not open again. It holds an impossible value, at sheets.0.widthPx.`;
+  await expect(packProject(services, job.project.id)).rejects.toThrow(refusal);
+  await expect(packEverything(services)).rejects.toThrow(refusal);
+  expect(await everything()).toEqual(before);
+});
+
+test('no edit can leave a cut-out or a follower that a file would refuse', async () => {
+  const { desk, job } = await usedDevice();
+  await desk.openProject(job.project.id);
+  const other = { ...job.lineItems[0], id: 'other' };
+  const cutOut = job.measurements.find(each => each.cutsOutOf)!;
+  expect(() =>
+    desk.edit('Paste', [
+      added('lineItems', other),
+      added('measurements', { ...cutOut, id: 'copy', lineItemId: other.id }),
+    ]),
+  ).toThrow('A cut-out needs an area of its own item');
+  expect(() =>
+    desk.edit('Follow', [
+      updated('lineItems', job.lineItems[1], {
+        follows: [{ itemId: 'deleted', takes: 'measured' }],
+      }),
+    ]),
+  ).toThrow('cannot follow one that has been deleted');
 });
 
 test('a project whose plan has gone missing still travels, with its quantities', async () => {

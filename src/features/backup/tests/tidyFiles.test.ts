@@ -1,3 +1,5 @@
+import { allRecords } from '../../../../test/support/openDesk';
+import { toRemove } from '../../../shared/application/ports/RecordStore';
 import { filesOf } from '../../../shared/application/copyOfJob';
 import { removeSheets } from '../../../shared/domain/job/removals';
 import { tidyFiles } from '../application/tidyFiles';
@@ -51,6 +53,17 @@ test('no plan goes while a write is unsaved, or when records cannot be read', as
   records.isFull = false;
   await saves.retry();
   records.readFailure = new Error('unreadable');
+  await tidy();
+  expect(files.paths).toEqual(wanted);
+});
+
+test('no plan goes on the word of an empty database', async () => {
+  const { files, records, wanted, tidy } = await setUp();
+  await records.batch(
+    (await allRecords(records)).flatMap(({ collection, all }) =>
+      all.map(({ id }) => toRemove(collection, id)),
+    ),
+  );
   await tidy();
   expect(files.paths).toEqual(wanted);
 });

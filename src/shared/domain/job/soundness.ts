@@ -52,6 +52,8 @@ function itemFault(job: JobView, item: LineItem) {
       'A unit cost must be 0 or more.') ||
     (job.measurementsOf(item.id).some(({ kind }) => kind !== item.kind) &&
       'An item cannot change kind while it has measurements.') ||
+    (item.follows.some(({ itemId }) => !job.item(itemId)) &&
+      'An item cannot follow one that has been deleted.') ||
     (followsItem(job, item.id, item.id) &&
       'Items cannot follow each other in a circle.')
   );
@@ -59,14 +61,18 @@ function itemFault(job: JobView, item: LineItem) {
 
 function measurementFault(
   job: JobView,
-  { lineItemId, sheetId, kind, points, repeats }: Measurement,
+  { lineItemId, sheetId, kind, points, repeats, cutsOutOf }: Measurement,
 ) {
+  const area = cutsOutOf === null ? undefined : job.measurement(cutsOutOf);
   return (
     (job.item(lineItemId)?.kind !== kind &&
       `This measurement needs an item that is measured by ${kind}.`) ||
     (sheetId !== null &&
       !job.sheet(sheetId) &&
       'That sheet has been deleted.') ||
+    (cutsOutOf !== null &&
+      (area?.lineItemId !== lineItemId || area.cutsOutOf !== null) &&
+      'A cut-out needs an area of its own item to cut.') ||
     (points.length > LIMITS.pointsInShape &&
       `A shape can have up to ${LIMITS.pointsInShape} points. Finish this one and start another.`) ||
     (!points.every(([x, y]) => Number.isFinite(x + y)) &&
