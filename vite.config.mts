@@ -42,21 +42,17 @@ const preloadScreens = (): Plugin => ({
   apply: 'build',
   transformIndexHtml(_, { bundle, chunk: entry }) {
     const scripts = new Set(entry?.dynamicImports);
-    const styles = new Set<string>();
     for (const name of scripts) {
       const chunk = bundle?.[name];
       if (chunk?.type === 'chunk') {
         chunk.imports.forEach(each => scripts.add(each));
-        chunk.viteMetadata?.importedCss.forEach(each => styles.add(each));
       }
     }
-    const links = (names: Set<string>, rel: string) =>
-      [...names].map(name => ({
-        tag: 'link',
-        attrs: { rel, crossorigin: true, href: `./${name}` },
-        injectTo: 'head' as const,
-      }));
-    return [...links(scripts, 'modulepreload'), ...links(styles, 'stylesheet')];
+    return [...scripts].map(name => ({
+      tag: 'link',
+      attrs: { rel: 'modulepreload', crossorigin: true, href: `./${name}` },
+      injectTo: 'head',
+    }));
   },
 });
 

@@ -47,7 +47,8 @@ export const test = base.extend<{ adapters: Adapters }, { devServer: string }>({
       const server = await createServer({
         cacheDir,
         logLevel: 'error',
-        server: { port: 0, watch: null },
+        // A file that changes would reload the page in mid-test. Vite drops `watch: null` when it merges configs.
+        server: { port: 0, watch: { ignored: () => true } },
       });
       await server.listen();
       await provide(server.resolvedUrls!.local[0]);

@@ -7,7 +7,7 @@ import {
   press,
   test,
 } from './support';
-import { openJob, shown, tab } from './trials/steps';
+import { openJob, shown, tab, warnsOnClosing } from './trials/steps';
 
 test('a backup restores beside what is there, with the same total', async ({
   page,
@@ -52,5 +52,19 @@ test(
     await expect(shown(second, 'Tallyrod is open elsewhere')).toBeVisible();
     await page.close();
     await expect(button(second, job.project.name)).toBeVisible();
+  },
+);
+
+test(
+  'closing in mid-typing saves the text, and warns until it has',
+  { tag: '@desktop' },
+  async ({ page }) => {
+    await page.goto('/');
+    await press(button(page, 'Settings'));
+    await page.getByLabel('Default waste').fill('17');
+    expect(await warnsOnClosing(page)).toBe(true);
+    await expect.poll(() => warnsOnClosing(page)).toBe(false);
+    await page.reload();
+    await expect(page.getByLabel('Default waste')).toHaveValue('17');
   },
 );

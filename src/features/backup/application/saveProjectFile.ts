@@ -89,7 +89,12 @@ async function gather(
     stopIfCancelled(signal);
     const contents = await readJob(services.get(SAVE_QUEUE), folder);
     contents.lineItems.forEach(item => tradeIds.add(item.tradeId));
-    await addJson(jobEntry(folder), provenText(`“${contents.project.name}”`, portable(contents), text => readJobEntry(text, trades)));
+    await addJson(
+      jobEntry(folder),
+      provenText(`“${contents.project.name}”`, portable(contents), text =>
+        readJobEntry(text, trades),
+      ),
+    );
     const missingFiles = [];
     for (const path of filesOf(contents)) {
       if ((await add(fileEntry(folder, nameOf(path)), path)) === null) {

@@ -31,6 +31,25 @@ const TABLES: Record<Collection, Table> = {
   priceLinks: schema.priceLinks,
 } satisfies { [C in Collection]: { $inferSelect: Required<Records[C]> } };
 
+/** Most values repeat the row before, and records never change, so each such run is parsed once and shared. */
+function recordsFrom(table: Table, rows: readonly SqlValue[][]): object[] {
+  const columns = Object.entries(getTableColumns(table));
+  let record: Record<string, unknown> = Object.fromEntries(
+    columns.map(([field]) => [field, null]),
+  );
+  return rows.map((row, index) => {
+    record = { ...record };
+    row.forEach((value, place) => {
+      if (index === 0 || value !== rows[index - 1][place]) {
+        const [field, column] = columns[place];
+        record[field] =
+          value === null ? null : column.mapFromDriverValue(value);
+      }
+    });
+    return record;
+  });
+}
+
 class SqlRecords implements RecordStore {
   private readonly db: SqliteRemoteDatabase;
 
@@ -51,7 +70,7 @@ class SqlRecords implements RecordStore {
 
   async list<C extends Collection>(collection: C, projectId?: string) {
     const table: Table = TABLES[collection];
-    const records = await this.db
+    const rows = await this.db
       .select()
       .from(table)
       .where(
@@ -59,8 +78,9 @@ class SqlRecords implements RecordStore {
           ? undefined
           : table.projectId && eq(table.projectId, projectId),
       )
-      .orderBy(table.id);
-    return records as Records[C][];
+      .orderBy(table.id)
+      .values();
+    return recordsFrom(table, rows) as Records[C][];
   }
 
   put<C extends Collection>(collection: C, record: Records[C]) {

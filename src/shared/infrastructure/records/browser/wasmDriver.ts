@@ -4,6 +4,18 @@ import { holdLock } from '../../workers/browser/holdLock';
 import type { SqlDriver } from '../SqlDriver';
 import { execute } from './execute';
 
+const PRAGMAS = [
+  // In a private window each read or write of a page is a round trip to another process.
+  'page_size = 32768',
+  // The write-ahead log needs the exclusive lock here, and makes a write several times faster.
+  'locking_mode = exclusive',
+  'journal_mode = wal',
+  // A tab ends without closing the database, so each start reads the whole log.
+  'wal_autocheckpoint = 100',
+  'journal_size_limit = 4194304',
+  'temp_store = memory',
+];
+
 /** SQLite on the browser's private files. It works only in a worker, and in one worker at a time. */
 export async function openWasmDriver(folder: string): Promise<SqlDriver> {
   // After a reload, the last page's worker can outlive it for a moment, with the files still open.
@@ -30,12 +42,7 @@ export async function openWasmDriver(folder: string): Promise<SqlDriver> {
     }
   }
 
-  // The write-ahead log needs the exclusive lock here, and makes a write several times faster.
-  await guarded(() =>
-    db.exec(
-      'PRAGMA locking_mode = exclusive; PRAGMA journal_mode = wal; PRAGMA journal_size_limit = 4194304; PRAGMA temp_store = memory',
-    ),
-  );
+  await guarded(() => db.exec(PRAGMAS.map(each => `PRAGMA ${each};`)));
 
   return {
     query: (sql, params = []) =>
