@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { largeJob } from '../support/largeJob';
+import { savedWayPath } from '../support/planFiles';
+import { contentsOf, projectFileOf } from '../support/projectFiles';
 import {
   button,
   catchDownload,
@@ -7,7 +10,7 @@ import {
   press,
   test,
 } from './support';
-import { openJob, shown, tab, warnsOnClosing } from './trials/steps';
+import { firstSheet, openJob, shown, tab, upload, warnsOnClosing } from './trials/steps';
 
 test('a backup restores beside what is there, with the same total', async ({
   page,
@@ -39,6 +42,29 @@ test('a backup restores beside what is there, with the same total', async ({
   await press(tab(page, 'Bid'));
   await expect(page.getByTestId('bid-total')).toHaveText(total);
 });
+
+test(
+  'a locked plan from a project file asks for its password, and leaves without it',
+  { tag: '@desktop' },
+  async ({ page }) => {
+    const plan = readFileSync(savedWayPath('needs-password.pdf'));
+    await page.goto('/');
+    await pickFiles(
+      button(page, 'Open project file'),
+      upload(projectFileOf(largeJob({ shapes: 5 }), plan)),
+    );
+    await press(firstSheet(page));
+    await press(button(page, 'Enter password'));
+    await page.getByLabel('Password', { exact: true }).fill('bidset');
+    await press(button(page, 'Open'));
+    await expect(shown(page, 'Your measurements are safe.')).toBeHidden();
+    await press(button(page, 'Back'));
+    await press(tab(page, 'Bid'));
+    await press(button(page, 'Export'));
+    const file = await catchDownload(button(page, 'Project file'));
+    expect(JSON.stringify(contentsOf(file.bytes))).not.toContain('bidset');
+  },
+);
 
 test(
   'a second tab waits, and starts when the first closes',

@@ -26,7 +26,7 @@ export function useJobActions(
     onSettled: () => cache.invalidateQueries({ queryKey: CACHED.recentWork }),
   });
 
-  async function confirmDeleting(project: Project): Promise<boolean> {
+  async function confirmDeleting(project: Project, isFileSent = false): Promise<boolean> {
     const { sheets, lineItems, measurements } = await readJob(
       services.get(SAVE_QUEUE),
       project.id,
@@ -38,7 +38,7 @@ export function useJobActions(
     ]);
     const answer = await ask({
       title: `Delete “${project.name}”?`,
-      message: `Its ${going} go with it. This cannot be undone.`,
+      message: `Its ${going} go with it. This cannot be undone${isFileSent ? ', so check first that you have its file' : ''}.`,
       answers: [
         { label: 'Save its file first', value: 'save' },
         { label: 'Delete', value: 'delete', look: 'danger' },
@@ -46,7 +46,7 @@ export function useJobActions(
     });
     // The app cannot see whether a shared file arrived, so the user says when it is safe to go on.
     return answer === 'save'
-      ? (await saveFile(project.id)) && confirmDeleting(project)
+      ? (await saveFile(project.id)) && confirmDeleting(project, true)
       : answer === 'delete';
   }
 

@@ -128,10 +128,8 @@ class SqlRecords implements RecordStore {
         field,
         sql`excluded.${sql.identifier(toSnakeCase(field))}`,
       ]);
-    const query = this.db
-      .insert(table)
-      .values(Object.fromEntries(placeholders))
-      .onConflictDoUpdate({
+    const insert = this.db.insert(table).values(Object.fromEntries(placeholders));
+    const query = insert.onConflictDoUpdate({
         target: table.id,
         set: Object.fromEntries(newValues),
       });
