@@ -36,26 +36,6 @@ const workerSafeGlobal = (): Plugin => ({
   config: () => ({ define: { global: 'globalThis' } }),
 });
 
-/** The entry starts the database and then imports the screens, which Vite would leave unfetched until that moment. */
-const preloadScreens = (): Plugin => ({
-  name: 'preload-screens',
-  apply: 'build',
-  transformIndexHtml(_, { bundle, chunk: entry }) {
-    const scripts = new Set(entry?.dynamicImports);
-    for (const name of scripts) {
-      const chunk = bundle?.[name];
-      if (chunk?.type === 'chunk') {
-        chunk.imports.forEach(each => scripts.add(each));
-      }
-    }
-    return [...scripts].map(name => ({
-      tag: 'link',
-      attrs: { rel: 'modulepreload', crossorigin: true, href: `./${name}` },
-      injectTo: 'head',
-    }));
-  },
-});
-
 const icon = (name: string, side: number, purpose = 'any') => ({
   src: `${name}-${side}.png`,
   sizes: `${side}x${side}`,
@@ -97,7 +77,6 @@ export default defineConfig({
     worklets(),
     rnw({ jsxImportSource: 'nativewind' }),
     workerSafeGlobal(),
-    preloadScreens(),
     installable(),
   ],
   css: { postcss: { plugins: [tailwind()] } },
