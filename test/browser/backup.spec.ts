@@ -10,7 +10,14 @@ import {
   press,
   test,
 } from './support';
-import { firstSheet, openJob, shown, tab, upload, warnsOnClosing } from './trials/steps';
+import {
+  firstSheet,
+  openJob,
+  shown,
+  tab,
+  upload,
+  warnsOnClosing,
+} from './trials/steps';
 
 test('a backup restores beside what is there, with the same total', async ({
   page,

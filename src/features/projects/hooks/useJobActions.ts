@@ -26,7 +26,10 @@ export function useJobActions(
     onSettled: () => cache.invalidateQueries({ queryKey: CACHED.recentWork }),
   });
 
-  async function confirmDeleting(project: Project, isFileSent = false): Promise<boolean> {
+  async function confirmDeleting(
+    project: Project,
+    isFileSent = false,
+  ): Promise<boolean> {
     const { sheets, lineItems, measurements } = await readJob(
       services.get(SAVE_QUEUE),
       project.id,

@@ -128,11 +128,13 @@ class SqlRecords implements RecordStore {
         field,
         sql`excluded.${sql.identifier(toSnakeCase(field))}`,
       ]);
-    const insert = this.db.insert(table).values(Object.fromEntries(placeholders));
+    const insert = this.db
+      .insert(table)
+      .values(Object.fromEntries(placeholders));
     const query = insert.onConflictDoUpdate({
-        target: table.id,
-        set: Object.fromEntries(newValues),
-      });
+      target: table.id,
+      set: Object.fromEntries(newValues),
+    });
     return {
       sql: query.toSQL().sql,
       runs: records.map(record =>
