@@ -33,6 +33,7 @@ const test = base.extend({
 const FULL = 'Storage is full. Free some space';
 const [JOB, OLD_JOB] = [
   largeJob({ items: 1, shapes: 1 }),
+  // More than the database file has room for, or SQLite could reuse its log for ever.
   largeJob({ shapes: 500 }),
 ];
 

@@ -1,7 +1,7 @@
 import startSqlite from '@sqlite.org/sqlite-wasm';
 import { StorageFullError } from '../../../domain/errors';
 import { holdLock } from '../../workers/browser/holdLock';
-import type { SqlDriver } from '../SqlDriver';
+import type { SqlDriver, Statement } from '../SqlDriver';
 import { execute } from './execute';
 
 const PRAGMAS = [
@@ -11,7 +11,7 @@ const PRAGMAS = [
   'locking_mode = exclusive',
   'journal_mode = wal',
   // A tab ends without closing the database, so each start reads the whole log.
-  'wal_autocheckpoint = 100',
+  'wal_autocheckpoint = 200',
   'journal_size_limit = 4194304',
   'temp_store = memory',
 ];
@@ -29,34 +29,47 @@ export async function openWasmDriver(folder: string): Promise<SqlDriver> {
   });
   const db = new pool.OpfsSAHPoolDb('/tallyrod.db');
 
+  // The pool reports a spent quota as an I/O error.
+  const noRoom: number[] = [capi.SQLITE_FULL, capi.SQLITE_IOERR];
+  const isOutOfRoom = (error: unknown) =>
+    error instanceof SQLite3Error && noRoom.includes(error.resultCode & 0xff);
+
   async function guarded<T>(work: () => T): Promise<T> {
     try {
       return work();
     } catch (error) {
-      // The pool reports a spent quota as an I/O error.
-      const noRoom: number[] = [capi.SQLITE_FULL, capi.SQLITE_IOERR];
-      throw error instanceof SQLite3Error &&
-        noRoom.includes(error.resultCode & 0xff)
-        ? new StorageFullError()
-        : error;
+      throw isOutOfRoom(error) ? new StorageFullError() : error;
     }
   }
 
   await guarded(() => db.exec(PRAGMAS.map(each => `PRAGMA ${each};`)));
+
+  function commit(statements: readonly Statement[]): void {
+    db.exec('BEGIN');
+    try {
+      statements.forEach(statement => execute(sqlite, db, statement));
+      db.exec('COMMIT');
+    } finally {
+      if (!capi.sqlite3_get_autocommit(db)) {
+        db.exec('ROLLBACK');
+      }
+    }
+  }
 
   return {
     query: (sql, params = []) =>
       guarded(() => execute(sqlite, db, { sql, runs: [params] })),
     transact: statements =>
       guarded(() => {
-        db.exec('BEGIN');
         try {
-          statements.forEach(statement => execute(sqlite, db, statement));
-          db.exec('COMMIT');
-        } finally {
-          if (!capi.sqlite3_get_autocommit(db)) {
-            db.exec('ROLLBACK');
+          commit(statements);
+        } catch (error) {
+          if (!isOutOfRoom(error)) {
+            throw error;
           }
+          // The browser grants room in large steps, so emptying the log into the database often needs less than growing it.
+          db.exec('PRAGMA wal_checkpoint(RESTART)');
+          commit(statements);
         }
       }),
   };
