@@ -8,7 +8,7 @@ import type { Facing } from '../../src/features/demo/domain/house';
 import type { Spot } from '../../src/features/demo/domain/planSet';
 
 /** Weights are in points, and greys run from 0 (black) to 1. */
-export interface Stroke {
+interface Stroke {
   readonly weight?: number;
   readonly fill?: number;
   readonly dash?: number[];
@@ -22,7 +22,7 @@ interface Lettering {
   readonly upward?: boolean;
 }
 
-export interface Paper {
+interface Paper {
   readonly page: PDFPage;
   readonly regular: PDFFont;
   readonly bold: PDFFont;

@@ -10,7 +10,7 @@ import {
 import { token } from './token';
 import { Watched } from './Watched';
 
-export type SaveState = 'saved' | 'saving' | 'full' | 'failed';
+type SaveState = 'saved' | 'saving' | 'full' | 'failed';
 
 interface Batch {
   readonly writes: readonly Write[];

@@ -31,3 +31,5 @@ export interface PageEntry {
   readonly userUnit: number;
   readonly scales: readonly EmbeddedScale[];
 }
+
+export const WHOLE_PAGE = { x: 0, y: 0, width: 1, height: 1 };

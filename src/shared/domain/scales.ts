@@ -41,7 +41,7 @@ export const STANDARD_SCALES: readonly StandardScale[] = [
   ),
 ];
 
-const PAPER_METRES_PER_PX = INCH / 72 / PX_PER_POINT;
+export const PAPER_METRES_PER_PX = INCH / 72 / PX_PER_POINT;
 
 /** The scale of a PDF sheet that is printed at its true size. */
 export function scaleAt({ ratio, family }: StandardScale): SheetScale {

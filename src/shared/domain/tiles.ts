@@ -1,5 +1,6 @@
 import type { Drawing } from './entities';
 import type { Box } from './geometry/points';
+import { WHOLE_PAGE } from './page';
 
 /** Android shrinks any larger picture inside an Svg. */
 const OVERVIEW_SIDE = 2048;
@@ -37,7 +38,7 @@ export const overviewOf = (drawing: Drawing): Tile => ({
   key: `${drawing.sourceFile} ${drawing.pageIndex}`,
   drawing,
   isOverview: true,
-  region: { x: 0, y: 0, width: 1, height: 1 },
+  region: WHOLE_PAGE,
   ...pageAt(drawing, overviewDensity(drawing)),
 });
 

@@ -32,7 +32,7 @@ import type { ArchiveWatch } from './Archiver';
 import { discard } from './tidyFiles';
 import { unpackProjectFile } from './unpackProjectFile';
 
-export interface Opened {
+interface Opened {
   readonly projects: readonly Project[];
   /** A backup's settings, which are left for the caller to take or not. */
   readonly settings: Settings | null;

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Alternate, LineItem } from '../../../shared/domain/entities';
+import { namedLike } from '../../../shared/domain/search';
 import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { Button, Chip, Dialog, Field, Text } from '../../../shared/ui/kit';
 import { placeInAlternate } from '../application/alternateEdits';
@@ -20,11 +21,9 @@ export function AlternateItems({
 }) {
   const edit = useEdit();
   const [sought, setSought] = useState('');
-  const items = useJob(job => job.items).filter(
-    item =>
-      !item.measureOnly &&
-      (item.alternate?.id ?? id) === id &&
-      item.name.toLowerCase().includes(sought.trim().toLowerCase()),
+  const all = useJob(job => job.items);
+  const items = namedLike(all, sought).filter(
+    item => !item.measureOnly && (item.alternate?.id ?? id) === id,
   );
 
   const row = (item: LineItem) => (

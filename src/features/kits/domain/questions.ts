@@ -1,13 +1,10 @@
-import { parseRise, parseTally } from '../../../shared/domain/forms/slots';
-import { settle } from '../../../shared/domain/numbers/decimal';
+import { parseTally, riseSlot } from '../../../shared/domain/forms/slots';
 import type { Notation } from '../../../shared/domain/numbers/Notation';
 import { lengthParser } from '../../../shared/domain/numbers/parseLength';
 import {
   accepted,
   parseAboveZero,
-  parseNumber,
   parseWholeNumber,
-  where,
   type Parser,
 } from '../../../shared/domain/numbers/parseNumber';
 import {
@@ -76,15 +73,13 @@ export const answered = (
   ),
 });
 
-export interface AnswerField {
+interface AnswerField {
   readonly usualText: string;
   /** What a bare number means. */
   readonly unit?: string;
   readonly isLength?: boolean;
   readonly parse: Parser<Answer>;
 }
-
-const DEGREE = Math.PI / 180;
 
 const giving =
   (
@@ -95,12 +90,6 @@ const giving =
     const parsed = parse(text, mark);
     return parsed.ok ? accepted(answerOf(parsed.value)) : parsed;
   };
-
-const parseAngle = where(
-  parseNumber,
-  angle => angle >= 0 && angle <= 75,
-  'Enter an angle from 0 to 75.',
-);
 
 /** How a question is shown and read, starting from its usual answer. */
 export function fieldFor(
@@ -130,13 +119,8 @@ export function fieldFor(
       parse: step === 'drops' ? parseTally : parseWholeNumber,
     };
   }
-  return system === 'imperial'
-    ? { usualText, unit: 'in 12', parse: parseRise }
-    : {
-        usualText: notation.editable(Math.atan(usual / 12) / DEGREE, 0, 2),
-        unit: '°',
-        parse: giving(parseAngle, angle =>
-          settle(12 * Math.tan(angle * DEGREE)),
-        ),
-      };
+  const { parse, shownAs } = riseSlot('Pitch', usual, system);
+  return shownAs
+    ? { usualText: notation.editable(shownAs(usual), 0, 2), unit: '°', parse }
+    : { usualText, unit: 'in 12', parse };
 }

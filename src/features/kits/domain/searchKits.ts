@@ -1,18 +1,15 @@
 import type { Trade } from '../../../shared/domain/entities';
+import { searchable, seeking } from '../../../shared/domain/search';
 import type { Kit } from './Kit';
 
-export interface FoundKit {
+interface FoundKit {
   readonly kit: Kit;
   /** The items that the search found, when the kit's name does not explain why it is listed. */
   readonly itemNames: readonly string[];
 }
 
-/** So that "2x4" finds "2×4", and "vapor" finds "vapour". */
-const plain = (text: string) =>
-  text
-    .toLowerCase()
-    .replace(/(\d) ?[x×] ?(?=\d)/g, '$1x')
-    .replace(/ou(?=[rl])/g, 'o');
+/** So that "vapor" finds "vapour". */
+const plain = (text: string) => searchable(text).replace(/ou(?=[rl])/g, 'o');
 
 /** Kits that hold every word, in their own name and trade or in one item. */
 export function searchKits(
@@ -20,9 +17,8 @@ export function searchKits(
   search: string,
   trades: readonly Trade[],
 ): FoundKit[] {
-  const words = plain(search).split(/\s+/);
-  const holdsAll = (text: string) =>
-    words.every(word => plain(text).includes(word));
+  const isSought = seeking(plain(search));
+  const holdsAll = (text: string) => isSought(plain(text));
   return kits.flatMap(kit => {
     const title = `${kit.name} ${trades.find(({ id }) => id === kit.tradeId)?.name ?? ''}`;
     if (holdsAll(title)) {

@@ -1,10 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, View } from 'react-native';
+import { namedLike } from '../../../shared/domain/search';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { StoredPicture } from '../../../shared/ui/job/StoredPicture';
 import { Dialog, Field, Tappable, Text } from '../../../shared/ui/kit';
 import { useOpenSheet } from '../hooks/useOpenSheet';
+import { useRowHeight } from '../hooks/useRowHeight';
 import { useSheetCommands } from '../hooks/useSheetCommands';
 import { ScaleBadge } from './scale/ScaleBadge';
 
@@ -16,9 +18,7 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
   const sheets = useJob(job => job.sheets);
   const { open } = useSheetCommands();
   const [query, setQuery] = useState('');
-  const wanted = query.trim().toLowerCase();
-  const height =
-    ROW_HEIGHT * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const height = useRowHeight(ROW_HEIGHT);
   const isLong = sheets.length >= SEARCH_FROM;
   return (
     <Dialog title="Go to sheet" content="list" onClose={onClose}>
@@ -34,8 +34,8 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
         />
       )}
       <FlatList
-        key={wanted}
-        data={sheets.filter(({ name }) => name.toLowerCase().includes(wanted))}
+        key={query}
+        data={namedLike(sheets, query)}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
@@ -45,7 +45,7 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
           offset: index * height,
         })}
         initialScrollIndex={
-          wanted
+          query
             ? 0
             : Math.max(
                 0,

@@ -1,11 +1,7 @@
 import Magnet from 'lucide-react-native/icons/magnet';
-import Scan from 'lucide-react-native/icons/scan';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { IconButton } from '../../../shared/ui/kit';
+import { ZoomButtons } from '../../../shared/ui/board';
 import { useOpenSheet } from '../hooks/useOpenSheet';
 import { useSnapSwitch } from '../hooks/useSwitches';
-import { ZOOM_STEP } from '../hooks/useViewerKeys';
 import { Floating } from './Floating';
 import { IconSwitch } from './IconSwitch';
 
@@ -22,17 +18,7 @@ export function ViewControls({ isRow }: { isRow: boolean }) {
         isOn={isSnapping}
         onFlip={flipSnap}
       />
-      <IconButton
-        label="Zoom in"
-        icon={ZoomIn}
-        onPress={() => camera.zoomBy(ZOOM_STEP)}
-      />
-      <IconButton
-        label="Zoom out"
-        icon={ZoomOut}
-        onPress={() => camera.zoomBy(1 / ZOOM_STEP)}
-      />
-      <IconButton label="Fit to screen" icon={Scan} onPress={camera.fit} />
+      <ZoomButtons camera={camera} />
     </Floating>
   );
 }

@@ -25,7 +25,7 @@ const ADVISED_SPAN = 200;
 /** Two readings this close agree. */
 const AGREEMENT = 0.01;
 
-export interface Span {
+interface Span {
   readonly points: readonly SheetPoint[];
   readonly problem: string | null;
 }

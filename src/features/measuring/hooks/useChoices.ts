@@ -12,7 +12,7 @@ import { NO_SELECTION, type Selection } from '../domain/selecting';
 export type Tool = 'select' | 'calibrate' | Kind;
 
 /** What the user has picked in the viewer. It lasts from sheet to sheet, and none of it changes the bid. */
-export interface Choices {
+interface Choices {
   readonly tool: Tool;
   /** The label of the tool's mode; null is its usual one. */
   readonly mode: string | null;

@@ -1,3 +1,4 @@
+import { ZOOM_STEP } from '../../../shared/ui/board';
 import { useKeys } from '../../../shared/ui/hooks/useKeys';
 import { ARROWS } from './arrowKeys';
 import { useChips } from './useChips';
@@ -6,7 +7,6 @@ import { useOpenSheet } from './useOpenSheet';
 import { useSheetCommands } from './useSheetCommands';
 import { useSnapSwitch } from './useSwitches';
 
-export const ZOOM_STEP = 2;
 const PAN_STEP = 80;
 
 const TOOL_KEYS: Partial<Record<string, Tool>> = {

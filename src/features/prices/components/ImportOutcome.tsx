@@ -7,7 +7,7 @@ import { PriceLine } from './PriceLine';
 
 const FIRST_ROWS = 4;
 
-export function ImportSummary({ plan }: { plan: ImportPlan }) {
+export function ImportCounts({ plan }: { plan: ImportPlan }) {
   const notation = useNotation();
   const count = (rows: readonly unknown[]) => notation.number(rows.length);
   const reasons = [...new Set(plan.skipped.map(({ reason }) => reason))].map(

@@ -27,7 +27,7 @@ import {
 import type { ReadList } from '../hooks/usePriceList';
 import { ColumnFields } from './ColumnFields';
 import { BasisField, UnitMapFields } from './fields';
-import { ImportRows, ImportSummary } from './ImportOutcome';
+import { ImportRows, ImportCounts } from './ImportOutcome';
 
 type Choosing = Pick<ImportPreviewModel, 'choices' | 'choose'> & {
   plan: ImportPlan;
@@ -116,7 +116,7 @@ export function ImportPreview({
   return (
     <>
       <ScrollBody>
-        <ImportSummary plan={plan} />
+        <ImportCounts plan={plan} />
         <Doubts {...{ plan, choices, choose }} />
         <ColumnFields
           tables={choices.tables}

@@ -1,4 +1,5 @@
 import type { Price } from '../../../shared/domain/entities';
+import { searchable, seeking } from '../../../shared/domain/search';
 
 export type PriceFields = Omit<Price, 'id' | 'updatedAt'>;
 
@@ -14,16 +15,6 @@ export const identityOf = ({
   unit,
 }: Pick<Price, 'code' | 'section' | 'name' | 'unit'>): string =>
   (code ?? `${section ?? ''}\n${name}\n${unit}`).toLowerCase();
-
-const searchable = (text: string) =>
-  /[^\n -~]/.test(text)
-    ? text
-        .toLowerCase()
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f]/g, '')
-        .replace(/[“”″]/g, '"')
-        .replace(/[‘’′]/g, "'")
-    : text.toLowerCase();
 
 interface Entry {
   readonly price: Price;
@@ -87,12 +78,11 @@ export class PriceBook {
 
   /** Prices that have every word, in any order, in their name, code or section. */
   search(text: string, section: string | null = null): readonly Price[] {
-    const wanted = searchable(tidied(text)).split(' ');
+    const isSought = seeking(tidied(text));
     return this.entries
       .filter(
         ({ price, words }) =>
-          (section === null || price.section === section) &&
-          wanted.every(word => words.includes(word)),
+          (section === null || price.section === section) && isSought(words),
       )
       .map(({ price }) => price);
   }

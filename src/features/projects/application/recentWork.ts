@@ -12,7 +12,7 @@ export interface LastWork {
   readonly sheet: Sheet | null;
 }
 
-export interface RecentWork {
+interface RecentWork {
   /** Last edited first. */
   readonly projects: readonly Project[];
   readonly last: LastWork | null;

@@ -2,9 +2,9 @@ import { savedWay } from '../../../../test/support/planFiles';
 import { seeded } from '../../../../test/support/seeded';
 import type { SheetPoint } from '../../../shared/domain/geometry/points';
 import { metresPerPx } from '../../../shared/domain/quantities/measure';
+import { PAPER_METRES_PER_PX } from '../../../shared/domain/scales';
 import { INCH } from '../../../shared/domain/units/units';
 import { readScale } from '../application/scale/readScale';
-import { PAPER_METRES_PER_PX } from '../domain/scale/paper';
 import { circle, drawPlan, openPlan, type Pen } from './draughtsman';
 
 const A3: [number, number] = [1191, 842];

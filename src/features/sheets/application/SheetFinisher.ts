@@ -14,12 +14,15 @@ import {
 } from '../../../shared/application/ports/PlanRenderer';
 import { recipe } from '../../../shared/application/token';
 import { Watched } from '../../../shared/application/Watched';
-import { newId, type Sheet } from '../../../shared/domain/entities';
+import {
+  newId,
+  type Sheet,
+  THUMBNAIL_SIDE,
+} from '../../../shared/domain/entities';
 import { updated } from '../../../shared/domain/job/changes';
 import { readSheetText } from '../../reading';
 import { nameFromTitle } from '../domain/sheetNames';
 
-const THUMBNAIL_SIDE = 720;
 const NO_SHEETS: readonly Sheet[] = [];
 
 const keyOf = ({ id, sourceFile, pageIndex, password }: Sheet) =>

@@ -1,6 +1,3 @@
-import Maximize from 'lucide-react-native/icons/maximize';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
@@ -13,11 +10,12 @@ import { markerPath, shapePath } from '../../../shared/domain/markup/paths';
 import {
   Board,
   BoardLayer,
+  type BoardView,
   matrixOf,
   useCamera,
-  type BoardView,
+  ZoomButtons,
 } from '../../../shared/ui/board';
-import { Card, IconButton } from '../../../shared/ui/kit';
+import { Card } from '../../../shared/ui/kit';
 import { followedBy } from '../domain/alignment';
 
 /** Trade colours would be lost among the red and blue of the changes. */
@@ -33,21 +31,7 @@ export function RevisionBoard({
     <View className="flex-1">
       <Board camera={camera} {...board} />
       <Card className="absolute bottom-3 right-3">
-        <IconButton
-          label="Zoom in"
-          icon={Plus}
-          onPress={() => camera.zoomBy(2)}
-        />
-        <IconButton
-          label="Zoom out"
-          icon={Minus}
-          onPress={() => camera.zoomBy(0.5)}
-        />
-        <IconButton
-          label="Fit to screen"
-          icon={Maximize}
-          onPress={camera.fit}
-        />
+        <ZoomButtons camera={camera} />
       </Card>
     </View>
   );

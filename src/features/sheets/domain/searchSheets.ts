@@ -1,12 +1,13 @@
 import type { Sheet } from '../../../shared/domain/entities';
+import { searchable, seeking } from '../../../shared/domain/search';
 
-const lowered = new WeakMap<Sheet, string>();
+const searchTexts = new WeakMap<Sheet, string>();
 
 function wordsOf(sheet: Sheet): string {
   const words =
-    lowered.get(sheet) ??
-    `${sheet.name} ${sheet.searchText ?? ''}`.toLowerCase();
-  lowered.set(sheet, words);
+    searchTexts.get(sheet) ??
+    searchable(`${sheet.name} ${sheet.searchText ?? ''}`);
+  searchTexts.set(sheet, words);
   return words;
 }
 
@@ -15,12 +16,11 @@ export function searchSheets(
   sheets: readonly Sheet[],
   query: string,
 ): readonly Sheet[] {
-  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
-  if (words.length === 0) {
+  if (!query.trim()) {
     return sheets;
   }
-  const holdsAll = (text: string) => words.every(word => text.includes(word));
-  const isNamed = (sheet: Sheet) => holdsAll(sheet.name.toLowerCase());
+  const holdsAll = seeking(query);
+  const isNamed = (sheet: Sheet) => holdsAll(searchable(sheet.name));
   return [
     ...sheets.filter(isNamed),
     ...sheets.filter(sheet => !isNamed(sheet) && holdsAll(wordsOf(sheet))),

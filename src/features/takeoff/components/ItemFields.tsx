@@ -5,7 +5,10 @@ import { View } from 'react-native';
 import type { LineItem } from '../../../shared/domain/entities';
 import { isUnpriced } from '../../../shared/domain/quantities/Line';
 import { useJob } from '../../../shared/ui/hooks/useJob';
-import { useSettings, useTrades } from '../../../shared/ui/hooks/useServices';
+import {
+  useSettings,
+  useTradeOptions,
+} from '../../../shared/ui/hooks/useServices';
 import {
   Button,
   Card,
@@ -73,7 +76,7 @@ function Pricing({ item }: { item: LineItem }) {
 export function ItemFields({ item }: { item: LineItem }) {
   const change = useItemEdit(item.id);
   const settings = useSettings();
-  const trades = useTrades();
+  const trades = useTradeOptions();
   const units = useJob(job => unitChoices(job, item));
   const lock = useJob(job => kindLock(job, item));
   return (
@@ -87,11 +90,7 @@ export function ItemFields({ item }: { item: LineItem }) {
       />
       <Choice
         label="Trade"
-        options={trades.map(({ id, name, color }) => ({
-          value: id,
-          label: name,
-          colour: color,
-        }))}
+        options={trades}
         value={item.tradeId}
         onChange={tradeId => change({ tradeId })}
       />

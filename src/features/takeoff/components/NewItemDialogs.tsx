@@ -21,7 +21,7 @@ import { useDesk, useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import {
   useNotation,
   useSettings,
-  useTrades,
+  useTradeOptions,
 } from '../../../shared/ui/hooks/useServices';
 import { afterClosing, Dialog, parseName } from '../../../shared/ui/kit';
 import { useRoutes } from '../../../shared/ui/routes';
@@ -35,11 +35,7 @@ interface Props {
 }
 
 function useNameAndTrade(placeholder: string, tradeId = GENERAL_TRADE.id) {
-  const trades = useTrades().map(({ id, name, color }) => ({
-    value: id,
-    label: name,
-    colour: color,
-  }));
+  const trades = useTradeOptions();
   return {
     name: {
       ...wordsSlot('Name', undefined, { placeholder }),

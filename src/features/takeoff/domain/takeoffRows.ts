@@ -4,8 +4,9 @@ import {
   type Trade,
 } from '../../../shared/domain/entities';
 import { underLeaders } from '../../../shared/domain/job/followers';
+import { searchable, seeking } from '../../../shared/domain/search';
 
-export interface TradeGroup {
+interface TradeGroup {
   readonly trade: Trade;
   readonly items: readonly LineItem[];
 }
@@ -31,24 +32,13 @@ export function groupByTrade(
   return [...groups.values()].filter(group => group.items.length > 0);
 }
 
-/** As a keyboard would type it, so that `2x4` finds "2×4" and `1/2"` finds "½”". */
-const searchable = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/×/g, 'x')
-    .replace(/⁄/g, '/')
-    .replace(/[“”]/g, '"')
-    .replace(/[‘’]/g, "'");
-
 const searchTexts = new WeakMap<LineItem, string>();
 
-function hasWords(item: LineItem, words: readonly string[]): boolean {
+function searchTextOf(item: LineItem): string {
   const text =
     searchTexts.get(item) ?? searchable(`${item.name}\n${item.notes}`);
   searchTexts.set(item, text);
-  return words.every(word => text.includes(word));
+  return text;
 }
 
 /** The items whose name or notes hold every word of the search. */
@@ -56,8 +46,8 @@ export function itemsMatching(
   items: readonly LineItem[],
   search: string,
 ): readonly LineItem[] {
-  const words = searchable(search).split(/\s+/).filter(Boolean);
-  return words.length > 0 ? items.filter(item => hasWords(item, words)) : items;
+  const isSought = seeking(search);
+  return search ? items.filter(item => isSought(searchTextOf(item))) : items;
 }
 
 /** The matching items in any of the trades (or in all, if none is given), under their headings. */

@@ -3,6 +3,8 @@ import type { SheetPoint, Transform } from '../geometry/points';
 /** A PDF sheet has this many pixels to the point, after /UserUnit. */
 export const PX_PER_POINT = 2;
 
+export const THUMBNAIL_SIDE = 720;
+
 /** One page of a stored plan file, and the pixel space it was given at import. */
 export interface Drawing {
   /** A path in the file store, never an absolute one. */

@@ -1,3 +1,4 @@
+import { settle } from '../numbers/decimal';
 import { lengthParser } from '../numbers/parseLength';
 import {
   accepted,
@@ -145,7 +146,7 @@ export const parseRise = where<number>(
     }
     const angle = parseAngle(degrees[1], mark);
     return angle.ok
-      ? accepted(12 * Math.tan((angle.value * Math.PI) / 180))
+      ? accepted(settle(12 * Math.tan((angle.value * Math.PI) / 180)))
       : angle;
   },
   rise => rise >= 0 && rise <= 48,

@@ -60,7 +60,7 @@ export const textWidth = (text: string, fontSize: number): number =>
   0.64 *
   fontSize;
 
-export interface WantedLabel {
+interface WantedLabel {
   readonly anchor: SheetPoint;
   readonly width: number;
   readonly height: number;

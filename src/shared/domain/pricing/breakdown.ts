@@ -25,7 +25,7 @@ export const bidForLines = (
 export const marginOf = ({ profit, sellingPrice }: BidBuild): number =>
   sellingPrice > 0 ? (100 * profit) / sellingPrice : 0;
 
-export interface TradeLines {
+interface TradeLines {
   readonly trade: Trade;
   readonly lines: readonly Line[];
 }
@@ -46,7 +46,7 @@ export function linesByTrade(
   return [...groups.values()].filter(group => group.lines.length > 0);
 }
 
-export interface CostMakeup {
+interface CostMakeup {
   readonly material: number;
   readonly labour: number;
   readonly equipment: number;
@@ -73,7 +73,7 @@ export function costMakeup(lines: readonly Line[]): CostMakeup {
   };
 }
 
-export interface LocationBid {
+interface LocationBid {
   /** Null gathers the measurements that have none, and comes last. */
   readonly location: string | null;
   readonly bid: BidBuild;

@@ -20,7 +20,7 @@ export interface Unit {
   readonly plural?: string;
 }
 
-export const FOOT = 0.3048;
+const FOOT = 0.3048;
 export const INCH = 0.0254;
 const POUND = 0.45359237;
 

@@ -11,7 +11,7 @@ import {
   type RecordStore,
   type Write,
 } from '../../application/ports/RecordStore';
-import { migrate } from './migrate';
+import { bringUpToDate } from './bringUpToDate';
 import * as schema from './schema';
 import type { SqlDriver, SqlValue, Statement } from './SqlDriver';
 
@@ -158,6 +158,6 @@ class SqlRecords implements RecordStore {
 
 /** The record store of every platform, over that platform's SQLite. */
 export async function openRecords(driver: SqlDriver): Promise<RecordStore> {
-  await migrate(driver, migrations);
+  await bringUpToDate(driver, migrations);
   return new SqlRecords(driver);
 }

@@ -36,7 +36,7 @@ export interface LoupeSpot {
   readonly focus: SheetPoint;
 }
 
-export interface PressSurroundings {
+interface PressSurroundings {
   hands(): Hands;
   view(): BoardView | null;
   isPanKeyHeld(): boolean;

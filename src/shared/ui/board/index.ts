@@ -3,9 +3,8 @@ export { BoardLayer, OnSheet } from './BoardLayer';
 export type { Camera } from './Camera';
 export { INK } from './ink';
 export { useOverview } from './PlanPage';
-export type { Device, Hands, Pointer } from './Press';
-export { useCamera, useSettledView } from './useCamera';
-export { usePlanTiles } from './usePlanTiles';
+export type { Hands, Pointer } from './Press';
+export { useCamera } from './useCamera';
 export {
   boxInView,
   matrixOf,
@@ -14,3 +13,4 @@ export {
   type BoardView,
   type ScreenPoint,
 } from './view';
+export { ZOOM_STEP, ZoomButtons } from './ZoomButtons';

@@ -6,7 +6,7 @@ import type { Box } from '../../domain/geometry/points';
 import { overviewOf, tilesOver, type Tile } from '../../domain/tiles';
 import { useService, useWatched } from '../hooks/useServices';
 
-export interface DrawnTile {
+interface DrawnTile {
   readonly key: string;
   readonly uri: string;
   /** In the drawing's pixels. */

@@ -50,6 +50,13 @@ export const useSettings = () =>
 export const useTrades = () =>
   useWatched(useService(TRADE_LIST), trades => trades.all);
 
+export const useTradeOptions = () =>
+  useTrades().map(({ id, name, color }) => ({
+    value: id,
+    label: name,
+    colour: color,
+  }));
+
 export const useTrade = (tradeId: string) =>
   useWatched(
     useService(TRADE_LIST),

@@ -30,7 +30,7 @@ export interface DialogProps extends PropsWithChildren {
   content?: 'form' | 'rows' | 'list';
 }
 
-export function Scrim({ onPress }: { onPress?(): void }) {
+function Scrim({ onPress }: { onPress?(): void }) {
   return (
     <View
       className="absolute inset-0 bg-black/50"
@@ -40,7 +40,7 @@ export function Scrim({ onPress }: { onPress?(): void }) {
   );
 }
 
-export function DialogHeading({
+function DialogHeading({
   title,
   onClose,
   children,

@@ -31,7 +31,7 @@ const TONES = {
   'on-warning': 'text-on-warning',
 };
 
-export type Tone = keyof typeof TONES;
+type Tone = keyof typeof TONES;
 
 export const typeface = StyleSheet.create({
   words: { fontFamily: 'Inter' },

@@ -13,7 +13,7 @@ export { ask, askFirst, hideToast, showFailure, showToast } from './notices';
 export { ActionBar, Column, Page, ScrollBody, TopBar } from './Page';
 export { Blank, Failed, Note, Progress, Waiting } from './States';
 export { Tappable } from './Tappable';
-export { Text, typeface } from './Text';
+export { Text } from './Text';
 export { Checkbox, onSpace, Switch, Tick } from './Toggles';
 export { touches } from './touches';
 export { finishTyping } from './typing';

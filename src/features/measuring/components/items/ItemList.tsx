@@ -1,13 +1,15 @@
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import type { LineItem } from '../../../../shared/domain/entities';
 import {
   underLeaders,
   type PlacedItem,
 } from '../../../../shared/domain/job/followers';
+import { namedLike } from '../../../../shared/domain/search';
 import { Field, Text } from '../../../../shared/ui/kit';
 import { useLooks } from '../../hooks/useOpenSheet';
+import { useRowHeight } from '../../hooks/useRowHeight';
 import { ItemRow } from './ItemRow';
 
 const LONG_LIST = 12;
@@ -43,18 +45,15 @@ export function ItemList({
 }: Props) {
   const looks = useLooks();
   const [query, setQuery] = useState('');
-  const wanted = query.trim().toLowerCase();
+  const wanted = query.trim();
   const rows = useMemo(() => {
     const all = underLeaders(
-      items.filter(
-        item => !item.isBudget && item.name.toLowerCase().includes(wanted),
-      ),
+      namedLike(items, wanted).filter(item => !item.isBudget),
     );
     return all.length < LONG_LIST || wanted ? all : foldedAround(all, activeId);
   }, [activeId, items, wanted]);
 
-  const height =
-    ROW_HEIGHT * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const height = useRowHeight(ROW_HEIGHT);
   const list = useRef<FlatList<PlacedItem>>(null);
   const scrolled = useRef(0);
   const [room, setRoom] = useState(0);

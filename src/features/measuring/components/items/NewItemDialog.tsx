@@ -12,13 +12,13 @@ import {
 } from '../../../../shared/domain/job/itemNames';
 import { parseUnitCost } from '../../../../shared/domain/numbers/parseNumber';
 import { plainUnit } from '../../../../shared/domain/units/units';
+import { FormButtons } from '../../../../shared/ui/forms/FormButtons';
 import { useEdit, useJob } from '../../../../shared/ui/hooks/useJob';
 import {
   useSettings,
-  useTrades,
+  useTradeOptions,
 } from '../../../../shared/ui/hooks/useServices';
 import {
-  Button,
   Choice,
   Dialog,
   Field,
@@ -48,11 +48,7 @@ export function NewItemDialog({
   const job = useJob(open => open);
   const edit = useEdit();
   const settings = useSettings();
-  const trades = useTrades().map(({ id, name, color }) => ({
-    value: id,
-    label: name,
-    colour: color,
-  }));
+  const trades = useTradeOptions();
   const [name, setName] = useState('');
   const [kind, setKind] = useState(firstKind);
   const [tradeId, setTradeId] = useState(GENERAL_TRADE.id);
@@ -80,12 +76,7 @@ export function NewItemDialog({
       title="New item"
       onClose={onClose}
       footer={
-        <Button
-          label="Add item"
-          look="primary"
-          className="grow"
-          onPress={make}
-        />
+        <FormButtons action="Create item" onPress={make} onCancel={onClose} />
       }
     >
       <Field

@@ -12,7 +12,7 @@ import { useSelecting } from './useSelecting';
 import { useTracing } from './useTracing';
 
 /** A way of using a tool, offered as a chip while that tool is in hand. */
-export interface Mode extends Pick<Action, 'label' | 'icon' | 'key'> {
+interface Mode extends Pick<Action, 'label' | 'icon' | 'key'> {
   useFace(): Face;
 }
 

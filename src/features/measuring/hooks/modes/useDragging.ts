@@ -26,7 +26,7 @@ import { useOpenSheet } from '../useOpenSheet';
 import { useToolState } from '../useToolState';
 
 /** A drag as it stands. Nothing is stored until it is dropped. */
-export interface Drag {
+interface Drag {
   readonly shapes: readonly Measurement[];
   readonly aim?: Aim;
   readonly box?: Box;

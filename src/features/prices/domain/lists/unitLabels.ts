@@ -49,7 +49,7 @@ const BY_SPELLING = new Map(
 );
 
 /** A price is for `count` of `unit`. A bare C or 100 names no unit. */
-export interface PricedPer {
+interface PricedPer {
   readonly count: number;
   readonly unit: string | null;
 }

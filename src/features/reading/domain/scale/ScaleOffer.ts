@@ -1,12 +1,15 @@
 import type { SheetScale } from '../../../../shared/domain/entities';
 import type { Segment } from '../../../../shared/domain/geometry/points';
-import { STANDARD_SCALES } from '../../../../shared/domain/scales';
+import {
+  PAPER_METRES_PER_PX,
+  STANDARD_SCALES,
+} from '../../../../shared/domain/scales';
 import {
   fromBase,
   unitOf,
   type TapeUnit,
 } from '../../../../shared/domain/units/units';
-import { mismatch, PAPER_METRES_PER_PX } from './paper';
+import { mismatch } from './paper';
 
 export interface ScaleOffer {
   /** As a drawing would print it. */

@@ -1,7 +1,7 @@
 import { distance } from '../../../../shared/domain/geometry/points';
+import { PAPER_METRES_PER_PX } from '../../../../shared/domain/scales';
 import type { Work } from '../Work';
 import type { Span } from './measureDimension';
-import { PAPER_METRES_PER_PX } from './paper';
 import type { PrintedLength, Reading } from './printedLengths';
 
 export interface Measured {

@@ -1,8 +1,3 @@
-import { PX_PER_POINT } from '../../../../shared/domain/entities';
-import { INCH } from '../../../../shared/domain/units/units';
-
-export const PAPER_METRES_PER_PX = INCH / 72 / PX_PER_POINT;
-
 /** A scale this far from another is not that scale. */
 export const WRONG = 0.01;
 

@@ -1,7 +1,7 @@
 import type { EmbeddedScale, TextRun } from '../../../../shared/domain/page';
+import { PAPER_METRES_PER_PX } from '../../../../shared/domain/scales';
 import { letteringOf, median, type SheetSize } from '../Lettering';
 import type { Work } from '../Work';
-import { PAPER_METRES_PER_PX } from './paper';
 import { findPrintedLengths, type PrintedLength } from './printedLengths';
 import { findScaleNotes, statedInFile, type StatedScale } from './scaleNotes';
 

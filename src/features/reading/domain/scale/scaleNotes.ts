@@ -1,6 +1,7 @@
 import type { Box } from '../../../../shared/domain/geometry/points';
 import { lengthParser } from '../../../../shared/domain/numbers/parseLength';
 import type { EmbeddedScale } from '../../../../shared/domain/page';
+import { PAPER_METRES_PER_PX } from '../../../../shared/domain/scales';
 import { toBase } from '../../../../shared/domain/units/units';
 import {
   median,
@@ -10,7 +11,6 @@ import {
 } from '../Lettering';
 import { namesADrawing } from '../names/titleBlockWords';
 import type { Work } from '../Work';
-import { PAPER_METRES_PER_PX } from './paper';
 import { sheetUnitFor, type Ratio } from './ScaleOffer';
 
 /** A scale that the sheet claims, in a note or in its file. */

@@ -9,7 +9,7 @@ import { amountInSystem } from '../../../../shared/domain/quantities/working';
 import { PACK_UNITS, unitOf } from '../../../../shared/domain/units/units';
 import type { Estimate } from '../Estimate';
 
-export interface Purchase {
+interface Purchase {
   /** Of the first item that needs it. */
   readonly trade: Trade;
   readonly name: string;

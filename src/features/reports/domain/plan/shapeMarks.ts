@@ -17,7 +17,7 @@ import type { PathMark } from '../print/marks';
 /** In points. */
 const PENS = { outline: 1.1, hatch: 0.5, hatchGap: 6, run: 2.6, marker: 4.2 };
 
-export interface DrawnShape {
+interface DrawnShape {
   readonly shape: Shape;
   readonly cutOuts?: readonly Shape[];
 }

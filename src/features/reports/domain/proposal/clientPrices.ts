@@ -14,7 +14,7 @@ import type { Amount } from '../../../../shared/domain/units/units';
 import type { Estimate } from '../Estimate';
 import type { Wording } from './wording';
 
-export interface ClientPrice {
+interface ClientPrice {
   readonly name: string;
   /** The trade that an item is listed under. */
   readonly group?: string;
@@ -24,7 +24,7 @@ export interface ClientPrice {
 }
 
 /** All in whole cents: the rows add up to `beforeTax`, and that and `tax` to `total`. */
-export interface ClientPrices {
+interface ClientPrices {
   readonly rows: readonly ClientPrice[];
   readonly beforeTax: number;
   readonly tax: number;

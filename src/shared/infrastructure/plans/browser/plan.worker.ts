@@ -1,6 +1,7 @@
 import { expose, transfer } from 'comlink';
 import { UnreadablePlanError } from '../../../application/ports/PlanRenderer';
 import { Cancelled } from '../../../domain/errors';
+import { WHOLE_PAGE } from '../../../domain/page';
 import type { Cut } from '../pdfium/drawPage';
 import type { OpenPlan } from './OpenPlan';
 import { loadPdfium, openPdf } from './openPdf';
@@ -13,7 +14,6 @@ interface PlanFile {
   readonly password: string | null;
 }
 
-const WHOLE_PAGE = { x: 0, y: 0, width: 1, height: 1 };
 const JPEG_QUALITY = 0.9;
 
 const plans = new Map<number, OpenPlan>();

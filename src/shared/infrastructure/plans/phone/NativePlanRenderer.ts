@@ -19,6 +19,7 @@ import {
   StorageFullError,
 } from '../../../domain/errors';
 import { LIMITS } from '../../../domain/limits';
+import { WHOLE_PAGE } from '../../../domain/page';
 import type { PhoneFiles } from '../../files/phone/PhoneFiles';
 import { joinWords } from './joinWords';
 import { Turns } from './Turns';
@@ -34,8 +35,6 @@ const FAILURES: Record<string, (() => Error) | undefined> = {
     ),
   CLOSED: () => new Cancelled(),
 };
-
-const WHOLE_PAGE = { x: 0, y: 0, width: 1, height: 1 };
 
 const cutOf = ({ region, width, height }: RegionRequest): Cut => ({
   ...region,

@@ -7,7 +7,7 @@ import { largeJob } from '../../../../../test/support/largeJob';
 import { allRecords } from '../../../../../test/support/openDesk';
 import { writesForJob } from '../../../application/storedJobs';
 import { StorageFullError } from '../../../domain/errors';
-import { migrate } from '../migrate';
+import { bringUpToDate } from '../bringUpToDate';
 import { openRecords } from '../SqlRecords';
 
 async function inUse() {
@@ -34,7 +34,7 @@ test('opening again changes nothing', async () => {
 
 test('data from a newer version is refused untouched', async () => {
   const { driver, isUntouched } = await inUse();
-  await expect(migrate(driver, migrations.slice(0, -1))).rejects.toThrow(
+  await expect(bringUpToDate(driver, migrations.slice(0, -1))).rejects.toThrow(
     'newer version of Tallyrod',
   );
   expect(isUntouched()).toBe(true);
@@ -48,7 +48,9 @@ test.each([
   ['would leave orphans', [['DELETE FROM sheets']]],
 ])('an update that %s leaves the old data as it was', async (_, steps) => {
   const { driver, isUntouched } = await inUse();
-  await expect(migrate(driver, [...migrations, ...steps])).rejects.toThrow();
+  await expect(
+    bringUpToDate(driver, [...migrations, ...steps]),
+  ).rejects.toThrow();
   expect(isUntouched()).toBe(true);
 });
 
@@ -58,7 +60,7 @@ test("a rebuild of a parent table, in drizzle-kit's form, keeps every child row"
   const [[create]] = await driver.query(
     "SELECT sql FROM sqlite_schema WHERE name = 'projects'",
   );
-  await migrate(driver, [
+  await bringUpToDate(driver, [
     ...migrations,
     [
       'PRAGMA foreign_keys=OFF;',

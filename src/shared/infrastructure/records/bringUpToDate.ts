@@ -1,10 +1,10 @@
 import { Refusal } from '../../domain/errors';
 import type { SqlDriver } from './SqlDriver';
 
-export type Migrations = readonly (readonly string[])[];
+type Migrations = readonly (readonly string[])[];
 
 /** Brings the database up to date in one transaction, or leaves it exactly as it was. */
-export async function migrate(
+export async function bringUpToDate(
   driver: SqlDriver,
   migrations: Migrations,
 ): Promise<void> {
