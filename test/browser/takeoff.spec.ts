@@ -90,6 +90,30 @@ test('rooms typed from a tape are followed, priced and offered as an alternate',
   await expect(page.getByTestId('reading')).toHaveCount(2);
 });
 
+test('a bathroom from a tape is priced from kits, and a half-typed reading is not lost', async ({
+  page,
+}) => {
+  await openEmptyTakeoff(page);
+  await pressEach(page, 'Field measurements');
+  await press(field(page, 'Length'));
+  await keyIn(page, '8', '5');
+  await pressEach(page, 'Back', 'Cancel');
+  await field(page, 'Height').fill('9');
+  await pressEach(page, 'Add reading', 'Price from a cost kit');
+  await field(page, 'Search kits').fill('bathroom');
+  await pressEach(page, 'Bathroom remodel');
+  await expect(field(page, 'Wall height')).toHaveValue('9');
+  await pressEach(page, 'Add kit');
+  await expect(button(page, 'Bathroom walls')).toContainText(
+    '26.00 LF → 234.00 SF',
+  );
+  await expect(button(page, 'Walls')).toHaveCount(0);
+
+  await field(page, 'Length').fill('3');
+  await pressEach(page, 'Back', 'Discard');
+  await expect(row(page, 'Baseboard')).toContainText('Unpriced');
+});
+
 test('a quick budget totals as it is typed, and reopens on the same items', async ({
   page,
 }) => {
@@ -140,7 +164,7 @@ test(
 );
 
 test(
-  "a follower's measurement opens its sheet",
+  "a follower's measurement opens its sheet, centred on it",
   { tag: '@desktop' },
   async ({ page }) => {
     await page.goto('/');
@@ -153,6 +177,12 @@ test(
     await field(page, 'Measurement name').fill('North wall');
     await pressEach(page, 'Save', 'North wall');
     await expect(page.getByTestId('plan-page')).toBeVisible();
+    await expect(
+      page
+        .locator('svg')
+        .getByText(/^North wall · /)
+        .first(),
+    ).toBeInViewport();
     await pressEach(page, 'Back');
     await expect(page.getByTestId('working')).toBeVisible();
   },

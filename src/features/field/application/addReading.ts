@@ -16,6 +16,11 @@ import {
 import { followersOf } from '../../../shared/domain/job/followers';
 import { Job, type JobView } from '../../../shared/domain/job/Job';
 import { locationNamed } from '../../../shared/domain/job/locations';
+import {
+  floorsServed,
+  isRoomPart,
+  ROOM_PARTS,
+} from '../../../shared/domain/job/roomParts';
 import type { Line } from '../../../shared/domain/quantities/Line';
 import { plainUnit, type Amount } from '../../../shared/domain/units/units';
 import {
@@ -33,10 +38,10 @@ interface RoomPart extends Pick<
   readonly gives: Kind;
 }
 
-/** A room is a small built-in assembly. `kitItemId` finds its parts again, whatever they have been renamed to. */
-const ROOM_PARTS: readonly RoomPart[] = [
+/** A room is a small built-in assembly. */
+const PARTS: readonly RoomPart[] = [
   {
-    kitItemId: 'typed-room/base',
+    kitItemId: ROOM_PARTS.base,
     name: 'Baseboard',
     tradeId: 'flooring',
     kind: 'length',
@@ -44,7 +49,7 @@ const ROOM_PARTS: readonly RoomPart[] = [
     gives: 'length',
   },
   {
-    kitItemId: 'typed-room/walls',
+    kitItemId: ROOM_PARTS.walls,
     name: 'Walls',
     tradeId: 'paint',
     kind: 'length',
@@ -52,7 +57,7 @@ const ROOM_PARTS: readonly RoomPart[] = [
     gives: 'area',
   },
   {
-    kitItemId: 'typed-room/ceiling',
+    kitItemId: ROOM_PARTS.ceiling,
     name: 'Ceiling',
     tradeId: 'paint',
     kind: 'area',
@@ -60,23 +65,6 @@ const ROOM_PARTS: readonly RoomPart[] = [
     gives: 'area',
   },
 ];
-
-const isRoomPart = (item: LineItem) =>
-  ROOM_PARTS.some(part => part.kitItemId === item.kitItemId);
-
-/** Whether an item from a kit, or one of the user's own, already does this part's job for the floor. */
-function isCovered(
-  { takes }: RoomPart,
-  floor: LineItem,
-  followers: readonly LineItem[],
-): boolean {
-  return followers.some(
-    ({ steps, follows }) =>
-      floor.measureOnly ||
-      (takes === 'base' && follows.some(follow => follow.takes === takes)) ||
-      (takes === 'perimeter' && steps.some(({ type }) => type === 'height')),
-  );
-}
 
 /** Has one base, one set of walls and one ceiling follow every floor finish. */
 function linkRoomParts(
@@ -91,16 +79,24 @@ function linkRoomParts(
   if (isRoomPart(floor) || followers.some(isRoomPart)) {
     return [];
   }
-  return ROOM_PARTS.filter(part => !isCovered(part, floor, followers)).flatMap(
+  const isCovered = ({ kitItemId }: RoomPart) =>
+    followers.some(
+      item => floor.measureOnly || floorsServed(item, kitItemId).length > 0,
+    );
+  // A part that gave way to a kit on one floor is still wanted on the next.
+  const isLeftOut = ({ kitItemId }: RoomPart) =>
+    made.length > 0 &&
+    job.items.every(item => floorsServed(item, kitItemId).length === 0);
+  return PARTS.filter(part => !isCovered(part) && !isLeftOut(part)).flatMap(
     ({ takes, gives, ...fields }, index): ChangeSet => {
       const follow = { itemId: floor.id, takes };
-      if (made.length > 0) {
-        const part = made.find(
-          ({ kitItemId }) => kitItemId === fields.kitItemId,
-        );
-        return part
-          ? [updated('lineItems', part, { follows: [...part.follows, follow] })]
-          : [];
+      const known = made.find(
+        ({ kitItemId }) => kitItemId === fields.kitItemId,
+      );
+      if (known) {
+        return [
+          updated('lineItems', known, { follows: [...known.follows, follow] }),
+        ];
       }
       const part = newLineItem(job, settings, {
         ...fields,

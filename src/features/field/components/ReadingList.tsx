@@ -1,16 +1,26 @@
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import type { Measurement } from '../../../shared/domain/entities';
 import { isUnpriced } from '../../../shared/domain/quantities/Line';
 import { sizeOf } from '../../../shared/domain/quantities/measure';
 import { measurementNotes } from '../../../shared/domain/quantities/measurementNotes';
+import { measuredText } from '../../../shared/domain/quantities/working';
 import { fromBase, plainUnit } from '../../../shared/domain/units/units';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useNotation, useTrade } from '../../../shared/ui/hooks/useServices';
 import { MeasurementDetails } from '../../../shared/ui/job/MeasurementDetails';
-import { Badge, Card, Dot, Note, Row, Text } from '../../../shared/ui/kit';
+import {
+  Badge,
+  Button,
+  Card,
+  Dot,
+  Note,
+  Row,
+  Text,
+} from '../../../shared/ui/kit';
 import { useRoutes } from '../../../shared/ui/routes';
-import { itemsRead, readingsOf } from '../domain/readings';
+import { itemsRead, nextToPrice, readingsOf } from '../domain/readings';
 
 function ReadingRow({
   reading,
@@ -57,7 +67,12 @@ function TotalRow({ itemId }: { itemId: string }) {
     line && (
       <Row
         title={line.item.name}
-        detail={notation.quantity(line.measured, line.item.unit)}
+        detail={
+          measuredText(line, notation) +
+          (line.extended === null || line.quantity === line.measured
+            ? ''
+            : `, priced as ${notation.quantity(line.quantity, line.item.unit)}`)
+        }
         leading={<Dot colour={trade.color} />}
         trailing={
           line.extended !== null ? (
@@ -77,13 +92,25 @@ function TotalRow({ itemId }: { itemId: string }) {
 }
 
 function Totals() {
+  const routes = useRoutes();
   const itemIds = useJob(itemsRead);
+  const toPrice = useJob(nextToPrice);
   return (
-    itemIds.length > 0 && (
+    toPrice && (
       <View className="gap-2 pb-8 pt-3">
         <Text variant="label" role="heading">
-          Totals to price
+          Totals
         </Text>
+        <Button
+          label="Price from a cost kit"
+          icon={PackagePlus}
+          onPress={() =>
+            routes.navigate('Kits', {
+              projectId: toPrice.projectId,
+              itemId: toPrice.id,
+            })
+          }
+        />
         <Card className="py-1">
           {itemIds.map(id => (
             <TotalRow key={id} itemId={id} />

@@ -5,6 +5,7 @@ import type {
   TapeReading,
 } from '../../../shared/domain/entities';
 import type { JobView } from '../../../shared/domain/job/Job';
+import { isUnpriced } from '../../../shared/domain/quantities/Line';
 import { unitOf, type Amount } from '../../../shared/domain/units/units';
 
 export type ReadingMode = 'room' | Kind;
@@ -57,6 +58,14 @@ export function itemsRead(job: JobView): string[] {
       source.pieces.some(piece => readings.has(piece.measurement)),
     )
     .map(line => line.item.id);
+}
+
+/** The latest reading's item that has no price, or else the latest reading's. */
+export function nextToPrice(job: JobView): LineItem | undefined {
+  const read = readingsOf(job).flatMap(
+    ({ lineItemId }) => job.item(lineItemId) ?? [],
+  );
+  return read.find(isUnpriced) ?? read.at(0);
 }
 
 const STEMS = { room: 'Floor', area: 'Area', length: 'Length', count: 'Count' };

@@ -13,6 +13,7 @@ import {
 } from '../../../shared/domain/forms/slots';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { useSlots } from '../../../shared/ui/forms/useSlots';
+import { useAskBeforeLeaving } from '../../../shared/ui/hooks/useAskBeforeLeaving';
 import { useDesk, useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { useNotation, useSettings } from '../../../shared/ui/hooks/useServices';
 import {
@@ -98,6 +99,13 @@ export function useReadingForm(firstItemId?: string) {
     openEdges: isRoom ? openEdges : [],
   });
   const draft = form.peek(readingFrom);
+  useAskBeforeLeaving(
+    [name, ...size.slots].some(slot => form.textOf(slot).trim() !== ''),
+    {
+      title: 'Discard this reading?',
+      message: 'To keep it, cancel and choose Add reading.',
+    },
+  );
 
   return {
     form,

@@ -8,10 +8,9 @@ import { ReadingList } from '../components/ReadingList';
 import { useReadingForm } from '../hooks/useReadingForm';
 import { useVisit } from '../hooks/useVisit';
 
-export default function FieldScreen({ route }: ScreenProps<'Field'>) {
-  useVisit('field');
+function Readings({ itemId }: { itemId?: string }) {
   const isWide = useIsWide();
-  const form = <ReadingForm model={useReadingForm(route.params.itemId)} />;
+  const form = <ReadingForm model={useReadingForm(itemId)} />;
   return (
     <Page>
       <JobTopBar title="Field measurements" width={isWide ? 'table' : 'form'} />
@@ -29,4 +28,10 @@ export default function FieldScreen({ route }: ScreenProps<'Field'>) {
       )}
     </Page>
   );
+}
+
+export default function FieldScreen({ route }: ScreenProps<'Field'>) {
+  useVisit('field');
+  // A kit that is added from here comes back with its own item to measure.
+  return <Readings key={route.params.itemId} itemId={route.params.itemId} />;
 }

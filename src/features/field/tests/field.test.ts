@@ -9,7 +9,10 @@ import {
   type LineItem,
 } from '../../../shared/domain/entities';
 import { removeItems } from '../../../shared/domain/job/removals';
+import { isUnpriced } from '../../../shared/domain/quantities/Line';
 import type { Amount } from '../../../shared/domain/units/units';
+import { addKit } from '../../kits/domain/addKit';
+import { kitCalled } from '../../kits/tests/kitJob';
 import { addReading, itemForReadings } from '../application/addReading';
 import {
   emptyBudget,
@@ -84,6 +87,43 @@ describe('a typed room', () => {
       'Baseboard 84.00 LF',
       'Walls 712.00 SF',
     ]);
+  });
+
+  function priceFrom(kitId: string, source: LineItem) {
+    const kit = kitCalled(kitId);
+    bid.apply(addKit(bid.job, kit, { [kit.items[0].id]: source }).changes);
+  }
+  const unpriced = () =>
+    bid.job.items
+      .filter(isUnpriced)
+      .map(item => `${item.name} ${bid.measured(item)}`);
+
+  test.each([
+    ['paint-room', 0, []],
+    ['bathroom-remodel', 0, ['Baseboard 64.00 LF']],
+    ['tile-floor', 0, ['Walls 512.00 SF', 'Ceiling 240.00 SF']],
+    [
+      'paint-walls',
+      2,
+      ['Floor 240.00 SF', 'Baseboard 64.00 LF', 'Ceiling 240.00 SF'],
+    ],
+    ['paint-room', 3, ['Floor 240.00 SF']],
+  ])(
+    'priced from %s on item %i leaves only what the kit does not cover',
+    (kitId, index, left) => {
+      room(ft(12), ft(20));
+      priceFrom(kitId, bid.job.items[index]);
+      expect(unpriced()).toEqual(left);
+    },
+  );
+
+  test('keeps a baseboard for each finish that no kit gives one', () => {
+    priceFrom('tile-floor', room(ft(12), ft(20)));
+    const second = room(ft(5), ft(5));
+    room(ft(10), ft(10));
+    expect(unpriced()).toContain('Baseboard 60.00 LF');
+    priceFrom('vinyl-plank', second);
+    expect(unpriced()).toContain('Baseboard 40.00 LF');
   });
 
   test('adds no second base to a floor that has one', () => {

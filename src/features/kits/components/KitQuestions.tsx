@@ -33,6 +33,7 @@ export function KitQuestions({ questions }: { questions: AnswersModel }) {
             selectTextOnFocus
             suffix={field.unit}
             value={field.text}
+            hint={field.hint}
             problem={field.problem}
             onChangeText={field.type}
             onBlur={questions.showProblems}

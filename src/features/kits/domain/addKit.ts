@@ -8,11 +8,14 @@ import {
 } from '../../../shared/domain/entities';
 import {
   added,
+  removed,
   updated,
   type ChangeSet,
 } from '../../../shared/domain/job/changes';
 import { isUnnamed } from '../../../shared/domain/job/itemNames';
+import { followersOf } from '../../../shared/domain/job/followers';
 import type { JobView } from '../../../shared/domain/job/Job';
+import { floorsServed, isRoomPart } from '../../../shared/domain/job/roomParts';
 import { isUnpriced } from '../../../shared/domain/quantities/Line';
 import { headsOf, isMeasuredByHand, type Kit, type KitItem } from './Kit';
 
@@ -40,6 +43,46 @@ const carrying = (source: LineItem, leader: KitItem, name: string) =>
     tradeId:
       source.tradeId === GENERAL_TRADE.id ? leader.tradeId : source.tradeId,
   });
+
+/** A typed room's baseboard, walls or ceiling that the user has put no work into. */
+const isUntouchedPart = (job: JobView, item: LineItem) =>
+  isRoomPart(item) &&
+  isUnpriced(item) &&
+  !item.notes &&
+  !item.alternate &&
+  item.steps.every(({ type }) => type === 'height') &&
+  job.measurementsOf(item.id).length === 0 &&
+  followersOf(job, item).length === 0;
+
+/** Such a part lets go of the floors where the kit does its job, or it would ask to be priced a second time. */
+function givingWay(
+  job: JobView,
+  part: LineItem,
+  arriving: readonly LineItem[],
+): ChangeSet {
+  const items = new Map(
+    [...job.items, ...arriving].map(item => [item.id, item]),
+  );
+  const served = new Set(
+    arriving.flatMap(item => floorsServed(item, part.kitItemId)),
+  );
+  // A finish or a ceiling stands for the floor whose area it takes. A Set's loop also visits what is added.
+  served.forEach(id =>
+    items
+      .get(id)
+      ?.follows.filter(({ takes }) => takes === 'measured')
+      .forEach(({ itemId }) => served.add(itemId)),
+  );
+  const follows = part.follows.filter(({ itemId }) => !served.has(itemId));
+  if (follows.length === part.follows.length) {
+    return [];
+  }
+  return [
+    follows.length > 0
+      ? updated('lineItems', part, { follows })
+      : removed('lineItems', part),
+  ];
+}
 
 /** Two items of one name could not be told apart when choosing what to measure. */
 function unusedName(job: JobView, name: string): string {
@@ -88,8 +131,11 @@ export function addKit(
     return { template, item, quantity };
   });
 
+  const items = copies.map(({ item }) => item);
+  const sourceIds = Object.values(sources).map(source => source?.id);
+
   return {
-    items: copies.map(({ item }) => item),
+    items,
     toMeasure: kit.items.some(({ id }) => sources[id])
       ? undefined
       : copies.find(({ template }) => isMeasuredByHand(template))?.item,
@@ -101,7 +147,12 @@ export function addKit(
           ? [carrying(source, leader, unusedName(job, name))]
           : [];
       }),
-      ...copies.map(({ item }) => added('lineItems', item)),
+      ...job.items
+        .filter(
+          item => isUntouchedPart(job, item) && !sourceIds.includes(item.id),
+        )
+        .flatMap(part => givingWay(job, part, items)),
+      ...items.map(item => added('lineItems', item)),
       ...copies.flatMap(({ item, quantity }) =>
         quantity === null
           ? []

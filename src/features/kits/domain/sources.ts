@@ -11,13 +11,18 @@ export const measuredLines = (job: JobView): Line[] =>
     ({ item }) => !item.isBudget && job.measurementsOf(item.id).length > 0,
   );
 
-/** The costs that an item's measurements already carry. */
+/** The costs that an item's measurements already carry, also where it has them from a leader. */
 export const costsOn = (job: JobView, source: LineItem): LineItem[] =>
   job.items.filter(
     item =>
       item.unitCost !== null &&
       !item.measureOnly &&
-      (item.id === source.id || followsItem(job, item.id, source.id)),
+      (item.id === source.id ||
+        followsItem(job, item.id, source.id) ||
+        source.follows.some(
+          ({ itemId }) =>
+            item.id !== itemId && followsItem(job, item.id, itemId),
+        )),
   );
 
 /** The ids of the kit's items that would price the same measurements a second time. */

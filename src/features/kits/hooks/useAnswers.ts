@@ -7,14 +7,15 @@ import type { Sources } from '../domain/addKit';
 import type { Answer, Kit, KitQuestion } from '../domain/Kit';
 import { answerIn, fieldFor, figureOf, usualAnswer } from '../domain/questions';
 
+const asksHeight = ({ step, field }: KitQuestion) =>
+  step === 'height' && field === 'height';
+
 /** A wall or roof that is already measured keeps its height or pitch. */
 function answerInSources(
   sources: Sources,
   question: KitQuestion,
 ): Answer | undefined {
-  const isShared =
-    (question.step === 'height' && question.field === 'height') ||
-    question.step === 'pitch';
+  const isShared = asksHeight(question) || question.step === 'pitch';
   return Object.values(isShared ? sources : {})
     .map(source => source && answerIn(source, question))
     .find(answer => answer !== undefined);
@@ -33,6 +34,12 @@ function inUnitOf(answer: Answer, inKit: Answer, system: UnitSystem): Answer {
 export function useAnswers(kit: Kit, sources: Sources) {
   const notation = useNotation();
   const system = useJob(job => job.project.unitSystem);
+  const ownHeight = useJob(
+    job =>
+      Object.values(sources)
+        .flatMap(source => (source && job.line(source.id)?.source.pieces) ?? [])
+        .find(piece => piece.overrides.height)?.overrides.height,
+  );
   const [texts, setTexts] = useState<Record<string, string>>({});
   const [isChecked, setChecked] = useState(false);
 
@@ -42,7 +49,8 @@ export function useAnswers(kit: Kit, sources: Sources) {
       return [];
     }
     const { label } = question;
-    const usual = answerInSources(sources, question) ?? inKit;
+    const typedWithRoom = asksHeight(question) ? ownHeight : undefined;
+    const usual = answerInSources(sources, question) ?? typedWithRoom ?? inKit;
     const shown = inUnitOf(usual, inKit, system);
     const { usualText, parse, unit, isLength } = fieldFor(
       question,
@@ -61,6 +69,7 @@ export function useAnswers(kit: Kit, sources: Sources) {
       question,
       text,
       isLength,
+      hint: typedWithRoom && 'Measurements keep their own.',
       // A unit typed in the text overrules the field's.
       unit: /[a-z'"‘’“”]/i.test(text) ? undefined : unit,
       // An untouched size stays exact, however it was rounded to be shown.

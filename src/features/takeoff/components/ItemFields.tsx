@@ -27,7 +27,10 @@ import { UnitCostField, WasteField } from './PriceFields';
 function Pricing({ item }: { item: LineItem }) {
   const routes = useRoutes();
   const [isCalculating, setCalculating] = useState(false);
-  const isPlain = item.steps.length + item.follows.length === 0;
+  // A kit takes over a height or a pitch, and would drop any other conversion.
+  const suitsKit =
+    item.steps.every(({ type }) => type === 'height' || type === 'pitch') &&
+    item.follows.every(({ takes }) => takes !== 'converted');
   return (
     <>
       <View className="flex-row gap-3">
@@ -51,7 +54,7 @@ function Pricing({ item }: { item: LineItem }) {
           className="grow"
           onPress={() => setCalculating(true)}
         />
-        {isPlain && isUnpriced(item) && (
+        {suitsKit && isUnpriced(item) && (
           <Button
             label="Price from a cost kit"
             icon={PackagePlus}

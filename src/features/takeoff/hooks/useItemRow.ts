@@ -1,4 +1,5 @@
 import { followsText } from '../../../shared/domain/job/followers';
+import { measuredText } from '../../../shared/domain/quantities/working';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { useRoutes } from '../../../shared/ui/routes';
@@ -25,7 +26,7 @@ export function useItemRow(itemId: string) {
     line && {
       ...words,
       line,
-      measured: notation.quantity(line.measured, line.item.unit),
+      measured: measuredText(line, notation),
       quantity: notation.quantity(line.quantity, line.item.unit),
       open: () =>
         routes.navigate('Item', { projectId: line.item.projectId, itemId }),

@@ -172,3 +172,16 @@ export function workingOf(
   );
   return `${show(start)} ${sums.join('; ')}`.trim() + rounding;
 }
+
+/** The quantity before waste. An item that only measures also says what was traced: "40.00 LF → 320.00 SF". */
+export function measuredText(
+  { item, measured, source }: Line,
+  notation: Notation,
+): string {
+  const converted = notation.quantity(measured, item.unit);
+  const traced =
+    item.measureOnly && item.steps.length > 0
+      ? notation.quantity(fromBase(source.total, source.unit), source.unit)
+      : converted;
+  return traced === converted ? converted : `${traced} → ${converted}`;
+}

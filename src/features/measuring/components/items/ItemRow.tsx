@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import type { LineItem } from '../../../../shared/domain/entities';
 import type { ItemLook } from '../../../../shared/domain/markup/looks';
 import { isUnpriced } from '../../../../shared/domain/quantities/Line';
+import { measuredText } from '../../../../shared/domain/quantities/working';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import { useNotation } from '../../../../shared/ui/hooks/useServices';
 import {
@@ -34,9 +35,7 @@ function Figures({ itemId }: { itemId: string }) {
       line.extended === null
         ? isUnpriced(line.item) && 'Unpriced'
         : notation.money(line.extended, job.project.currency);
-    return [notation.quantity(line.measured, line.item.unit), cost]
-      .filter(Boolean)
-      .join(' · ');
+    return [measuredText(line, notation), cost].filter(Boolean).join(' · ');
   });
 }
 
