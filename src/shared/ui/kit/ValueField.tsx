@@ -76,7 +76,6 @@ export function ValueField<T>({
 
   return (
     <UnsavedTextContext value={null}>
-      {' '}
       <Field
         value={draft?.text ?? text}
         problem={draft?.problem}
