@@ -69,7 +69,7 @@ export function useAnswers(kit: Kit, sources: Sources) {
       question,
       text,
       isLength,
-      hint: typedWithRoom && 'Measurements keep their own.',
+      hint: typedWithRoom && 'A room’s own height wins.',
       // A unit typed in the text overrules the field's.
       unit: /[a-z'"‘’“”]/i.test(text) ? undefined : unit,
       // An untouched size stays exact, however it was rounded to be shown.

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Tappable, Text } from '../../../shared/ui/kit';
+import { useIsRoomy } from '../hooks/useIsRoomy';
 import { useItemRow } from '../hooks/useItemRow';
 import { UnitCostField, WasteField } from './PriceFields';
 import { ExtendedCost, indented, RowFlags } from './RowParts';
@@ -8,7 +9,7 @@ import { ExtendedCost, indented, RowFlags } from './RowParts';
 const COLUMNS = {
   Measured: 'w-[13%] pl-2',
   Waste: 'ml-3 w-20',
-  'With waste': 'w-[13%] pl-2',
+  'With waste': 'w-[13%] min-w-24 pl-2',
   'Unit cost': 'ml-3 w-28',
   Extended: 'w-36 pl-2 pr-4',
 };
@@ -22,12 +23,13 @@ const IN_CELL = {
 } as const;
 
 export function TableHead() {
+  const columns = Object.entries(COLUMNS).slice(useIsRoomy() ? 0 : 1);
   return (
     <View className="min-h-10 flex-row items-center rounded-t-2xl border border-line bg-card">
       <Text variant="label" className="flex-1 pl-4">
         Item
       </Text>
-      {Object.entries(COLUMNS).map(([title, column]) => (
+      {columns.map(([title, column]) => (
         <Text key={title} variant="label" className={`text-right ${column}`}>
           {title}
         </Text>
@@ -44,6 +46,7 @@ export const ItemTableRow = memo(function TableRow({
   itemId: string;
   depth: number;
 }) {
+  const isRoomy = useIsRoomy();
   const row = useItemRow(itemId);
   if (!row) {
     return null;
@@ -78,31 +81,34 @@ export const ItemTableRow = memo(function TableRow({
             </Text>
           ) : null}
         </Text>
+        {!isRoomy && !item.measureOnly && (
+          <Text variant="caption" tone="soft" figures>
+            {row.measured} measured
+          </Text>
+        )}
         <RowFlags line={line} alternate={row.alternate} />
       </Tappable>
-      {figure(row.measured, COLUMNS.Measured)}
       {item.measureOnly ? (
-        figure('', COLUMNS.Waste)
+        figure(row.measured, 'pl-2')
       ) : (
-        <WasteField
-          key={`waste ${itemId}`}
-          item={item}
-          label={`Waste for ${item.name}`}
-          className={`justify-center py-2 ${COLUMNS.Waste}`}
-          {...IN_CELL}
-        />
-      )}
-      {figure(item.measureOnly ? '' : row.quantity, COLUMNS['With waste'])}
-      {item.measureOnly ? (
-        figure('', COLUMNS['Unit cost'])
-      ) : (
-        <UnitCostField
-          key={`cost ${itemId}`}
-          item={item}
-          label={`Unit cost for ${item.name}`}
-          className={`justify-center py-2 ${COLUMNS['Unit cost']}`}
-          {...IN_CELL}
-        />
+        <>
+          {isRoomy && figure(row.measured, COLUMNS.Measured)}
+          <WasteField
+            key={`waste ${itemId}`}
+            item={item}
+            label={`Waste for ${item.name}`}
+            className={`justify-center py-2 ${COLUMNS.Waste}`}
+            {...IN_CELL}
+          />
+          {figure(row.quantity, COLUMNS['With waste'])}
+          <UnitCostField
+            key={`cost ${itemId}`}
+            item={item}
+            label={`Unit cost for ${item.name}`}
+            className={`justify-center py-2 ${COLUMNS['Unit cost']}`}
+            {...IN_CELL}
+          />
+        </>
       )}
       <Tappable
         {...opens}

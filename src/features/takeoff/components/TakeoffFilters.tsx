@@ -8,7 +8,7 @@ import {
 import { ScrollView, View } from 'react-native';
 import type { Trade } from '../../../shared/domain/entities';
 import { Chip, Column, Field } from '../../../shared/ui/kit';
-import { useIsWide } from '../../../shared/ui/theme';
+import { useIsRoomy } from '../hooks/useIsRoomy';
 import type { TakeoffList } from '../hooks/useTakeoffList';
 
 const TradeChip = memo(function FilterChip({
@@ -39,7 +39,7 @@ export function TakeoffFilters({
   list,
   children,
 }: PropsWithChildren<{ list: TakeoffList }>) {
-  const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
   const chips = (
     <>
       <Chip
@@ -60,10 +60,10 @@ export function TakeoffFilters({
   return (
     <Column
       width="table"
-      className={`pb-2 ${isWide ? 'flex-row flex-wrap items-center gap-x-2' : 'gap-1.5'}`}
+      className={`pb-2 ${isRoomy ? 'flex-row flex-wrap items-center gap-x-2' : 'gap-1.5'}`}
     >
       <View
-        className={`flex-row items-center gap-2 ${isWide ? 'mr-1 w-80' : ''}`}
+        className={`flex-row items-center gap-2 ${isRoomy ? 'mr-1 w-80' : ''}`}
       >
         <Field
           label="Search name or notes"
@@ -80,7 +80,7 @@ export function TakeoffFilters({
         />
         {children}
       </View>
-      {isWide ? (
+      {isRoomy ? (
         chips
       ) : (
         <ScrollView

@@ -30,10 +30,12 @@ import { RepriceFromBook } from '../../prices';
 import { NewItemDialog, TypedCostDialog } from '../components/NewItemDialogs';
 import { TakeoffFilters } from '../components/TakeoffFilters';
 import { TakeoffRows } from '../components/TakeoffRows';
+import { useIsRoomy } from '../hooks/useIsRoomy';
 import { useTakeoffList } from '../hooks/useTakeoffList';
 
 export default function TakeoffScreen() {
   const isWide = useIsWide();
+  const isRoomy = useIsRoomy();
   const routes = useRoutes();
   const projectId = useJob(job => job.project.id);
   const list = useTakeoffList();
@@ -90,16 +92,14 @@ export default function TakeoffScreen() {
   return (
     <Page inTabs>
       <ProjectTopBar>
-        {isWide ? (
-          <>
-            {kitButton}
-            <Button
-              label="New item"
-              icon={Plus}
-              look="primary"
-              onPress={() => open('item')}
-            />
-          </>
+        {isWide && kitButton}
+        {isWide && isRoomy ? (
+          <Button
+            label="New item"
+            icon={Plus}
+            look="primary"
+            onPress={() => open('item')}
+          />
         ) : (
           <IconButton
             label="New item"
