@@ -11,6 +11,7 @@ import { WorkerPlanRenderer } from '../src/shared/infrastructure/plans/browser/W
 import { deviceRegion } from '../src/shared/infrastructure/region/deviceRegion';
 import { downloads } from '../src/shared/infrastructure/sharing/browser/downloads';
 import { storedValues } from '../src/shared/infrastructure/values/storedValues';
+import { workerWorkbooks } from '../src/shared/infrastructure/workbooks/browser/workerWorkbooks';
 import { openDatabase } from './database';
 
 const files = new BrowserFiles();
@@ -29,6 +30,7 @@ export async function openBrowserPorts(): Promise<AppPorts> {
     sharer: downloads,
     archiver: workerArchiver,
     region: deviceRegion(),
+    workbooks: workerWorkbooks,
     keys: new WindowKeysAndWheel(),
     background: new WorkerPool(),
   };

@@ -14,6 +14,7 @@ import { openRecords } from '../src/shared/infrastructure/records/SqlRecords';
 import { deviceRegion } from '../src/shared/infrastructure/region/deviceRegion';
 import { shareSheet } from '../src/shared/infrastructure/sharing/phone/shareSheet';
 import { storedValues } from '../src/shared/infrastructure/values/storedValues';
+import { sameThreadWorkbooks } from '../src/shared/infrastructure/workbooks/phone/sameThreadWorkbooks';
 
 /** `closing` fires when the app's screens are taken down, which on Android can be long before its process ends. */
 export async function openPhonePorts(closing: AbortSignal): Promise<AppPorts> {
@@ -31,6 +32,7 @@ export async function openPhonePorts(closing: AbortSignal): Promise<AppPorts> {
     sharer: shareSheet(files),
     archiver: nativeArchiver(files),
     region: deviceRegion(),
+    workbooks: sameThreadWorkbooks,
     keys: touchOnly,
     background: slicedWork,
   };

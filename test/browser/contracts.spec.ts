@@ -13,6 +13,7 @@ import {
   bundledAssetsContract,
   deviceRegionContract,
   smallValuesContract,
+  workbooksContract,
 } from '../contracts/smallPorts';
 import { testInBrowser } from './adapters';
 
@@ -28,6 +29,7 @@ testInBrowser(
   bundledAssetsContract,
   ({ ports }) => ports.assets,
 );
+testInBrowser('workbooks', workbooksContract, ({ ports }) => ports.workbooks);
 testInBrowser('region', deviceRegionContract, ({ inPage }) =>
   inPage.evaluate(ports => ports.region),
 );

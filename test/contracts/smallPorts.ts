@@ -2,6 +2,7 @@ import { expect } from 'expect';
 import type { BundledAssets } from '../../src/shared/application/ports/BundledAssets';
 import type { DeviceRegion } from '../../src/shared/application/ports/DeviceRegion';
 import type { SmallValues } from '../../src/shared/application/ports/SmallValues';
+import type { Workbooks } from '../../src/shared/application/ports/Workbooks';
 import { checkedOutAssets } from '../standins/checkedOutAssets';
 import type { Contract } from './Contract';
 
@@ -26,6 +27,22 @@ export const bundledAssetsContract: Contract<BundledAssets> = {
       expect(String.fromCharCode(...bytes.slice(0, 4))).toBe(start);
       expect(bytes.length).toBe((await checkedOutAssets.read(name)).length);
     }
+  },
+};
+
+export const workbooksContract: Contract<Workbooks> = {
+  async 'reads what it wrote'(workbooks) {
+    const tab = { sheet: 'Łódź', data: [['=A1 <b>', 1.35]] };
+    const bytes = await workbooks.write([
+      { ...tab, columns: [], stickyRowsCount: 1 },
+    ]);
+    expect(await workbooks.read(bytes)).toEqual([tab]);
+  },
+
+  async 'says how to save a file that it cannot read'(workbooks) {
+    await expect(workbooks.read(Uint8Array.of(1, 2, 3))).rejects.toThrow(
+      'save it again',
+    );
   },
 };
 

@@ -15,6 +15,7 @@ import {
   bundledAssetsContract,
   deviceRegionContract,
   smallValuesContract,
+  workbooksContract,
 } from '../contracts/smallPorts';
 import { outsideFile } from './MemoryFiles';
 import { nodeSqlite } from './nodeSqlite';
@@ -45,6 +46,11 @@ describeContract(
   'bundled assets',
   bundledAssetsContract,
   () => standInPorts().assets,
+);
+describeContract(
+  'workbooks',
+  workbooksContract,
+  () => standInPorts().workbooks,
 );
 describeContract('region', deviceRegionContract, () => standInPorts().region);
 

@@ -2,6 +2,7 @@ import type { AppPorts } from '../../src/app/bootstrap/AppPorts';
 import { slicedWork } from '../../src/features/reading/infrastructure/background/phone/slicedWork';
 import type { DeviceRegion } from '../../src/shared/application/ports/DeviceRegion';
 import { Arrivals } from '../../src/shared/infrastructure/incoming/Arrivals';
+import { sameThreadWorkbooks } from '../../src/shared/infrastructure/workbooks/phone/sameThreadWorkbooks';
 import { checkedOutAssets } from './checkedOutAssets';
 import { MemoryArchiver } from './MemoryArchiver';
 import { MemoryFiles } from './MemoryFiles';
@@ -35,6 +36,7 @@ export function standInPorts(region = UNITED_STATES) {
     sharer: new RecordingSharer(files),
     archiver: new MemoryArchiver(files),
     region,
+    workbooks: sameThreadWorkbooks,
     keys: new ScriptedKeysAndWheel(),
     background: slicedWork,
   } satisfies AppPorts;

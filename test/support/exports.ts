@@ -11,6 +11,7 @@ import {
   type PlanDocument,
 } from '../../src/shared/application/ports/PlanRenderer';
 import { SHARER } from '../../src/shared/application/ports/Sharer';
+import { WORKBOOKS } from '../../src/shared/application/ports/Workbooks';
 import {
   SETTINGS_BOOK,
   SettingsBook,
@@ -36,6 +37,7 @@ export async function exporterFor(ports: AppPorts, job: JobContents) {
     [PLAN_RENDERER, ports.renderer],
     [PRINTER, ports.printer],
     [SHARER, ports.sharer],
+    [WORKBOOKS, ports.workbooks],
   ]);
   const services: Services = {
     get: wanted =>

@@ -11,6 +11,7 @@ import { PLAN_RENDERER } from '../../shared/application/ports/PlanRenderer';
 import type { RecordStore } from '../../shared/application/ports/RecordStore';
 import { SHARER } from '../../shared/application/ports/Sharer';
 import { SMALL_VALUES } from '../../shared/application/ports/SmallValues';
+import { WORKBOOKS } from '../../shared/application/ports/Workbooks';
 import type { Token } from '../../shared/application/token';
 
 export const PORT_TOKENS = {
@@ -23,6 +24,7 @@ export const PORT_TOKENS = {
   printer: PRINTER,
   sharer: SHARER,
   archiver: ARCHIVER,
+  workbooks: WORKBOOKS,
   keys: KEYS_AND_WHEEL,
   region: DEVICE_REGION,
   background: BACKGROUND_WORK,

@@ -5,6 +5,7 @@ import {
   type FileStore,
   type OutsideFile,
 } from '../../../shared/application/ports/FileStore';
+import type { Workbooks } from '../../../shared/application/ports/Workbooks';
 import { newId } from '../../../shared/domain/entities';
 import { Refusal } from '../../../shared/domain/errors';
 import { LIMITS } from '../../../shared/domain/limits';
@@ -86,9 +87,11 @@ export async function listFromText(written: string): Promise<PriceList> {
   return { delimiter, tabs: rows.length > 0 ? [{ name: null, rows }] : [] };
 }
 
-async function listFromWorkbook(bytes: Uint8Array): Promise<PriceList> {
-  const { readWorkbook } = await import('./readWorkbook');
-  const sheets = await readWorkbook(bytes);
+async function listFromWorkbook(
+  workbooks: Workbooks,
+  bytes: Uint8Array,
+): Promise<PriceList> {
+  const sheets = await workbooks.read(bytes);
   if (sheets.reduce((rows, { data }) => rows + data.length, 0) > MOST_ROWS) {
     throw tooLong();
   }
@@ -112,7 +115,7 @@ function textFrom(bytes: Uint8Array): string {
 }
 
 export async function listFromFile(
-  files: FileStore,
+  { files, workbooks }: { files: FileStore; workbooks: Workbooks },
   file: OutsideFile,
 ): Promise<PriceList> {
   if ((file.size ?? 0) > LIMITS.priceFileBytes) {
@@ -127,7 +130,7 @@ export async function listFromFile(
     throw tooLong();
   }
   if (/\.xls[xm]$/i.test(file.name)) {
-    return listFromWorkbook(bytes);
+    return listFromWorkbook(workbooks, bytes);
   }
   // A zero byte is valid UTF-8, but no list has one.
   if (bytes.includes(0)) {

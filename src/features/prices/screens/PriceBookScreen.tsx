@@ -1,9 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import type { OutsideFile } from '../../../shared/application/ports/FileStore';
 import type { Price } from '../../../shared/domain/entities';
-import { useService } from '../../../shared/ui/hooks/useServices';
 import {
   ActionBar,
   Blank,
@@ -13,24 +11,19 @@ import {
   showToast,
   TopBar,
 } from '../../../shared/ui/kit';
-import { useRoutes } from '../../../shared/ui/routes';
 import { BookList } from '../components/BookList';
 import { PriceDialog } from '../components/PriceDialog';
 import { WithBook } from '../components/WithBook';
-import { PICKED_LIST, usePickList } from '../hooks/usePickList';
+import { usePickList } from '../hooks/usePickList';
 import { usePriceBook } from '../hooks/usePriceBook';
+import { usePriceImport } from '../hooks/usePriceImport';
 import { usePriceWords } from '../hooks/usePriceWords';
 
 export default function PriceBookScreen() {
-  const routes = useRoutes();
   const words = usePriceWords();
-  const picked = useService(PICKED_LIST);
   const { book } = usePriceBook();
   const [editing, edit] = useState<Partial<Price> | null>(null);
-  const startImport = (file: OutsideFile | null) => {
-    picked.file = file;
-    routes.navigate('PriceImport');
-  };
+  const startImport = usePriceImport();
   const pick = usePickList(startImport);
 
   return (

@@ -26,14 +26,14 @@ interface Setting extends Partial<ImportChoices> {
   readonly name?: string;
 }
 
-const { files } = standInPorts();
+const ports = standInPorts();
 
 /** A file taken through the whole import, and the book that it leaves. */
 export async function imported(
   contents: string | Uint8Array,
   { book = PriceBook.EMPTY, name = 'list.csv', ...choices }: Setting = {},
 ) {
-  const list = await listFromFile(files, outsideFile(name, contents));
+  const list = await listFromFile(ports, outsideFile(name, contents));
   const plan = await planImport(
     { tables: findTables(list), ...choices },
     { book, delimiter: list.delimiter, usualCurrency: 'USD' },

@@ -54,6 +54,23 @@ test('an import waits for its answers, and changes nothing if it fails or is can
   expect(await ports.records.list('prices')).toMatchObject([{ amount: 0.7 }]);
 });
 
+test.each(['/', '/prices'])(
+  'a list that arrives on %s is imported, and a second takes its place',
+  async at => {
+    const { ports } = await renderApp({ at });
+    for (const name of ['Brick', 'Lintel']) {
+      const file = outsideFile(`${name}.CSV`, `Name,Price\n${name},2.50`);
+      await act(async () => ports.incomingFiles.deliver([file]));
+      await screen.findByText(file.name);
+    }
+    await screen.findByRole('button', { name: 'Import', disabled: false });
+    await press('Import');
+    await screen.findByRole('button', { name: 'Lintel' });
+    expect(await ports.records.list('prices')).toHaveLength(1);
+    expect(await ports.records.list('projects')).toEqual([]);
+  },
+);
+
 test('a price is added, never twice, and deleted with Undo', async () => {
   const ports = await deviceWith(aPrice());
   await renderApp({ ports, at: '/prices' });

@@ -7,8 +7,9 @@ import { SAVE_QUEUE } from '../../../shared/application/SaveQueue';
 import type { Project } from '../../../shared/domain/entities';
 import { counted } from '../../../shared/domain/words';
 import { useService } from '../../../shared/ui/hooks/useServices';
-import { Menu, showFailure } from '../../../shared/ui/kit';
+import { Menu, showFailure, showToast } from '../../../shared/ui/kit';
 import { isProjectFile, useProjectFile } from '../../backup';
+import { isPriceList, usePriceImport } from '../../prices';
 import { usePlanImport } from '../../sheets';
 import { readRecentWork } from '../application/recentWork';
 
@@ -18,6 +19,7 @@ export function ArrivingFiles({ projectId }: { projectId: string | null }) {
   const saves = useService(SAVE_QUEUE);
   const planImport = usePlanImport();
   const projectFile = useProjectFile();
+  const importPrices = usePriceImport();
   const isInView = useIsFocused();
   const [undecided, setUndecided] = useState<{
     plans: OutsideFile[];
@@ -25,6 +27,13 @@ export function ArrivingFiles({ projectId }: { projectId: string | null }) {
   } | null>(null);
 
   const receive = useEffectEvent(async (files: OutsideFile[]) => {
+    if (files.length > 0 && files.every(isPriceList)) {
+      importPrices(files[0]);
+      if (files.length > 1) {
+        showToast('Price lists are imported one at a time. This is the first.');
+      }
+      return;
+    }
     const plans = files.filter(file => !isProjectFile(file));
     if (plans.length > 0) {
       const projects =

@@ -1,7 +1,8 @@
-import writeXlsxFile, {
-  type Row,
-} from 'write-excel-file/universal-single-thread';
 import { FILE_STORE } from '../../../shared/application/ports/FileStore';
+import {
+  WORKBOOKS,
+  type TabToWrite,
+} from '../../../shared/application/ports/Workbooks';
 import { itemsTab } from '../domain/workbook/itemsTab';
 import { measurementsTab } from '../domain/workbook/measurementsTab';
 import { summaryTab } from '../domain/workbook/summaryTab';
@@ -13,10 +14,10 @@ export async function writeWorkbook({
   path,
   reach,
 }: ExportOrder): Promise<void> {
-  const sheets = [];
+  const sheets: TabToWrite[] = [];
   for (const tabOf of [summaryTab, itemsTab, measurementsTab]) {
     const { name, headings, frozenRows, rows } = tabOf(estimate);
-    const data: Row[] = [];
+    const data = [];
     for (const row of rows) {
       if (data.push(row) % 50 === 0) {
         await reach(0.2 * sheets.length);
@@ -30,9 +31,6 @@ export async function writeWorkbook({
     });
   }
   await reach(0.6);
-  const bytes = await writeXlsxFile(sheets, {
-    fontFamily: 'Calibri',
-    fontSize: 11,
-  }).toArrayBuffer();
-  await services.get(FILE_STORE).write(path, new Uint8Array(bytes));
+  const bytes = await services.get(WORKBOOKS).write(sheets);
+  await services.get(FILE_STORE).write(path, bytes);
 }

@@ -1,7 +1,9 @@
 import { unzipSync, zipSync } from 'fflate';
 import readExcelFile, { type Sheet } from 'read-excel-file/universal';
-import { Refusal } from '../../../shared/domain/errors';
-import { LIMITS } from '../../../shared/domain/limits';
+import writeExcelFile from 'write-excel-file/universal-single-thread';
+import type { TabToWrite, Workbooks } from '../../application/ports/Workbooks';
+import { Refusal } from '../../domain/errors';
+import { LIMITS } from '../../domain/limits';
 
 /**
  * The reader inflates a large part in a Worker, which a phone lacks, and to any size. So it is
@@ -24,7 +26,7 @@ function inflated(bytes: Uint8Array): Uint8Array {
   return zipSync(parts, { level: 0 });
 }
 
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
+async function read(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     return await readExcelFile(inflated(bytes));
   } catch (error) {
@@ -35,3 +37,10 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
         );
   }
 }
+
+async function write(tabs: TabToWrite[]): Promise<Uint8Array> {
+  const font = { fontFamily: 'Calibri', fontSize: 11 };
+  return new Uint8Array(await writeExcelFile(tabs, font).toArrayBuffer());
+}
+
+export const xlsx: Workbooks = { read, write };

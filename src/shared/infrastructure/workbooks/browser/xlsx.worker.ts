@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { xlsx } from '../xlsx';
+
+expose(xlsx);
