@@ -6,7 +6,7 @@ import { BidScreen } from '../../features/bid';
 import { SheetsScreen } from '../../features/sheets';
 import { TakeoffScreen } from '../../features/takeoff';
 import type { ProjectTabs } from '../../shared/ui/routes';
-import { useIsWide } from '../../shared/ui/theme';
+import { useIsShort, useIsWide } from '../../shared/ui/theme';
 import { ProjectTabBar } from './ProjectTabBar';
 import { tabLayout } from './ScreenGate';
 
@@ -15,6 +15,8 @@ const Tabs = createBottomTabNavigator<ProjectTabs>();
 const tabBar = (props: BottomTabBarProps) => <ProjectTabBar {...props} />;
 
 export function ProjectScreen() {
+  const isWide = useIsWide();
+  const isShort = useIsShort();
   return (
     <Tabs.Navigator
       tabBar={tabBar}
@@ -22,7 +24,7 @@ export function ProjectScreen() {
       backBehavior="history"
       screenOptions={{
         headerShown: false,
-        tabBarPosition: useIsWide() ? 'left' : 'bottom',
+        tabBarPosition: isWide || isShort ? 'left' : 'bottom',
       }}
     >
       <Tabs.Screen name="Sheets" component={SheetsScreen} />

@@ -5,7 +5,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { View } from 'react-native';
 import { WarningCount } from '../../features/bid';
 import { Icon, Tappable, Text, type Glyph } from '../../shared/ui/kit';
-import { useIsWide } from '../../shared/ui/theme';
+import { useIsShort, useIsWide } from '../../shared/ui/theme';
 import { Wordmark } from '../../shared/ui/Wordmark';
 
 const GLYPHS: Record<string, Glyph> = {
@@ -14,19 +14,20 @@ const GLYPHS: Record<string, Glyph> = {
   Bid: ReceiptText,
 };
 
-/** Tabs under the thumb on a phone, and a side rail on a wide screen. */
+/** Tabs under the thumb on a phone, and a side rail on a wide or short screen. */
 export function ProjectTabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps) {
   const isWide = useIsWide();
+  const isShort = useIsShort();
   const tabs = state.routes.map(({ key, name }, index) => {
     const isCurrent = index === state.index;
     const tone = isCurrent ? (isWide ? 'on-selected' : 'primary') : 'soft';
     const layout = isWide
       ? `min-h-11 flex-row gap-3 rounded-xl px-3 ${isCurrent ? 'bg-selected' : 'bg-card'}`
-      : 'min-h-14 flex-1 justify-center gap-0.5 bg-card';
+      : 'min-h-14 min-w-[76px] flex-1 justify-center gap-0.5 bg-card';
     return (
       <Tappable
         key={key}
@@ -65,8 +66,8 @@ export function ProjectTabBar({
   ) : (
     <View
       role="tablist"
-      className="flex-row border-t border-line bg-card"
-      style={{ paddingBottom: insets.bottom }}
+      className={`border-line bg-card ${isShort ? 'border-r' : 'flex-row border-t'}`}
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left }}
     >
       {tabs}
     </View>

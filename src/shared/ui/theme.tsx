@@ -32,9 +32,20 @@ export function Themed({ children }: PropsWithChildren) {
   );
 }
 
+const SHORT = 480;
+
 /** From here, tabs become a rail, bottom sheets become dialogs and lists become tables. */
 export const useIsWide = (): boolean => {
   const { width, height } = useWindowDimensions();
   // A large phone on its side is wide enough, but has no height for it.
-  return width >= 900 && height >= 480;
+  return width >= 900 && height >= SHORT;
 };
+
+/** A phone on its side. */
+export const useIsShort = (): boolean => {
+  const { width, height } = useWindowDimensions();
+  return width > 560 && height < SHORT;
+};
+
+/** The smallest phones. */
+export const useIsNarrow = (): boolean => useWindowDimensions().width < 360;

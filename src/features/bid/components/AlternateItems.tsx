@@ -58,8 +58,8 @@ export function AlternateItems({
       footer={<Button label="Done" look="primary" onPress={onClose} />}
     >
       <Field
-        label="Find an item"
-        placeholder="Find an item"
+        label="Search items"
+        placeholder="Search items"
         hideLabel
         icon={Search}
         className="px-4 pb-3"

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { Dot, Text } from '../../../shared/ui/kit';
+import { useIsNarrow } from '../../../shared/ui/theme';
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -20,11 +21,13 @@ export function Figure({
   children,
 }: Props) {
   const weight = strong ? 'semibold' : 'regular';
+  const isNarrow = useIsNarrow();
+  const variant = isNarrow ? 'body' : 'row';
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">
       {colour && <Dot colour={colour} />}
-      <View className="min-w-24 flex-1">
-        <Text variant="row" weight={weight}>
+      <View className={`flex-1 ${isNarrow ? 'min-w-[86px]' : 'min-w-24'}`}>
+        <Text variant={variant} weight={weight}>
           {label}
         </Text>
         {detail ? (
@@ -35,7 +38,7 @@ export function Figure({
       </View>
       {children}
       <Text
-        variant="row"
+        variant={variant}
         weight={weight}
         figures
         className={`text-right ${children ? 'min-w-[31%]' : ''}`}

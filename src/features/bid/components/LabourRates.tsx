@@ -31,7 +31,7 @@ export function LabourRates() {
             hideLabel
             alignRight
             className="w-36"
-            suffix={`${currency}/hr`}
+            suffix={`${currency} / hr`}
             placeholder="Mixed"
             text={rate === undefined ? '' : notation.editable(rate, 2)}
             parse={parseZeroOrMore}

@@ -7,6 +7,7 @@ import {
 } from '../../../shared/domain/numbers/parseNumber';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { NUMBER_KEYBOARD, Text, ValueField } from '../../../shared/ui/kit';
+import { useIsNarrow } from '../../../shared/ui/theme';
 import { useMoney } from '../hooks/useMoney';
 import { Figure } from './Figure';
 
@@ -21,6 +22,7 @@ interface Props {
 /** A percentage, what it is taken on, and what it comes to. */
 export function MarkupLine({ name, pct, base, amount, onChange }: Props) {
   const money = useMoney();
+  const isNarrow = useIsNarrow();
   const notation = useNotation();
   const [problem, setProblem] = useState<string | null>(null);
   // The field is too narrow to hold a sentence, so its refusal goes under the whole line.
@@ -37,7 +39,7 @@ export function MarkupLine({ name, pct, base, amount, onChange }: Props) {
           hideLabel
           alignRight
           suffix="%"
-          className="w-[84px]"
+          className={isNarrow ? 'w-[72px]' : 'w-[84px]'}
           text={notation.editable(pct)}
           parse={parse}
           onCommit={onChange}

@@ -71,11 +71,11 @@ export function useReadingForm(firstItemId?: string) {
   const itemName = wordsSlot(isRoom ? 'Floor finish name' : 'Item name', '', {
     placeholder: spareName(job, mode),
   });
-  const name = wordsSlot(isRoom ? 'Room name' : 'Where', '', {
+  const name = wordsSlot(isRoom ? 'Room name' : 'Reading name', '', {
     placeholder: 'Such as Kitchen',
   });
   const location = wordsSlot('Location', '', {
-    placeholder: 'Phase, floor or unit',
+    placeholder: 'Such as Level 2',
     hint: 'Stays set for the next readings.',
   });
   const height = lengthSlot(

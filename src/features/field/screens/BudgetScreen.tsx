@@ -52,7 +52,7 @@ export default function BudgetScreen({ navigation }: ScreenProps<'Budget'>) {
             suffix={unit}
             hint={
               area
-                ? 'The rates are starting prices. Change them to yours, and untick what the job leaves out.'
+                ? 'The rates are starting prices. Change them to yours, and untick what the project leaves out.'
                 : 'Enter it once, and each trade gets a starting rate. Lump sums need no area.'
             }
             autoFocus={hasRate && !area}

@@ -17,7 +17,7 @@ export default function SaveKitForm({ onClose }: { onClose(): void }) {
         <Blank
           icon={Package}
           title="No items to save"
-          message="Add and price some items, then save them as a kit for the next job."
+          message="Add and price some items, then save them as a kit for the next project."
         />
       </Dialog>
     );

@@ -44,7 +44,7 @@ export function LocationDialog({ onClose }: { onClose(): void }) {
       <Field
         label="Location"
         hint="A phase, floor or room. New measurements take it, and the bid can total by it."
-        placeholder="Level 2"
+        placeholder="Such as Level 2"
         autoFocus
         maxLength={100}
         value={text}

@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { Button, IconButton, Text } from '../../../shared/ui/kit';
+import { useIsNarrow } from '../../../shared/ui/theme';
 import { useFace, useOpenSheet } from '../hooks/useOpenSheet';
-
-const NARROW = 360;
 
 function RunningValue() {
   const { value, hint, problem } = useFace(
@@ -15,8 +14,8 @@ function RunningValue() {
       problem: face.problem,
     })),
   );
-  const figureSize = useWindowDimensions().width < NARROW || value.length > 11 ? 'heading' : 'title';
- const isFigure = /^\d/.test(value);
+  const figureSize = useIsNarrow() || value.length > 11 ? 'heading' : 'title';
+  const isFigure = /^\d/.test(value);
   return (
     <View className="min-w-24 flex-1">
       <Text
@@ -43,7 +42,7 @@ function RunningValue() {
 
 function Buttons() {
   const { faces } = useOpenSheet();
-  const hasRoomForIcon = useWindowDimensions().width >= NARROW;
+  const hasRoomForIcon = !useIsNarrow();
   const { canCancel, canFinish, label, icon, isDestructive } = useFace(
     useShallow(({ cancel, done, action }) => ({
       canCancel: !!cancel,

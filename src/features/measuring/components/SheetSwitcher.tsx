@@ -24,9 +24,9 @@ export function SheetSwitcher({ onClose }: { onClose(): void }) {
     <Dialog title="Go to sheet" content="list" onClose={onClose}>
       {isLong && (
         <Field
-          label="Find a sheet"
+          label="Search sheets"
           hideLabel
-          placeholder="Find a sheet"
+          placeholder="Search sheets"
           icon={Search}
           className="px-4 pb-2"
           value={query}

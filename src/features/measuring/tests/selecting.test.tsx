@@ -114,7 +114,7 @@ test('a tap takes the marker under an area, and markers move to another item', a
   await press('Delete');
   expect(measured()).toEqual({ Lights: 3, Tile: 400, Fans: 1 });
 
-  await press('Pick several');
+  await press('Select many');
   await dragOnSheet([500, 20], [800, 200]);
   await press('Move to item');
   await press('Fans', 'radio');

@@ -67,7 +67,7 @@ export function StartScreen() {
         />
         <Row
           title="Quick budget"
-          detail="A rate or a sum for each trade"
+          detail="A rate or a lump sum for each trade"
           icon={Calculator}
           className="border-t border-line"
           onPress={() => start.begin('budget')}

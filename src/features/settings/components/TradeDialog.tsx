@@ -152,7 +152,7 @@ export function TradeDialog({
       <Swatches value={color} onChange={setColor} />
       <Field
         label="Labour rate"
-        suffix={`${currency} an hour`}
+        suffix={`${currency} / hr`}
         placeholder="The kit's own"
         hint="New projects price this trade's hours at it."
         onSubmitEditing={save}

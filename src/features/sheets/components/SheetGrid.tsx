@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Column } from '../../../shared/ui/kit';
+import { useIsShort } from '../../../shared/ui/theme';
 import { SheetTile } from './SheetTile';
 
 interface Props extends Omit<
@@ -12,10 +13,11 @@ interface Props extends Omit<
 }
 
 export function SheetGrid({ sheetIds, selected, ...tile }: Props) {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isShort = useIsShort();
   const room = width / fontScale;
   const columns =
-    room >= 1200 || (height < 480 && room >= 600)
+    room >= 1200 || (isShort && room >= 600)
       ? 4
       : room >= 600
         ? 3

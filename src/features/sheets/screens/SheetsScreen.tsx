@@ -88,7 +88,7 @@ function SheetSet({ sheets }: { sheets: ReturnType<typeof useSheets> }) {
           <Field
             label="Search sheets"
             hideLabel
-            placeholder="Name or text"
+            placeholder="Search sheets"
             icon={Search}
             autoCorrect={false}
             returnKeyType="search"

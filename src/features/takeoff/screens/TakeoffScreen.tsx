@@ -27,9 +27,10 @@ import { useRoutes } from '../../../shared/ui/routes';
 import { useIsWide } from '../../../shared/ui/theme';
 import { SaveKitDialog } from '../../kits';
 import { RepriceFromBook } from '../../prices';
-import { NewItemDialog, TypedCostDialog } from '../components/NewItemDialogs';
+import { NewItemDialog } from '../components/NewItemDialog';
 import { TakeoffFilters } from '../components/TakeoffFilters';
 import { TakeoffRows } from '../components/TakeoffRows';
+import { TypedCostDialog } from '../components/TypedCostDialog';
 import { useIsRoomy } from '../hooks/useIsRoomy';
 import { useTakeoffList } from '../hooks/useTakeoffList';
 
@@ -162,7 +163,7 @@ export default function TakeoffScreen() {
             ...typedWays,
             list.itemCount > 0 && {
               title: 'Save as a kit',
-              detail: 'Keep items for the next job',
+              detail: 'Keep items for the next project',
               icon: Save,
               onPress: () => open('kit'),
             },

@@ -53,11 +53,9 @@ function DetailsForm({
     placeholder: 'Such as Kitchen',
   });
   const location = wordsSlot('Location', measurement.location ?? '', {
-    placeholder: 'Phase, floor or room',
+    placeholder: 'Such as Level 2',
   });
-  const repeats = numberSlot('Repeats', measurement.repeats, parseWholeNumber, {
-    suffix: '×',
-  });
+  const repeats = numberSlot('Repeats', measurement.repeats, parseWholeNumber);
 
   const save = () => {
     const changes = form.read(take => {
@@ -88,12 +86,13 @@ function DetailsForm({
       `Deleted ${measurement.name || 'a measurement'} from ${item.name}`,
     );
   };
-  const field = (slot: Slot, className?: string) => (
+  const field = (slot: Slot, className?: string, prefix?: string) => (
     <SlotField
       key={slot.name}
       form={form}
       slot={slot}
       className={className}
+      prefix={prefix}
       onSubmitEditing={save}
     />
   );
@@ -116,7 +115,7 @@ function DetailsForm({
       )}
       <View className="flex-row gap-3">
         {field(location, 'flex-1')}
-        {field(repeats, 'w-24')}
+        {field(repeats, 'w-24', '×')}
       </View>
       {hasOpenings && <OpeningFields form={form} openings={openings} />}
       {canDelete && (

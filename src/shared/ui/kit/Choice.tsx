@@ -107,6 +107,7 @@ export function Choice<T>({
               key={index}
               title={option.label}
               detail={option.detail}
+              aria-pressed={option === chosen}
               accessibilityState={{ selected: option === chosen }}
               leading={option.colour ? <Dot colour={option.colour} /> : null}
               trailing={

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../routes';
-import { useIsWide } from '../theme';
+import { useIsNarrow, useIsShort, useIsWide } from '../theme';
 import { IconButton } from './Button';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -32,19 +32,20 @@ export function Column({
   );
 }
 
-/** A screen's ground, clear of the notch and the keyboard. `inTabs` leaves the bottom to the tab bar. */
+/** A screen's ground, clear of the notch and the keyboard. `inTabs` leaves the tab bar's edge to it. */
 export function Page({
   children,
   inTabs,
 }: PropsWithChildren<{ inTabs?: boolean }>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const isShort = useIsShort();
   return (
     <View
       className="flex-1 bg-page"
       style={{
         paddingTop: top,
-        paddingBottom: inTabs ? 0 : bottom,
-        paddingLeft: left,
+        paddingBottom: inTabs && !isShort ? 0 : bottom,
+        paddingLeft: inTabs && isShort ? 0 : left,
         paddingRight: right,
       }}
     >
@@ -74,9 +75,15 @@ export function TopBar({
   children,
 }: TopBarProps) {
   const goBack = useGoBack();
+  const isNarrow = useIsNarrow();
   const words = (
     <>
-      <Text variant="heading" role="heading" numberOfLines={1}>
+      <Text
+        variant={isNarrow ? 'row' : 'heading'}
+        weight="bold"
+        role="heading"
+        numberOfLines={isNarrow ? 2 : 1}
+      >
         {title}
       </Text>
       {subtitle ? (

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { explainFailure } from '../../domain/errors';
-import { usePalette } from '../theme';
+import { useIsShort, usePalette } from '../theme';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -15,11 +15,16 @@ export function Blank({
   message,
   children,
 }: PropsWithChildren<{ icon: Glyph; title: string; message?: string }>) {
+  const isShort = useIsShort();
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-10">
-      <View className="mb-1 rounded-2xl bg-quiet p-4">
-        <Icon glyph={icon} tone="on-quiet" size={28} />
-      </View>
+    <View
+      className={`grow items-center justify-center gap-2 px-6 ${isShort ? 'py-4' : 'py-10'}`}
+    >
+      {!isShort && (
+        <View className="mb-1 rounded-2xl bg-quiet p-4">
+          <Icon glyph={icon} tone="on-quiet" size={28} />
+        </View>
+      )}
       <Text variant="heading" role="heading" className="text-center">
         {title}
       </Text>

@@ -75,9 +75,9 @@ export function ItemList({
       {(items.length >= LONG_LIST || query !== '') && (
         <View className="border-b border-line px-3 py-2">
           <Field
-            label="Find an item"
+            label="Search items"
             hideLabel
-            placeholder="Find an item"
+            placeholder="Search items"
             icon={Search}
             value={query}
             onChangeText={setQuery}

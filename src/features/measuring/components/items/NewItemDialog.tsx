@@ -105,7 +105,7 @@ export function NewItemDialog({
       <Field
         label="Unit cost"
         hint="You can price it later."
-        suffix={`per ${plainUnit(kind, job.project.unitSystem)}`}
+        suffix={`/ ${plainUnit(kind, job.project.unitSystem)}`}
         onSubmitEditing={make}
         {...NUMBER_KEYBOARD}
         {...cost.field}

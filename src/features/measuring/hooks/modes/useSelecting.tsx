@@ -179,7 +179,7 @@ export function useSelecting(): Face {
           run: () => setStep('move'),
         },
       {
-        label: 'Pick several',
+        label: 'Select many',
         icon: SquareDashed,
         isOn: step === 'several',
         run: () => toggle('several'),
