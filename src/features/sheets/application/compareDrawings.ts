@@ -1,9 +1,9 @@
 import { fromByteArray } from 'base64-js';
 import type { PlanShelf } from '../../../shared/application/PlanShelf';
-import { stopIfCancelled } from '../../../shared/domain/errors';
 import type { Box } from '../../../shared/domain/geometry/points';
 import { inTwoColours } from '../domain/twoColours';
-import { readPair, type DrawingPair } from './readPair';
+import { inSlices } from './inSlices';
+import { MOST_PIXELS, readPair, type DrawingPair } from './readPair';
 
 export interface Comparison {
   readonly uri: string;
@@ -12,8 +12,6 @@ export interface Comparison {
   /** From 0 to 1. */
   readonly agreement: number;
 }
-
-const MOST_PIXELS = 1_000_000;
 
 /** A box of the new drawing over the old, in two colours. It is made from grey pixels, since not every phone can blend pictures. */
 export async function compareDrawings(
@@ -26,14 +24,7 @@ export async function compareDrawings(
   if (!overlay) {
     return null;
   }
-  const work = inTwoColours(overlay);
-  let slice = work.next();
-  while (!slice.done) {
-    await new Promise<void>(resume => setTimeout(resume, 0));
-    stopIfCancelled(signal);
-    slice = work.next();
-  }
-  const { bmp, agreement } = slice.value;
+  const { bmp, agreement } = await inSlices(inTwoColours(overlay), signal);
   return {
     uri: `data:image/bmp;base64,${fromByteArray(bmp)}`,
     box: overlay.box,

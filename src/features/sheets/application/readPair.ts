@@ -10,6 +10,9 @@ import { cornersOf } from '../../../shared/domain/markup/paths';
 import { enlargementOf, followedBy, inverseOf } from '../domain/alignment';
 import type { Overlay } from '../domain/overlay';
 
+/** The most that a renderer gives at once. */
+export const MOST_PIXELS = 1_000_000;
+
 export interface DrawingPair {
   readonly before: Drawing;
   readonly after: Drawing;
@@ -26,7 +29,7 @@ export async function readPair(
   wanted: Box,
   pixels: number,
   signal?: AbortSignal,
-): Promise<(Overlay & { box: Box }) | null> {
+): Promise<(Overlay & { box: Box; toPage: Transform }) | null> {
   const toOld = inverseOf(pair.toNew);
   const onOld = (box: Box) =>
     boxAround(cornersOf(box).map(corner => transformPoint(toOld, corner)));
@@ -54,6 +57,7 @@ export async function readPair(
       inverseOf(oldCut.toPage),
     ),
     box: newCut.box,
+    toPage: newCut.toPage,
   };
 }
 

@@ -6,7 +6,6 @@ import {
 import { Refusal } from '../../../shared/domain/errors';
 import {
   transformPoint,
-  type Segment,
   type SheetPoint,
   type Transform,
 } from '../../../shared/domain/geometry/points';
@@ -16,7 +15,7 @@ import {
   type ChangeSet,
 } from '../../../shared/domain/job/changes';
 import type { JobView } from '../../../shared/domain/job/Job';
-import { enlargementOf, followedBy } from '../domain/alignment';
+import { enlargementOf, followedBy, moveEnds } from '../domain/alignment';
 
 /** A page that is about to go under a sheet's measurements. */
 export interface Replacement {
@@ -24,6 +23,8 @@ export interface Replacement {
   readonly drawing: Drawing;
   /** From the sheet's present pixel space into the new page's. */
   readonly toNew: Transform;
+  /** The two drawings were seen to agree under `toNew`. Without that, nothing says that the scale fits the new page. */
+  readonly isLinedUp: boolean;
   /** The sheet that the page came in as, which goes. */
   readonly importedAs?: string;
   /** The present plan file is gone, so there is nothing to keep for comparing. */
@@ -51,22 +52,22 @@ export const drawingOf = ({
 /** Moves the measurements and the scale together, so that every quantity stays as it was. */
 export function replaceDrawing(
   job: JobView,
-  { sheetId, drawing, toNew, importedAs, isLost }: Replacement,
+  { sheetId, drawing, toNew, isLinedUp, importedAs, isLost }: Replacement,
 ): ChangeSet {
   const sheet = job.sheet(sheetId);
   if (!sheet) {
     throw new Refusal('That sheet has been deleted.');
   }
   const move = (point: SheetPoint) => transformPoint(toNew, point);
-  const moveEnds = ([from, to]: Segment): Segment => [move(from), move(to)];
   const spare = importedAs && job.sheet(importedAs);
   return [
     updated('sheets', sheet, {
       ...drawingOf(drawing),
       scaleUnitsPerPx:
         sheet.scaleUnitsPerPx && sheet.scaleUnitsPerPx / enlargementOf(toNew),
+      scaleChecked: sheet.scaleChecked && isLinedUp,
       calibrationPoints:
-        sheet.calibrationPoints && moveEnds(sheet.calibrationPoints),
+        sheet.calibrationPoints && moveEnds(toNew, sheet.calibrationPoints),
       turn: toNew[0] > Math.abs(toNew[1]) ? sheet.turn : 0,
       lastView: null,
       thumbnailUri: '',
@@ -84,7 +85,7 @@ export function replaceDrawing(
     ...job.measurementsOn(sheetId).map(measurement =>
       updated('measurements', measurement, {
         points: measurement.points.map(move),
-        doorways: measurement.doorways.map(moveEnds),
+        doorways: measurement.doorways.map(ends => moveEnds(toNew, ends)),
       }),
     ),
     ...(spare ? [removed('sheets', spare)] : []),

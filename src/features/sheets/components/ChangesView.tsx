@@ -13,12 +13,9 @@ import { Dot, Note, Text } from '../../../shared/ui/kit';
 import type { Comparison } from '../application/compareDrawings';
 import type { DrawingPair } from '../application/readPair';
 import { CHANGE_COLOURS } from '../domain/twoColours';
-import { useComparison } from '../hooks/useComparison';
+import { useComparison, type WholeComparison } from '../hooks/useComparison';
 import { OUTLINE_COLOUR, Outlines, RevisionBoard } from './RevisionBoard';
 import { RevisionLayout } from './RevisionLayout';
-
-/** A revision keeps most of its lines, where a shifted sheet keeps little but its border. */
-const LINED_UP = 0.65;
 
 const LEGEND = [
   ['Removed', CHANGE_COLOURS.removed],
@@ -29,6 +26,7 @@ const LEGEND = [
 
 interface Props extends PropsWithChildren, Pick<Sheet, 'turn'> {
   pair: DrawingPair;
+  comparison: WholeComparison;
   measurements: readonly Measurement[];
   movedBy?: Transform;
   actions?: ReactNode;
@@ -37,6 +35,7 @@ interface Props extends PropsWithChildren, Pick<Sheet, 'turn'> {
 /** Old and new in two colours, under the sheet's measurements. */
 export function ChangesView({
   pair,
+  comparison: { picture, hasFailed, isLinedUp },
   turn,
   measurements,
   movedBy,
@@ -44,12 +43,6 @@ export function ChangesView({
   children,
 }: Props) {
   const { after } = pair;
-  const { picture, hasFailed } = useComparison(pair, {
-    x: 0,
-    y: 0,
-    width: after.widthPx,
-    height: after.heightPx,
-  });
   const board = (
     <RevisionBoard key={after.pageIndex} drawing={after} turn={turn}>
       {(view, isLoupe) => (
@@ -62,7 +55,7 @@ export function ChangesView({
       )}
     </RevisionBoard>
   );
-  const isApart = !!picture && picture.agreement < LINED_UP;
+  const isApart = !!picture && !isLinedUp;
   const verdict = hasFailed
     ? "The two drawings can't be compared. Check that the measurements sit on their walls."
     : !picture

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import type { Sheet } from '../../../shared/domain/entities';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { Choice } from '../../../shared/ui/kit';
+import { useWholeComparison } from '../hooks/useComparison';
 import { ChangesView } from './ChangesView';
 
 /** A sheet's drawing beside any of those that it replaced. */
@@ -16,13 +17,19 @@ export function HistoryView({ sheet }: { sheet: Sheet }) {
     () => ({ before, after, toNew: before.toSheet }),
     [after, before],
   );
+  const comparison = useWholeComparison(pair);
   const options = after.superseded.map(earlier => ({
     value: earlier,
     label: earlier.fileName,
     detail: `Replaced on ${format(earlier.replacedAt, 'd MMM yyyy')}`,
   }));
   return (
-    <ChangesView pair={pair} turn={sheet.turn} measurements={measurements}>
+    <ChangesView
+      pair={pair}
+      comparison={comparison}
+      turn={sheet.turn}
+      measurements={measurements}
+    >
       <Choice
         label="Compare with"
         options={options}

@@ -22,10 +22,8 @@ export function ReplacementView({
   sheet: Sheet;
   proposal: Proposal;
 }) {
-  const { pair, measurements, liningUp, page, turnTo, accept } = useReplacement(
-    sheet,
-    proposal,
-  );
+  const { pair, comparison, measurements, liningUp, page, turnTo, accept } =
+    useReplacement(sheet, proposal);
   const count = proposal.pages.length;
   if (liningUp.step) {
     return (
@@ -36,17 +34,20 @@ export function ReplacementView({
       />
     );
   }
+  const isApart = !!comparison.picture && !comparison.isLinedUp;
   const actions = (
     <>
       <Button
         label="Line up"
         icon={Crosshair}
+        look={isApart ? 'primary' : 'outline'}
         className="grow"
         onPress={liningUp.begin}
       />
       <Button
         label="Replace drawing"
-        look="primary"
+        look={isApart ? 'outline' : 'primary'}
+        busy={comparison.isComparing}
         className="grow"
         onPress={accept}
       />
@@ -55,6 +56,7 @@ export function ReplacementView({
   return (
     <ChangesView
       pair={pair}
+      comparison={comparison}
       turn={sheet.turn}
       measurements={measurements}
       movedBy={pair.toNew}

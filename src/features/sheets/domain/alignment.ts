@@ -12,6 +12,11 @@ type PageSize = Pick<Drawing, 'widthPx' | 'heightPx'>;
 
 export const enlargementOf = ([a, b]: Transform): number => Math.hypot(a, b);
 
+export const moveEnds = (by: Transform, [from, to]: Segment): Segment => [
+  transformPoint(by, from),
+  transformPoint(by, to),
+];
+
 export function followedBy(first: Transform, second: Transform): Transform {
   const [a, b, c, d, e, f] = first;
   const turn: Transform = [second[0], second[1], second[2], second[3], 0, 0];

@@ -8,6 +8,9 @@ import {
 } from '../application/compareDrawings';
 import type { DrawingPair } from '../application/readPair';
 
+/** A revision keeps most of its lines, where a shifted sheet keeps little but its border. */
+const LINED_UP = 0.65;
+
 interface Outcome {
   readonly picture?: Comparison | null;
   readonly hasFailed?: boolean;
@@ -31,4 +34,22 @@ export function useComparison(
     return () => work.abort();
   }, [shelf, pair, x, y, width, height]);
   return last.pair === pair ? last : {};
+}
+
+export type WholeComparison = ReturnType<typeof useWholeComparison>;
+
+export function useWholeComparison(pair: DrawingPair) {
+  const { widthPx: width, heightPx: height } = pair.after;
+  const { picture, hasFailed } = useComparison(pair, {
+    x: 0,
+    y: 0,
+    width,
+    height,
+  });
+  return {
+    picture,
+    hasFailed,
+    isComparing: !picture && !hasFailed,
+    isLinedUp: !!picture && picture.agreement >= LINED_UP,
+  };
 }

@@ -8,7 +8,11 @@ import {
   drawn,
   sheetS,
 } from '../../../../test/support/builders';
-import { savedWay, shiftedPlan } from '../../../../test/support/planFiles';
+import {
+  savedWay,
+  shiftedPlan,
+  skewedPlan,
+} from '../../../../test/support/planFiles';
 import { PlanShelf } from '../../../shared/application/PlanShelf';
 import type { Drawing } from '../../../shared/domain/entities';
 import {
@@ -41,6 +45,9 @@ const HALF = { ...PLAIN, sourceFile: 'half', widthPx: 1224, heightPx: 792 };
 const SHIFTED = { ...PLAIN, sourceFile: 'shifted' };
 const SHIFT: Transform = [1, 0, 0, 1, 80, 50];
 
+/** Turned by 3° and printed at 80%. */
+const SKEW: Transform = [0.799, 0.042, -0.042, 0.799, 250, 90];
+
 const roomsOn = ({ widthPx, heightPx }: Drawing) =>
   truth.rooms.map(({ polygon }) =>
     polygon.map(([x, y]): SheetPoint => [x * widthPx, y * heightPx]),
@@ -56,8 +63,15 @@ function house() {
   return new Job({ project, sheets: [sheet], lineItems, measurements });
 }
 
-const replace = (job: Job, drawing: Drawing, toNew: Transform) =>
-  job.apply(replaceDrawing(job, { sheetId: sheet.id, drawing, toNew }));
+const replace = (
+  job: Job,
+  drawing: Drawing,
+  toNew: Transform,
+  isLinedUp = true,
+) =>
+  job.apply(
+    replaceDrawing(job, { sheetId: sheet.id, drawing, toNew, isLinedUp }),
+  );
 
 function expectRooms(job: Job, outlines: SheetPoint[][]) {
   truth.rooms.forEach((room, i) => {
@@ -78,6 +92,16 @@ test('on a half-size print every room keeps its area and its walls, until one Un
   expectRooms(job, roomsOn(PLAIN));
   expect(job.sheets).toEqual([sheet]);
 });
+
+test.each([true, false])(
+  'the scale stays checked only if the drawings line up (%s)',
+  isLinedUp => {
+    const job = house();
+    replace(job, SHIFTED, pageOnPage(PLAIN, SHIFTED), isLinedUp);
+    expectRooms(job, roomsOn(PLAIN));
+    expect(job.sheets[0].scaleChecked).toBe(isLinedUp);
+  },
+);
 
 test('a second addendum keeps both earlier drawings lined up', () => {
   const job = house();
@@ -144,6 +168,7 @@ async function shelfOfPlans() {
   await files.write('half', savedWay('half-size-print.pdf'));
   await files.write('scan', savedWay('plain.png'));
   await files.write('shifted', await shiftedPlan(40, 25));
+  await files.write('skewed', await skewedPlan(SKEW));
   return new PlanShelf(new NodePlanRenderer(files));
 }
 
@@ -158,6 +183,7 @@ const SCAN: Drawing = {
 test.each([
   ['a shifted copy', SHIFTED, SHIFT],
   ['a half-size print', HALF, pageOnPage(PLAIN, HALF)],
+  ['a turned and reduced copy', { ...PLAIN, sourceFile: 'skewed' }, SKEW],
   ['a scan', SCAN, pageOnPage(PLAIN, SCAN)],
 ])(
   'rough taps on a phone line %s up to within a pixel',
