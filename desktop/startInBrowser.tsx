@@ -6,6 +6,7 @@ import { awaitTurn } from './database';
 import { DropHint } from './DropHint';
 import { KeepData } from './KeepData';
 import './page.css';
+import { showTooltips } from './tooltips';
 import { Unavailable } from './Unavailable';
 
 /** After a reload, the last page takes a moment to let go. */
@@ -26,6 +27,7 @@ export async function startInBrowser(
   );
   await awaitTurn();
   clearTimeout(notice);
+  showTooltips();
   root.render(
     <App openPorts={openPorts} basePath={location.pathname}>
       <KeepData />

@@ -92,6 +92,33 @@ export async function openBoard(page: Page, widthPx: number) {
       await held.slideTo(to);
       await held.lift();
     },
+    /** Touches each point with a pen. */
+    async dot(...points: readonly SheetPoint[]) {
+      for (const point of points) {
+        const spot = await spotOf(point);
+        for (const type of ['mousePressed', 'mouseReleased'] as const) {
+          await devTools.send('Input.dispatchMouseEvent', {
+            type,
+            ...spot,
+            pointerType: 'pen',
+            button: 'left',
+            buttons: type === 'mousePressed' ? 1 : 0,
+          });
+        }
+      }
+    },
+    /** Flicks sideways by so many window pixels. The touches carry their own times, so a slow machine flicks as fast. */
+    async flick(from: SheetPoint, across: number) {
+      const { x, y } = await spotOf(from);
+      const start = Date.now() / 1000;
+      for (let step = 0; step <= STEPS + 1; step++) {
+        await devTools.send('Input.dispatchTouchEvent', {
+          type: step === 0 ? 'touchStart' : step > STEPS ? 'touchEnd' : 'touchMove',
+          touchPoints: step > STEPS ? [] : [{ x: x + (across * step) / STEPS, y }],
+          timestamp: start + step * 0.008,
+        });
+      }
+    },
     /** Spreads two fingers about a point, and leaves them down until the function that it returns is called. */
     async pinch(about: SheetPoint, magnify: number) {
       const { x, y } = await spotOf(about);

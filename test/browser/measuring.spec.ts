@@ -1,47 +1,7 @@
-import type { Page } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { anItem, aProject, sheetS } from '../support/builders';
-import { projectFileOf } from '../support/projectFiles';
-import { openBoard, runningValue } from './board';
-import { button, expect, isPhone, pickFiles, press, test } from './support';
-
-/** `plain.pdf` has 36 px to the foot, and its living room is 16 × 14 ft. */
-const PLAIN = { widthPx: 2448, heightPx: 1584, scaleUnitsPerPx: 1 / 36 };
-const LIVING = [
-  [318, 262],
-  [894, 262],
-  [894, 766],
-  [318, 766],
-] as const;
-
-async function openPlan(page: Page) {
-  const project = aProject();
-  const sheets = ['Level 1', 'Level 2'].map((name, sortOrder) =>
-    sheetS(project, { ...PLAIN, name, sortOrder, nameIsTyped: true }),
-  );
-  const job = {
-    project,
-    sheets,
-    lineItems: [anItem(project, { unitCost: 2 })],
-    measurements: [],
-  };
-  const buffer = Buffer.from(
-    projectFileOf(job, await readFile('test/fixtures/saved-ways/plain.pdf')),
-  );
-  await page.goto('/');
-  await pickFiles(button(page, 'Open project file'), {
-    name: 'house.tallyrod',
-    mimeType: '',
-    buffer,
-  });
-  await press(page.getByRole('tab', { name: 'Sheets' }));
-  await press(page.getByTestId('sheet-tile').first());
-  return openBoard(page, PLAIN.widthPx);
-}
-
-const shownFigure = async (page: Page) =>
-  parseFloat(await runningValue(page).innerText());
+import { runningValue } from './board';
+import { LIVING, openPlan, shownFigure } from './house';
+import { button, expect, isPhone, press, test } from './support';
 
 const near = ({ x, y }: { x: number; y: number }) => ({
   x: expect.closeTo(x, -0.5),
@@ -93,6 +53,29 @@ test('fingers pinch, pan and place exactly through the loupe', async ({
   await lift();
 });
 
+test('a pen draws while fingers move the sheet, and a flick glides', async ({ page }) => {
+  test.skip(!isPhone());
+  const board = await openPlan(page);
+  await press(button(page, 'Area'));
+  await board.dot(LIVING[0], LIVING[1]);
+  await board.tap([1500, 1000]);
+  await expect(page.getByText('The pen draws, and fingers')).toBeVisible();
+  await board.dot(LIVING[2], LIVING[3], LIVING[0]);
+  await expect(runningValue(page)).toHaveText('224.00 SF');
+
+  await press(button(page, 'Use a finger'));
+  await press(button(page, 'Count'));
+  const before = await board.box();
+  await board.flick([1200, 800], -60);
+  await expect.poll(async () => (await board.box()).x).toBeLessThan(before.x - 100);
+  // The layers are drawn again, over the whole board, when the glide ends.
+  await expect
+    .poll(() => page.getByTestId('board-layers').boundingBox())
+    .toMatchObject({ x: expect.closeTo(0, 1) });
+  await board.tap([2350, 800]);
+  await expect(runningValue(page)).toHaveText('1 EA');
+});
+
 test(
   'mouse and keyboard do a whole takeoff',
   { tag: '@desktop' },
@@ -107,6 +90,9 @@ test(
 
     await test.step('the wheel and each kind of pan keep the draft, and place nothing', async () => {
       await press(button(page, 'Area'));
+      await expect(page.getByText('Click each corner in turn')).toBeVisible();
+      await button(page, 'Zoom in').hover();
+      await expect(button(page, 'Zoom in')).toHaveAttribute('title', 'Zoom in');
       await keyboard.press('s');
       await expect(
         page.getByRole('switch', { name: 'Snap' }),
@@ -159,6 +145,13 @@ test(
       await held.slideTo([894 + 144, 766]);
       await expect(page.getByText('252.00 SF · $504.00')).toBeVisible();
       await held.lift();
+      await keyboard.press('Shift+ArrowRight');
+      await expect.poll(() => shownFigure(page)).toBeGreaterThan(252);
+      await keyboard.press('Control+z');
+      await keyboard.press('Control+z');
+      await expect(page.getByText('224.00 SF · $448.00')).toBeVisible();
+      await keyboard.press('Control+Shift+z');
+      await keyboard.press('Control+a');
       await keyboard.press('Control+c');
     });
 

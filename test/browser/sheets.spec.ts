@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import truth from '../fixtures/saved-ways/truth.json';
 import { pdfOf, savedWayPath, shiftedPlan } from '../support/planFiles';
+import { openHouse } from './house';
 import { button, expect, pickFiles, press, pressAt, test } from './support';
 
 const asFile = (name: string, bytes: Uint8Array) => ({
@@ -75,6 +76,30 @@ test(
   },
 );
 
+test('57 of 60 sheets go with one question, and come back with one Undo', async ({ page }) => {
+  await openHouse(page, { levels: 60 });
+  const tiles = page.getByTestId('sheet-tile');
+  const tick = (name: string) => press(page.getByRole('checkbox', { name, exact: true }));
+  await press(button(page, 'Select many'));
+  await tick('Level 2');
+  await press(button(page, 'Move earlier'));
+  await press(button(page, 'Mark as reference'));
+  await expect(tiles.first()).toHaveText(/Level 2.*Reference/);
+
+  await press(button(page, 'Select many'));
+  await press(button(page, 'Select all'));
+  for (const level of [1, 2, 3]) {
+    await tick(`Level ${level}`);
+  }
+  await press(button(page, 'Delete selected'));
+  await expect(page.getByText('Delete 57 sheets?')).toBeVisible();
+  await press(button(page, 'Delete'));
+  await expect(tiles).toHaveCount(3);
+  await press(button(page, 'Undo').first());
+  await page.getByLabel('Search sheets').fill('Level 60');
+  await expect(button(page, 'Level 60')).toBeVisible();
+});
+
 test('an addendum that moved is offered, lined up and put under the measurements', async ({
   page,
 }) => {
@@ -117,6 +142,9 @@ test('an addendum that moved is offered, lined up and put under the measurements
     savedWayPath('half-size-print.pdf'),
   );
   await expect(page.getByText('The drawings do not line up.')).toBeVisible();
+  await press(button(page, 'Replace drawing'));
+  await expect(page.getByText('Replace without lining up?')).toBeVisible();
+  await press(button(page, 'Cancel'));
   await press(button(page, 'Back'));
   await press(button(page, 'Options for A-101 Floor Plan'));
   await press(button(page, 'Show changes'));

@@ -6,6 +6,7 @@ import type {
 
 /** A keyboard and wheel that a test works by hand. */
 export class ScriptedKeysAndWheel implements KeysAndWheel {
+  readonly hasMouse = false;
   readonly held = new Set<'Space' | 'Shift'>();
   private listeners: ((press: KeyPress) => boolean)[] = [];
   private readonly wheels = new Map<string, (turn: WheelTurn) => void>();

@@ -144,7 +144,7 @@ export function ReadingList({ above }: { above?: ReactElement }) {
           </View>
         }
         ListEmptyComponent={
-          <Note message="No readings yet. A room gives its floor, baseboard, walls and ceiling at once. Tap a reading later to change it, or to add its doors and windows." />
+          <Note message="No readings yet. A room gives its floor, baseboard, walls and ceiling at once. Open a reading later to change it, or to add its doors and windows." />
         }
         ListFooterComponent={Totals}
       />

@@ -18,6 +18,7 @@ const SHORTCUTS: Record<
     ['Take back the last point', 'Backspace'],
     ['Room, rectangle, circle', 'W', 'R', 'O'],
     ['Arc, cut-out', 'B', 'X'],
+    ['Find matches', 'M'],
     ['Snap on or off', 'S'],
   ],
   Editing: [

@@ -2,6 +2,7 @@ import { Path } from 'react-native-svg';
 import type { Measurement, Sheet } from '../../../shared/domain/entities';
 import { markerPath } from '../../../shared/domain/markup/paths';
 import { BoardLayer, INK, toScreen } from '../../../shared/ui/board';
+import { usePointerWords } from '../../../shared/ui/hooks/usePointerWords';
 import { Button, Text } from '../../../shared/ui/kit';
 import type { LiningUp } from '../hooks/useLiningUp';
 import { Outlines, RevisionBoard } from './RevisionBoard';
@@ -16,6 +17,7 @@ interface Props extends Pick<Sheet, 'turn'> {
 }
 
 export function LiningUpView({ step, measurements, turn }: Props) {
+  const worded = usePointerWords();
   const board = (
     <RevisionBoard
       key={String(step.isOnOld)}
@@ -64,7 +66,7 @@ export function LiningUpView({ step, measurements, turn }: Props) {
     <RevisionLayout board={board} actions={actions}>
       <Text variant="label">{step.title}</Text>
       <Text variant="row" aria-live="polite" className="min-h-12">
-        {step.prompt}
+        {worded(step.prompt)}
       </Text>
       <Text tone={step.isTooClose ? 'danger' : 'soft'} aria-live="polite">
         {step.isTooClose

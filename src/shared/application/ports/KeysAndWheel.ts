@@ -20,6 +20,8 @@ export interface WheelTurn {
 export interface KeysAndWheel {
   /** The newest listener hears a key first, and keeps it by returning true. None hears what is typed in a field. */
   onKey(listener: (press: KeyPress) => boolean): () => void;
+  /** The device is mainly worked with a mouse or trackpad. */
+  readonly hasMouse: boolean;
   isHeld(key: 'Space' | 'Shift'): boolean;
   /** Over the view with this `id`. */
   onWheel(viewId: string, listener: (turn: WheelTurn) => void): () => void;

@@ -15,6 +15,7 @@ const isInField = ({ target }: Event) =>
   target instanceof Element && target.matches('input, textarea, select');
 
 export class WindowKeysAndWheel implements KeysAndWheel {
+  readonly hasMouse = !matchMedia('(pointer: coarse)').matches;
   private listeners: ((press: KeyPress) => boolean)[] = [];
   private readonly held = new Set<string>();
   /** A control that was reached with Tab keeps Enter and Space. One that was only clicked does not. */
