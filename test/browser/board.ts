@@ -113,8 +113,10 @@ export async function openBoard(page: Page, widthPx: number) {
       const start = Date.now() / 1000;
       for (let step = 0; step <= STEPS + 1; step++) {
         await devTools.send('Input.dispatchTouchEvent', {
-          type: step === 0 ? 'touchStart' : step > STEPS ? 'touchEnd' : 'touchMove',
-          touchPoints: step > STEPS ? [] : [{ x: x + (across * step) / STEPS, y }],
+          type:
+            step === 0 ? 'touchStart' : step > STEPS ? 'touchEnd' : 'touchMove',
+          touchPoints:
+            step > STEPS ? [] : [{ x: x + (across * step) / STEPS, y }],
           timestamp: start + step * 0.008,
         });
       }

@@ -30,7 +30,13 @@ export async function openHouse(
   const job = {
     project,
     sheets: Array.from({ length: levels }, (_, sortOrder) =>
-      sheetS(project, { ...PLAIN, name: `Level ${sortOrder + 1}`, sortOrder, nameIsTyped: true, ...sheet }),
+      sheetS(project, {
+        ...PLAIN,
+        name: `Level ${sortOrder + 1}`,
+        sortOrder,
+        nameIsTyped: true,
+        ...sheet,
+      }),
     ),
     lineItems: items.map(item => anItem(project, item)),
     measurements: [],

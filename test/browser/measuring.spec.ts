@@ -53,7 +53,9 @@ test('fingers pinch, pan and place exactly through the loupe', async ({
   await lift();
 });
 
-test('a pen draws while fingers move the sheet, and a flick glides', async ({ page }) => {
+test('a pen draws while fingers move the sheet, and a flick glides', async ({
+  page,
+}) => {
   test.skip(!isPhone());
   const board = await openPlan(page);
   await press(button(page, 'Area'));
@@ -63,11 +65,14 @@ test('a pen draws while fingers move the sheet, and a flick glides', async ({ pa
   await board.dot(LIVING[2], LIVING[3], LIVING[0]);
   await expect(runningValue(page)).toHaveText('224.00 SF');
 
+  await board.tap([1500, 1000]);
   await press(button(page, 'Use a finger'));
   await press(button(page, 'Count'));
   const before = await board.box();
   await board.flick([1200, 800], -60);
-  await expect.poll(async () => (await board.box()).x).toBeLessThan(before.x - 100);
+  await expect
+    .poll(async () => (await board.box()).x)
+    .toBeLessThan(before.x - 100);
   // The layers are drawn again, over the whole board, when the glide ends.
   await expect
     .poll(() => page.getByTestId('board-layers').boundingBox())

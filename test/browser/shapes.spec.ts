@@ -3,10 +3,16 @@ import { runningValue } from './board';
 import { LIVING, openPlan } from './house';
 import { button, expect, isPhone, press, test } from './support';
 
-test('arcs, circles, cut-outs and copies add up, and the bid check sees an overlap', async ({ page }) => {
+test('arcs, circles, cut-outs and copies add up, and the bid check sees an overlap', async ({
+  page,
+}) => {
   const board = await openPlan(page, {
     levels: 1,
-    items: ['Carpet', 'Underlay'].map(name => ({ name, tradeId: 'flooring', unitCost: 1 })),
+    items: ['Underlay', 'Carpet'].map(name => ({
+      name,
+      tradeId: 'flooring',
+      unitCost: 1,
+    })),
   });
   const choose = async (...names: string[]) => {
     for (const name of names) {
@@ -38,7 +44,9 @@ test('arcs, circles, cut-outs and copies add up, and the bid check sees an overl
   await choose('Select');
   await board.tap([660, 800]);
   await choose('Duplicate', 'Move to item');
-  await press(page.getByRole('dialog').getByRole('radio', { name: 'Underlay' }));
+  await press(
+    page.getByRole('dialog').getByRole('radio', { name: 'Underlay' }),
+  );
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await test.step('a hidden item cannot be picked, and stays in the bid', async () => {
@@ -55,13 +63,19 @@ test('arcs, circles, cut-outs and copies add up, and the bid check sees an overl
     await expect(runningValue(page)).toHaveText('362.50 SF');
     await choose('Back');
     await press(page.getByRole('tab', { name: 'Bid' }));
-    await expect(page.getByTestId('bid-warning').filter({ hasText: /overlaps .* by [\d.]+ SF/ })).toBeVisible();
+    await expect(
+      page
+        .getByTestId('bid-warning')
+        .filter({ hasText: /overlaps .* by [\d.]+ SF/ }),
+    ).toBeVisible();
   });
   await choose('Dismiss');
   await expect(button(page, 'Restore 1 dismissed overlap')).toBeVisible();
 });
 
-test('a picked scale is unchecked until a dimension agrees, on every sheet that takes it', async ({ page }) => {
+test('a picked scale is unchecked until a dimension agrees, on every sheet that takes it', async ({
+  page,
+}) => {
   const board = await openPlan(page, { levels: 3, sheet: UNSCALED });
   const title = button(page, /^Switch sheet/);
   await press(button(page, 'Calibrate'));
@@ -69,7 +83,9 @@ test('a picked scale is unchecked until a dimension agrees, on every sheet that 
   await press(button(page, `1/4" = 1'-0"`));
   await expect(title).toContainText('unchecked');
   await press(button(page, 'Apply to other sheets'));
-  await press(page.getByRole('checkbox', { name: 'Every sheet with no scale' }));
+  await press(
+    page.getByRole('checkbox', { name: 'Every sheet with no scale' }),
+  );
   await press(button(page, 'Apply to 2 sheets'));
   await expect(page.getByRole('dialog')).toBeHidden();
 

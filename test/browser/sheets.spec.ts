@@ -53,7 +53,7 @@ test('several files come in at once, with a password asked and a broken one name
   await page.getByLabel('Search sheets').fill('bedroom 2');
   await expect(tiles).toHaveText([/A-101 Floor Plan/]);
   await press(tiles);
-  await expect(page.getByTestId('plan-page').locator('image')).toBeVisible();
+  await expect(page.getByTestId('plan-page').locator('canvas')).toBeVisible();
 });
 
 test(
@@ -76,10 +76,13 @@ test(
   },
 );
 
-test('57 of 60 sheets go with one question, and come back with one Undo', async ({ page }) => {
+test('57 of 60 sheets go with one question, and come back with one Undo', async ({
+  page,
+}) => {
   await openHouse(page, { levels: 60 });
   const tiles = page.getByTestId('sheet-tile');
-  const tick = (name: string) => press(page.getByRole('checkbox', { name, exact: true }));
+  const tick = (name: string) =>
+    press(page.getByRole('checkbox', { name, exact: true }));
   await press(button(page, 'Select many'));
   await tick('Level 2');
   await press(button(page, 'Move earlier'));

@@ -58,9 +58,10 @@ export function useAim(
   // The drawing under a resting pointer may be read only after it came to rest.
   useEffect(() =>
     snaps.subscribe(() => {
-      const pointer = shownNow()?.pointer;
-      if (pointer) {
-        show({ aim: snapped(pointer, neighbours), pointer });
+      const last = shownNow();
+      const aim = last && snapped(last.pointer, neighbours);
+      if (aim && distance(aim.at, last.aim.at) > 0) {
+        show({ ...last, aim });
       }
     }),
   );

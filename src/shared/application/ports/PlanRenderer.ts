@@ -1,5 +1,5 @@
 import { Refusal } from '../../domain/errors';
-import type { Box } from '../../domain/geometry/points';
+import type { Box, Transform } from '../../domain/geometry/points';
 import { LIMITS } from '../../domain/limits';
 import type { GreyImage, TextRun } from '../../domain/page';
 import { token } from '../token';
@@ -51,6 +51,20 @@ export interface PlanPicture {
   release(): void;
 }
 
+/** Pictures laid on white paper, lowest first. */
+export interface Collage {
+  /** In screen pixels. */
+  readonly paper: Box;
+  /** From the pictures' boxes to screen pixels. */
+  readonly toScreen: Transform;
+  readonly pictures: readonly { readonly uri: string; readonly box: Box }[];
+}
+
+export interface Easel {
+  show(collage: Collage): void;
+  remove(): void;
+}
+
 export interface PlanDocument {
   /** Told from the first bytes, never the name. */
   readonly sourceType: 'pdf' | 'image';
@@ -87,6 +101,8 @@ export interface PlanRenderer {
   readonly pagesAtOnce: number;
   /** Gets ready while the user is idle or picking, where the engine is slow to start. */
   warmUp?(): void;
+  /** Shows its own pictures, in the view with this `id`, where their addresses are not ones that an image can load. */
+  easelIn?(viewId: string): Easel;
 }
 
 export const PLAN_RENDERER = token<PlanRenderer>('PlanRenderer');

@@ -1,10 +1,9 @@
 import { PixelRatio, View } from 'react-native';
-import Svg, { Image } from 'react-native-svg';
 import { PLAN_PICTURES } from '../../application/PlanPictures';
 import type { Drawing } from '../../domain/entities';
 import { overviewOf } from '../../domain/tiles';
 import { useService, useWatched } from '../hooks/useServices';
-import { touches } from '../kit';
+import { Picture } from './Pictures';
 import type { Frame } from './view';
 
 /** How a drawing's overview stands, while a board shows that drawing. */
@@ -42,18 +41,7 @@ export function PlanPage({
         transform: [{ rotate: `${turn}deg` }, { scale }],
       }}
     >
-      {uri && (
-        <View style={touches.none}>
-          <Svg width={width} height={height}>
-            <Image
-              href={{ uri }}
-              width={width}
-              height={height}
-              preserveAspectRatio="none"
-            />
-          </Svg>
-        </View>
-      )}
+      {uri && <Picture uri={uri} width={width} height={height} />}
     </View>
   );
 }

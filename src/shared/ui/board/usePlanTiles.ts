@@ -7,7 +7,6 @@ import { overviewOf, tilesOver, type Tile } from '../../domain/tiles';
 import { useService, useWatched } from '../hooks/useServices';
 
 interface DrawnTile {
-  readonly key: string;
   readonly uri: string;
   /** In the drawing's pixels. */
   readonly box: Box;
@@ -42,21 +41,19 @@ function useDrawnTiles(tiles: readonly Tile[]): DrawnTile[] {
   const uris = useWatched(pictures, () =>
     tiles.map(tile => pictures.uriOf(tile)),
   );
-  return tiles.flatMap(
-    ({ key, region, drawing: { widthPx, heightPx } }, index) => {
-      const uri = uris[index];
-      const box = {
-        x: region.x * widthPx,
-        y: region.y * heightPx,
-        width: region.width * widthPx,
-        height: region.height * heightPx,
-      };
-      return uri ? { key, uri, box } : [];
-    },
-  );
+  return tiles.flatMap(({ region, drawing: { widthPx, heightPx } }, index) => {
+    const uri = uris[index];
+    const box = {
+      x: region.x * widthPx,
+      y: region.y * heightPx,
+      width: region.width * widthPx,
+      height: region.height * heightPx,
+    };
+    return uri ? { uri, box } : [];
+  });
 }
 
-/** The pictures that show a box of a drawing, lowest first: its overview, the last sharp view, then this one. */
+/** The pictures that show a box of a drawing, lowest first: until this view is sharp, the overview and the last sharp view lie under it. */
 export function usePlanTiles(
   drawing: Drawing,
   box: Box,
@@ -73,12 +70,8 @@ export function usePlanTiles(
     zoom * PixelRatio.get(),
     first.zoom === zoom ? first.box : box,
   );
-  // A picture takes a moment to decode, so the view before stays under one that has only just come.
-  const [[before, last], setSharpViews] = useState<
-    readonly (readonly Tile[])[]
-  >([[], []]);
-  const isLast = keysOf(last) === keysOf(wanted);
-  const under = (isLast ? before : last).filter(
+  const [last, setLast] = useState<readonly Tile[]>([]);
+  const under = last.filter(
     tile =>
       wanted.length > 0 &&
       tile.key.startsWith(`${overview.key} `) &&
@@ -87,8 +80,11 @@ export function usePlanTiles(
 
   const tiles = useDrawnTiles([overview, ...under, ...wanted]);
   const isSharp = tiles.length === 1 + under.length + wanted.length;
-  if (isSharp && !isLast) {
-    setSharpViews([last, wanted]);
+  if (isSharp && keysOf(last) !== keysOf(wanted)) {
+    setLast(wanted);
   }
-  return { tiles, isSharp };
+  return {
+    tiles: isSharp && wanted.length > 0 ? tiles.slice(-wanted.length) : tiles,
+    isSharp,
+  };
 }

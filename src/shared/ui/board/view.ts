@@ -1,4 +1,4 @@
-import type { Sheet, SheetView } from '../../domain/entities';
+import type { Drawing, Sheet, SheetView } from '../../domain/entities';
 import {
   boxAround,
   transformPoint,
@@ -60,6 +60,20 @@ export const boxInView = (view: BoardView, margin = 0): Box =>
     toSheet(view, { x: -margin, y: -margin }),
     toSheet(view, { x: view.width + margin, y: view.height + margin }),
   ]);
+
+/** The part of the board that the page covers, in screen pixels. */
+export const pageInView = (
+  view: BoardView,
+  { widthPx, heightPx }: Drawing,
+): Box =>
+  boxAround(
+    [toScreen(view, [0, 0]), toScreen(view, [widthPx, heightPx])].map(
+      ({ x, y }) => [
+        Math.max(0, Math.min(x, view.width)),
+        Math.max(0, Math.min(y, view.height)),
+      ],
+    ),
+  );
 
 /** A box of the sheet as it lies on the board at a zoom of 1, from the sheet's top left corner. */
 export const turnedBox = (box: Box, turn: Frame['turn']): Box =>

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { FlatList, Image, View } from 'react-native';
-import { INK } from '../../../../shared/ui/board';
+import { FlatList, View } from 'react-native';
+import { INK, Picture } from '../../../../shared/ui/board';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import {
   Icon,
@@ -54,7 +54,7 @@ function Thumbnail({
         className={`h-[72px] overflow-hidden rounded-xl border-2 ${isOn ? 'border-primary' : 'border-line'}`}
         style={{ backgroundColor: INK.paper }}
       >
-        {uri && <Image aria-hidden source={{ uri }} className="flex-1" />}
+        {uri && <Picture uri={uri} width={68} height={68} />}
         {isOn && (
           <View className="absolute right-0 top-0 rounded-bl-lg bg-primary p-0.5">
             <Icon glyph={Check} tone="on-primary" size={14} />

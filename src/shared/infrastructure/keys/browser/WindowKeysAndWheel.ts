@@ -87,7 +87,7 @@ export class WindowKeysAndWheel implements KeysAndWheel {
     const key = nameOf(event);
     this.held.add(key);
     const isForControl = this.isTabbing && (key === 'Enter' || key === 'Space');
- if (isForControl || ['Control', 'Meta', 'Shift'].includes(key)) {
+    if (isForControl || ['Control', 'Meta', 'Shift'].includes(key)) {
       return;
     }
     const press = {

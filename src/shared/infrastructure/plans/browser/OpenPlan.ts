@@ -1,4 +1,3 @@
-import { bmpHeader } from '../../../domain/bmp';
 import type { GreyImage, TextRun } from '../../../domain/page';
 import type { Cut, Pause } from '../pdfium/drawPage';
 
@@ -7,17 +6,11 @@ export interface OpenPlan {
   readonly sourceType: 'pdf' | 'image';
   readonly pageCount: number;
   pageSize(page: number): { width: number; height: number };
-  drawBmp(page: number, cut: Cut, pause: Pause): Promise<Blob>;
   drawCanvas(page: number, cut: Cut, pause: Pause): Promise<OffscreenCanvas>;
   readPixels(page: number, cut: Cut, pause: Pause): Promise<GreyImage>;
   readText(page: number): TextRun[];
   close(): void;
 }
-
-export const bmpOf = (rows: Uint8Array, { width, height }: Cut): Blob =>
-  new Blob([bmpHeader(width, height), rows as Uint8Array<ArrayBuffer>], {
-    type: 'image/bmp',
-  });
 
 /** Kept off the graphics card, since every pixel drawn on it is read back. */
 export function paperOf({

@@ -1,12 +1,12 @@
 import type { FileStore } from '../../../application/ports/FileStore';
 import {
   UnreadablePlanError,
+  type Easel,
   type PlanDocument,
-  type PlanPicture,
   type PlanRenderer,
 } from '../../../application/ports/PlanRenderer';
-import { stopIfCancelled } from '../../../domain/errors';
 import { storedFile } from '../../files/browser/privateFiles';
+import { Bitmaps } from './Bitmaps';
 import { Lane } from './Lane';
 
 const BACKGROUND_IDLE_MS = 2000;
@@ -22,6 +22,7 @@ export class WorkerPlanRenderer implements PlanRenderer {
     { length: this.pagesAtOnce },
     () => new Lane(BACKGROUND_IDLE_MS),
   );
+  private readonly bitmaps = new Bitmaps();
   private opened = 0;
 
   constructor(private readonly files: FileStore) {}
@@ -33,12 +34,16 @@ export class WorkerPlanRenderer implements PlanRenderer {
     }
   }
 
+  easelIn(viewId: string): Easel {
+    return this.bitmaps.easelIn(viewId);
+  }
+
   async open(
     uri: string,
     password: string | null = null,
     { inBackground = false } = {},
   ): Promise<PlanDocument> {
-    const { front, back, files } = this;
+    const { front, back, files, bitmaps } = this;
     const file = await storedFile(uri).catch(() => {
       throw new UnreadablePlanError();
     });
@@ -60,11 +65,11 @@ export class WorkerPlanRenderer implements PlanRenderer {
         )[page],
 
       async renderRegion(page, { signal, region, width, height }) {
-        const bmp = await home.run(
-          worker => worker.drawBmp(source, page, { region, width, height }),
+        const bitmap = await home.run(
+          worker => worker.drawBitmap(source, page, { region, width, height }),
           { urgent: true, signal, page: nameOf(page) },
         );
-        return decoded(bmp, signal);
+        return bitmaps.keep(bitmap);
       },
 
       readPixels: (page, { signal, region, width, height }) =>
@@ -105,27 +110,3 @@ export class WorkerPlanRenderer implements PlanRenderer {
 const laneFor = (page: string, lanes: readonly Lane[]): Lane =>
   lanes.find(lane => lane.page === page) ??
   lanes.reduce((best, lane) => (lane.load < best.load ? lane : best));
-
-/** While an image holds the address, the browser shows it elsewhere without loading it again. */
-async function decoded(bmp: Blob, signal?: AbortSignal): Promise<PlanPicture> {
-  const uri = URL.createObjectURL(bmp);
-  const image = new Image();
-  const release = () => {
-    image.removeAttribute('src');
-    URL.revokeObjectURL(uri);
-  };
-  try {
-    image.src = uri;
-    await image.decode().catch((error: unknown) => {
-      // Chromium declines once many large pictures are held, though each has loaded and will show.
-      if (!image.naturalWidth) {
-        throw error;
-      }
-    });
-    stopIfCancelled(signal);
-    return { uri, release };
-  } catch (error) {
-    release();
-    throw error;
-  }
-}

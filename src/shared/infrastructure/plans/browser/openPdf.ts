@@ -2,7 +2,7 @@ import wasmUrl from '@embedpdf/pdfium/pdfium.wasm?url';
 import type { Cut, Rows } from '../pdfium/drawPage';
 import { PdfFile, type ByteSource } from '../pdfium/PdfFile';
 import { startPdfium, type Pdfium } from '../pdfium/Pdfium';
-import { bmpOf, paperOf, type OpenPlan } from './OpenPlan';
+import { paperOf, type OpenPlan } from './OpenPlan';
 
 const BLOCK_BYTES = 64 * 1024;
 const BLOCKS_KEPT = 64;
@@ -23,8 +23,6 @@ export async function openPdf(
     sourceType: 'pdf',
     pageCount: pdf.pageCount,
     pageSize: page => pdf.pageSize(page),
-    drawBmp: (page, cut, pause) =>
-      pdf.drawColour(page, cut, rows => bmpOf(rows.bytes, cut), pause),
     drawCanvas: (page, cut, pause) =>
       pdf.drawColour(page, cut, rows => canvasOf(rows, cut), pause),
     readPixels: (page, cut, pause) => pdf.readPixels(page, cut, pause),

@@ -3,10 +3,9 @@ import {
   OversizedImageError,
   UnreadablePlanError,
 } from '../../../application/ports/PlanRenderer';
-import { bmpStride } from '../../../domain/bmp';
 import { LIMITS } from '../../../domain/limits';
 import type { Cut } from '../pdfium/drawPage';
-import { bmpOf, paperOf, type OpenPlan } from './OpenPlan';
+import { paperOf, type OpenPlan } from './OpenPlan';
 
 /** A JPEG's size comes after its previews and colour profile. */
 const HEADER_BYTES = 8_000_000;
@@ -35,31 +34,15 @@ export async function openPhoto(file: Blob): Promise<OpenPlan> {
     paper.drawImage(photo, -region.x, -region.y, 1, 1);
     return paper;
   };
-  const coloursOf = (cut: Cut) =>
-    draw(cut).getImageData(0, 0, cut.width, cut.height).data;
 
   return {
     sourceType: 'image',
     pageCount: 1,
     pageSize: () => ({ width: photo.width, height: photo.height }),
     drawCanvas: async (_, cut) => draw(cut).canvas,
-    async drawBmp(_, cut) {
-      const { width, height } = cut;
-      const colours = coloursOf(cut);
-      const stride = bmpStride(width * 3);
-      const bytes = new Uint8Array(stride * height);
-      for (let y = 0, from = 0; y < height; y++) {
-        for (let x = 0, to = y * stride; x < width; x++, from += 4) {
-          bytes[to++] = colours[from + 2];
-          bytes[to++] = colours[from + 1];
-          bytes[to++] = colours[from];
-        }
-      }
-      return bmpOf(bytes, cut);
-    },
     async readPixels(_, cut) {
       const { width, height } = cut;
-      const colours = coloursOf(cut);
+      const colours = draw(cut).getImageData(0, 0, width, height).data;
       const pixels = new Uint8Array(width * height);
       for (let to = 0, from = 0; to < pixels.length; to++, from += 4) {
         pixels[to] =

@@ -80,9 +80,13 @@ const planWorker = {
     );
   },
 
-  async drawBmp(source: PlanFile, page: number, cut: Cut) {
+  async drawBitmap(source: PlanFile, page: number, cut: Cut) {
     const pause = untilInterrupted();
-    return (await planOf(source)).drawBmp(page, cut, pause);
+    const canvas = await (await planOf(source)).drawCanvas(page, cut, pause);
+    const bitmap = canvas.transferToImageBitmap();
+    // Frees what the canvas still holds now, and not at the next garbage collection.
+    canvas.width = 0;
+    return transfer(bitmap, [bitmap]);
   },
 
   async drawJpeg(source: PlanFile, page: number, maxSide: number) {
