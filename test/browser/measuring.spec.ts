@@ -66,7 +66,7 @@ test('a pen draws while fingers move the sheet, and a flick glides', async ({
   await expect(runningValue(page)).toHaveText('224.00 SF');
 
   await board.tap([1500, 1000]);
-  await press(button(page, 'Use a finger'));
+  await press(button(page, /^Use a finger/));
   await press(button(page, 'Count'));
   const before = await board.box();
   await board.flick([1200, 800], -60);

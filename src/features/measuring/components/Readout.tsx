@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { usePointerWords } from '../../../shared/ui/hooks/usePointerWords';
 import { Button, IconButton, Text } from '../../../shared/ui/kit';
 import { useIsNarrow } from '../../../shared/ui/theme';
 import { useFace, useOpenSheet } from '../hooks/useOpenSheet';
@@ -14,6 +15,7 @@ function RunningValue() {
       problem: face.problem,
     })),
   );
+  const worded = usePointerWords();
   const figureSize = useIsNarrow() || value.length > 11 ? 'heading' : 'title';
   const isFigure = /^\d/.test(value);
   return (
@@ -34,7 +36,7 @@ function RunningValue() {
         role={problem ? 'alert' : undefined}
         numberOfLines={2}
       >
-        {problem || hint}
+        {worded(problem || hint)}
       </Text>
     </View>
   );

@@ -75,6 +75,7 @@ export async function lineUp(
     return (
       (mayBeShifted ? await refined(shifted, firstStep) : null) ??
       (await refined(await fitted(), firstStep / 2)) ??
+      (await refined(tapped(0), firstStep)) ??
       tapped(USUAL_MISS)
     );
   } catch {
