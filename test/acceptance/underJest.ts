@@ -13,13 +13,13 @@ import { stepsFor } from './steps';
 
 type DeviceSteps = Pick<Estimator, 'importPlan' | 'receive' | 'reopenApp'>;
 
-const textOf = node =>
+const textOf = (node: typeof screen.root | string): string =>
   typeof node === 'string' ? node : node.children.map(textOf).join('');
 
 const onScreen: Omit<Estimator, keyof DeviceSteps> = {
   async press(name, role = 'button') {
     // An open dialog's controls come after those that it covers.
-    const control = (await screen.findAllByRole(role, { name })).at(-1);
+    const control = (await screen.findAllByRole(role, { name })).at(-1)!;
     await act(async () => fireEvent.press(control));
   },
   pressTile: index =>
@@ -41,7 +41,9 @@ const onScreen: Omit<Estimator, keyof DeviceSteps> = {
     screen.queryAllByRole(role, { name }).length > 0,
   valueOf: async label => (await screen.findByLabelText(label)).props.value,
   textsOf: async testID => screen.queryAllByTestId(testID).map(textOf),
-  eventually: waitFor,
+  eventually: async check => {
+    await waitFor(check);
+  },
 };
 
 /** Says what stands behind the native components. jest-cucumber keeps the steps for the whole test file, so call it once. */

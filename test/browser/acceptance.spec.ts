@@ -61,7 +61,8 @@ function estimatorAt(first: Page): Estimator {
 }
 
 const feature = loadFeature('test/acceptance/checks.feature', {
-  runner: { describe: test.describe, test },
+  // Parsing asks for a runner, though it runs nothing.
+  runner: { describe: test.describe, test } as never,
 });
 
 for (const scenario of feature.scenarios) {
@@ -71,9 +72,11 @@ for (const scenario of feature.scenarios) {
     for (const { stepText, stepArgument } of scenario.steps) {
       const [sentence, step] = steps.find(([pattern]) =>
         pattern.test(stepText),
-      );
+      )!;
       await test.step(stepText, () =>
-        step(...sentence.exec(stepText).slice(1), stepArgument),
+        step(
+          ...([...sentence.exec(stepText)!.slice(1), stepArgument] as never[]),
+        ),
       );
     }
   });

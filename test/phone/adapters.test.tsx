@@ -2,6 +2,7 @@ import { onEachPhone, openFromMail } from './onEachPhone';
 import { randomBytes } from 'node:crypto';
 import { openPhonePorts } from '../../phone/ports';
 import type { AppPorts } from '../../src/app/bootstrap/AppPorts';
+import { type OutsideFile } from '../../src/shared/application/ports/FileStore';
 import { BUILT_IN_TRADES } from '../../src/shared/domain/entities';
 import { Cancelled, StorageFullError } from '../../src/shared/domain/errors';
 import { firstDelivery } from '../contracts/handingFiles';
@@ -41,7 +42,7 @@ onEachPhone(() => {
     for (const write of [
       () => files.writeText('kept', 'after'),
       () => files.copy('plan', 'kept'),
-      () => files.keep(photo, 'kept'),
+      () => files.keep(photo as OutsideFile, 'kept'),
       () => records.put('trades', BUILT_IN_TRADES[0]),
       () => plan.renderPage(0, 100, 'kept'),
       () => printer.print('<section>', { widthPt: 99, heightPt: 99 }, 'kept'),

@@ -41,7 +41,7 @@ const onPlan = ([x, y]: number[], by = 0) =>
   [x * 2448 + by, y * 1584 + by] as const;
 
 let Entry: ComponentType;
-const backHandlers = new Set<() => unknown>();
+const backHandlers = new Set<(...event: never[]) => unknown>();
 
 beforeAll(() => {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
@@ -119,7 +119,7 @@ onEachPhone(() => {
       device.os === 'ios' ? 1 : 2,
     );
     const projects = screen.getAllByRole('button', { name: 'Lot #4 100%' });
-    await act(async () => fireEvent.press(projects.at(-1)));
+    await act(async () => fireEvent.press(projects.at(-1)!));
     await waitFor(() =>
       expect(screen.getAllByTestId('sheet-tile')).toHaveLength(2),
     );
@@ -175,7 +175,7 @@ onEachPhone(() => {
   test("the system's Back closes a dialog, and on Android asks before it loses typing", async () => {
     const back = () =>
       act(async () => {
-        fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'requestClose');
+        fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1)!, 'requestClose');
       });
     await press('New project');
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Maple');
@@ -216,7 +216,7 @@ onEachPhone(() => {
     await enter('Floor finish name', 'Tile');
     await enter('Room name', 'Kitchen');
     // A kind of reading has the same name. iOS curls the quotes.
-    fireEvent.changeText(screen.getAllByLabelText('Length').at(-1), '12’ 6”');
+    fireEvent.changeText(screen.getAllByLabelText('Length').at(-1)!, '12’ 6”');
     await enter('Width', '8');
     await enter('Height', '8');
     expect(await screen.findByTestId('reading')).toHaveTextContent(

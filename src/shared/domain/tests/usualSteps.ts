@@ -20,11 +20,11 @@ export const times = (factor: number, label: string): ConversionStep => ({
   factor,
   label,
 });
-export const STUDS: ConversionStep = {
+export const STUDS = {
   type: 'spacing',
   spacing: inches(16),
   plusOne: true,
-};
+} satisfies ConversionStep;
 export const SLAB: ConversionStep = { type: 'depth', depth: inches(4) };
 export const DOOR: Opening = {
   type: 'door',

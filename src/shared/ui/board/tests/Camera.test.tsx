@@ -1,5 +1,6 @@
 import type { SharedValue } from 'react-native-reanimated';
 import { Camera } from '../Camera';
+import type { Reach } from '../view';
 
 /** As on a phone, a write shows only once the UI thread has had its turn. */
 function lateValue<T>(value: T) {
@@ -12,7 +13,7 @@ function lateValue<T>(value: T) {
 test('a zoom button redraws the plan without waiting for the UI thread', async () => {
   const camera = new Camera(
     lateValue({ x: 0, y: 0, zoom: 1 }),
-    lateValue(null),
+    lateValue<Reach | null>(null),
     { widthPx: 2000, heightPx: 1000, turn: 0, footroom: 0 },
     null,
   );
