@@ -8,6 +8,9 @@ export const listed = (parts: readonly string[]): string =>
     ? parts.join('')
     : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
 
+export const isSameName = (a: string, b: string): boolean =>
+  a.trim().toLowerCase() === b.trim().toLowerCase();
+
 /** A user's text as a file name that every system takes, and that needs no escaping in a URI. */
 export function safeFileName(name: string, ending: string): string {
   const cleaned = name

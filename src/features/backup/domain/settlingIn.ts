@@ -1,9 +1,7 @@
 import type { OwnKit, Trade } from '../../../shared/domain/entities';
 import type { JobContents } from '../../../shared/domain/job/Job';
+import { isSameName } from '../../../shared/domain/words';
 import type { Library } from './format';
-
-const sameName = (a: string, b: string) =>
-  a.trim().toLowerCase() === b.trim().toLowerCase();
 
 /** The name itself, or else "… (copy)", "… (copy 2)" and so on. */
 export function freeName(name: string, taken: readonly string[]): string {
@@ -24,7 +22,7 @@ export class TradeMatch {
     for (const trade of incoming) {
       const known =
         own.find(({ id }) => id === trade.id) ??
-        own.find(({ name }) => sameName(name, trade.name));
+        own.find(({ name }) => isSameName(name, trade.name));
       if (known) {
         this.ids.set(trade.id, known.id);
       } else {

@@ -1,3 +1,4 @@
+import { isSameName } from '../../../shared/domain/words';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import {
   askFirst,
@@ -29,9 +30,7 @@ export function useSaveKit(onSaved: () => void) {
     if (!parsed.ok || ticks.count === 0) {
       return;
     }
-    const namesake = own.all.find(
-      kit => kit.name.toLowerCase() === parsed.value.toLowerCase(),
-    );
+    const namesake = own.all.find(kit => isSameName(kit.name, parsed.value));
     if (
       namesake &&
       !(await askFirst({

@@ -10,6 +10,7 @@ import {
   parseZeroOrMore,
   where,
 } from '../../../shared/domain/numbers/parseNumber';
+import { isSameName } from '../../../shared/domain/words';
 import {
   useNotation,
   useService,
@@ -87,9 +88,7 @@ export function TradeDialog({
   const isNew = !trades.some(({ id }) => id === trade.id);
   const isFree = (wanted: string) =>
     !trades.some(
-      other =>
-        other.id !== trade.id &&
-        other.name.toLowerCase() === wanted.toLowerCase(),
+      other => other.id !== trade.id && isSameName(other.name, wanted),
     );
   const name = useEntry(
     trade.name,

@@ -12,7 +12,7 @@ import {
 } from '../../../shared/domain/job/changes';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { itemsGoingWith } from '../../../shared/domain/job/removals';
-import { counted, listed } from '../../../shared/domain/words';
+import { counted, isSameName, listed } from '../../../shared/domain/words';
 
 /** A cost that is not on the plan, such as a permit: an ordinary item with a typed count. */
 export function addTypedCost(
@@ -42,9 +42,7 @@ export function joinAlternate(
   item: LineItem,
   name: string,
 ): ChangeSet {
-  const known = project.alternates.find(
-    each => each.name.toLowerCase() === name.toLowerCase(),
-  );
+  const known = project.alternates.find(each => isSameName(each.name, name));
   const id = known?.id ?? newId();
   const joined = updated('lineItems', item, {
     alternate: { id, role: item.alternate?.role ?? 'add' },

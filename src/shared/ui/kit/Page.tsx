@@ -82,6 +82,7 @@ export function TopBar({
         variant={isNarrow ? 'row' : 'heading'}
         weight="bold"
         role="heading"
+        className={isNarrow ? 'leading-5' : ''}
         numberOfLines={isNarrow ? 2 : 1}
       >
         {title}
