@@ -89,12 +89,14 @@ export const ItemTableRow = memo(function TableRow({
         <RowFlags line={line} alternate={row.alternate} />
       </Tappable>
       {item.measureOnly ? (
-        figure(row.measured, 'pl-2')
+        <>
+          {figure(row.measured, 'pl-2')}
+          {figure('', COLUMNS['Unit cost'])}
+        </>
       ) : (
         <>
           {isRoomy && figure(row.measured, COLUMNS.Measured)}
           <WasteField
-            key={`waste ${itemId}`}
             item={item}
             label={`Waste for ${item.name}`}
             className={`justify-center py-2 ${COLUMNS.Waste}`}
@@ -102,7 +104,6 @@ export const ItemTableRow = memo(function TableRow({
           />
           {figure(row.quantity, COLUMNS['With waste'])}
           <UnitCostField
-            key={`cost ${itemId}`}
             item={item}
             label={`Unit cost for ${item.name}`}
             className={`justify-center py-2 ${COLUMNS['Unit cost']}`}

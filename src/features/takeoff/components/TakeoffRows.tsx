@@ -45,7 +45,8 @@ export function TakeoffRows({
       renderItem={draw}
       keyExtractor={byPlace}
       initialNumToRender={14}
-      windowSize={3}
+      // Each keystroke of a search draws every mounted row again, seen or not.
+      windowSize={list.search ? 2 : 3}
       keyboardShouldPersistTaps="handled"
       stickyHeaderIndices={isWide ? [0] : undefined}
       ListHeaderComponent={

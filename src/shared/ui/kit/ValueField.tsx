@@ -57,8 +57,11 @@ export function ValueField<T>({
   );
   const pending = useRef<(() => void) | null>(null);
   useEffect(() => () => pending.current?.(), []);
-  // A refused text must not hide a value that Undo or another control has set since.
-  useEffect(() => setDraft(now => (now?.problem ? null : now)), [text]);
+  // A refused text must not hide a value that Undo or another control has set since, or pass to the next item of a reused row.
+  useEffect(
+    () => setDraft(now => (now?.problem ? null : now)),
+    [text, field.label],
+  );
 
   const commit = () => pending.current?.();
   const type = (typed: string) => {
