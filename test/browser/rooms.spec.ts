@@ -15,59 +15,65 @@ import {
 } from './support';
 
 const PATIENTLY = { timeout: 30_000 };
+const ADD_KIT = [
+  'Takeoff',
+  'Add from cost kit',
+  'Room walls and ceiling',
+  'Add kit',
+];
 
 testInBrowser('background work', backgroundWorkContract, ({ inPage }) => ({
   evaluate: check => inPage.evaluate(check),
 }));
 
-test('five rooms go from Start to a priced proposal in 20 taps, with nothing traced or typed', async ({
-  page,
-}) => {
-  let taps = 0;
-  const counting = (control: Locator) => {
-    taps++;
-    return control;
-  };
-  const tap = async (...names: (string | RegExp)[]) => {
-    for (const name of names) {
-      await press(
-        counting(
-          button(page, name)
-            .or(page.getByRole('tab', { name }))
-            .filter({ visible: true })
-            .first(),
-        ),
-      );
+for (const first of ['kit', 'rooms']) {
+  test(`five rooms go from Start to a priced proposal in 20 taps, ${first} first`, async ({
+    page,
+  }) => {
+    let taps = 0;
+    const counting = (control: Locator) => {
+      taps++;
+      return control;
+    };
+    const tap = async (...names: (string | RegExp)[]) => {
+      for (const name of names) {
+        await press(
+          counting(
+            button(page, name)
+              .or(page.getByRole('tab', { name }))
+              .filter({ visible: true })
+              .first(),
+          ),
+        );
+      }
+    };
+    await page.goto('/');
+    await pickFiles(
+      counting(button(page, 'Import plan')),
+      savedWayPath('plain.pdf'),
+    );
+    await (first === 'kit'
+      ? tap(...ADD_KIT, 'Start measuring')
+      : press(counting(page.getByTestId('sheet-tile').first())));
+    const board = await openBoard(page, 2448);
+    await tap('Use this scale', ...(first === 'kit' ? [] : ['Area']), 'Room');
+    for (const { seed } of truth.rooms.slice(0, 5)) {
+      await board.tap([seed[0] * 2448, seed[1] * 1584]);
+      taps++;
     }
-  };
-  await page.goto('/');
-  await pickFiles(
-    counting(button(page, 'Import plan')),
-    savedWayPath('plain.pdf'),
-  );
-  await tap(
-    'Takeoff',
-    'Add from cost kit',
-    'Room walls and ceiling',
-    'Add kit',
-    'Start measuring',
-  );
-  const board = await openBoard(page, 2448);
-  await tap('Use this scale', 'Room');
-  for (const { seed } of truth.rooms.slice(0, 5)) {
-    await board.tap([seed[0] * 2448, seed[1] * 1584]);
-    taps++;
-  }
-  await expect(page.getByTestId('proposed-room')).toHaveCount(5, PATIENTLY);
-  await expect(runningValue(page)).toHaveText(/^8(19|2\d|30)\.\d\d SF$/);
+    await expect(page.getByTestId('proposed-room')).toHaveCount(5, PATIENTLY);
+    await expect(runningValue(page)).toHaveText(/^8(19|2\d|30)\.\d\d SF$/);
 
-  await tap('Done', 'Back', 'Bid');
-  await expect(page.getByTestId('bid-total')).toHaveText(/^\$\d+,\d{3}\.\d\d$/);
-  await tap('Export', 'Client proposal PDF');
-  const proposal = await catchDownload(counting(button(page, 'Download')));
-  expect(proposal.name).toMatch(/\.pdf$/);
-  expect(taps).toBeLessThanOrEqual(20);
-});
+    await tap('Done', 'Back', ...(first === 'kit' ? [] : ADD_KIT), 'Bid');
+    await expect(page.getByTestId('bid-total')).toHaveText(
+      /^\$\d+,\d{3}\.\d\d$/,
+    );
+    await tap('Export', 'Client proposal PDF');
+    const proposal = await catchDownload(counting(button(page, 'Download')));
+    expect(proposal.name).toMatch(/\.pdf$/);
+    expect(taps).toBeLessThanOrEqual(20);
+  });
+}
 
 test('a resting pointer snaps to the ticks of a dimension', async ({
   page,

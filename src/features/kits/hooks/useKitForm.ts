@@ -12,21 +12,14 @@ import {
   showToast,
 } from '../../../shared/ui/kit';
 import { useLinkedPrices } from '../../prices';
-import { addKit, isInJob, type Addition, type Sources } from '../domain/addKit';
-import { isMeasuredByHand, type Kit } from '../domain/Kit';
+import { addKit, isInJob, type Addition } from '../domain/addKit';
+import type { Kit } from '../domain/Kit';
 import { pricedFor } from '../domain/kitPrices';
 import { answered } from '../domain/questions';
-import { doubledItems } from '../domain/sources';
+import { doubledItems, firstSources } from '../domain/sources';
 import { tickable, withoutUnticked } from '../domain/ticking';
 import { useAnswers } from './useAnswers';
 import { useTicks } from './useTicks';
-
-function firstSources(kit: Kit, toPrice: LineItem | undefined): Sources {
-  const leader = kit.items.find(
-    item => isMeasuredByHand(item) && item.kind === toPrice?.kind,
-  );
-  return leader ? { [leader.id]: toPrice } : {};
-}
 
 /** One kit on its way into the project: its answers, ticks, sources and prices. */
 export function useKitForm(
@@ -37,7 +30,9 @@ export function useKitForm(
   const desk = useDesk();
   const edit = useEdit();
   const project = useJob(job => job.project);
-  const [sources, setSources] = useState(() => firstSources(listed, toPrice));
+  const [sources, setSources] = useState(() =>
+    firstSources(desk.job, listed, toPrice),
+  );
   const [otherRate, setOtherRate] = useState<number | null>(null);
   const [isAskingRate, setAskingRate] = useState(false);
 
