@@ -54,13 +54,17 @@ export function RoomMarks({ view, colour, rooms, lines, reading }: Props) {
         />
       )}
       {lines.length > 0 && (
-        <Path
-          d={pathOf(lines)}
-          stroke={INK.guide}
-          strokeWidth={3}
-          strokeDasharray={[1, 6]}
-          strokeLinecap="round"
-        />
+        <>
+          {/* Paper hides the outline beneath, which would make the line look like a wall. */}
+          <Path d={pathOf(lines)} stroke={INK.paper} strokeWidth={4} />
+          <Path
+            d={pathOf(lines)}
+            stroke={INK.guide}
+            strokeWidth={3}
+            strokeDasharray={[1, 6]}
+            strokeLinecap="round"
+          />
+        </>
       )}
       {rooms.map(({ outline, isSure }, index) => {
         const whole = isSure

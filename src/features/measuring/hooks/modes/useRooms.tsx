@@ -6,7 +6,7 @@ import {
 } from '../../../../shared/domain/geometry/points';
 import type { Shape } from '../../../../shared/domain/geometry/shape';
 import { sizeOfShape } from '../../../../shared/domain/quantities/measure';
-import { counted } from '../../../../shared/domain/words';
+import { counted, listed } from '../../../../shared/domain/words';
 import { INK } from '../../../../shared/ui/board';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import type { FoundRoom } from '../../../reading';
@@ -88,13 +88,19 @@ export function useRooms(): Face {
   const accept = (isLeaving: boolean) =>
     proposal.accept(found => {
       const outlines = found.map(({ outline }) => outline);
+      // A room can be accepted before its mark was ever on screen.
+      const doubted = found
+        .filter(({ isSure }) => !isSure)
+        .map(({ outline }) => outline.name || `the ${reading(outline)} room`);
+      const warning =
+        doubted.length > 0 ? `. Not sure of ${listed(doubted)}.` : '';
       const made = target.isJustMeasuring
         ? []
         : target.add(
             `Measure ${counted(found.length, 'room')}`,
             (job, to) => addShapes(job, to, outlines),
-            isLeaving
-              ? `Added ${reading(...outlines)} to ${target.name}`
+            isLeaving || warning
+              ? `Added ${reading(...outlines)} to ${target.name}${warning}`
               : undefined,
           );
       setAddedIds(made?.map(({ id }) => id) ?? []);
