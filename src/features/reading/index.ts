@@ -1,5 +1,7 @@
-export { BACKGROUND_WORK } from './application/BackgroundWork';
-export { readSheetText } from './domain/names/readSheetText';
+export {
+  BACKGROUND_WORK,
+  type BackgroundWork,
+} from './application/BackgroundWork';
 export { SCALE_READER } from './application/scale/scaleReader';
 export type { ScaleOffer, ScaleReading } from './domain/scale/ScaleOffer';
 export { SYMBOL_FINDER } from './application/symbols/symbolFinder';

@@ -1,3 +1,5 @@
+import { letteringOf } from '../domain/Lettering';
+import { readSheetText } from '../domain/names/readSheetText';
 import { findSnapPoints } from '../domain/snapping/findSnapPoints';
 import { surveyWalls } from '../domain/rooms/survey';
 import { traceRoom } from '../domain/rooms/traceRoom';
@@ -11,6 +13,8 @@ import { refineSymbol } from '../domain/symbols/refineSymbol';
 
 /** Everything that can run in the background. Each takes one plain value and gives one, as both cross to a worker. */
 export const ANALYSES = {
+  letteringOf,
+  readSheetText,
   findSnapPoints,
   surveyWalls,
   traceRoom,

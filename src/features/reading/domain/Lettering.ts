@@ -1,6 +1,7 @@
 import type { Box, SheetPoint } from '../../../shared/domain/geometry/points';
 import { plainText } from '../../../shared/domain/numbers/parseNumber';
 import type { TextRun } from '../../../shared/domain/page';
+import type { Work } from './Work';
 
 export interface SheetSize {
   readonly widthPx: number;
@@ -25,19 +26,26 @@ export const placeBox = (
   height: height * heightPx,
 });
 
-export function letteringOf(
-  runs: readonly TextRun[],
-  sheet: SheetSize,
-): Lettering[] {
-  return runs
-    .map(run => {
-      const text = plainText(run.text);
-      const box = placeBox(run.box, sheet);
-      // One or two letters are taller than wide whichever way they read.
-      const upright = text.length > 2 && box.height > box.width;
-      return { text, box, upright, size: upright ? box.width : box.height };
-    })
-    .filter(({ text, size }) => text !== '' && size > 0);
+/** A page's runs as the renderer gives them, in fractions of the page. */
+export interface PageText {
+  readonly runs: readonly TextRun[];
+  readonly sheet: SheetSize;
+}
+
+export function* letteringOf({ runs, sheet }: PageText): Work<Lettering[]> {
+  const lettering: Lettering[] = [];
+  for (const run of runs) {
+    const text = plainText(run.text);
+    const box = placeBox(run.box, sheet);
+    // One or two letters are taller than wide whichever way they read.
+    const upright = text.length > 2 && box.height > box.width;
+    const size = upright ? box.width : box.height;
+    if (text !== '' && size > 0) {
+      lettering.push({ text, box, upright, size });
+    }
+    yield;
+  }
+  return lettering;
 }
 
 export const centreOf = (box: Box): SheetPoint => [

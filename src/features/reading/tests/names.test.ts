@@ -1,6 +1,6 @@
 import { savedWay } from '../../../../test/support/planFiles';
 import type { TextRun } from '../../../shared/domain/page';
-import { readSheetText } from '../domain/names/readSheetText';
+import { slicedWork } from '../infrastructure/background/phone/slicedWork';
 import { openPlan } from './draughtsman';
 
 const SHEET = { widthPx: 5000, heightPx: 3400 };
@@ -29,25 +29,25 @@ const PLAN = ['KITCHEN', 'A-501', 'D12', '101', 'BATH', 'W3', 'HALL', 'UP'].map(
   (text, i) => run(text, 4200 - 350 * i, 2400 - 150 * i),
 );
 
-const nameOf = (...block: TextRun[]) =>
-  readSheetText([...PLAN, ...block], SHEET).name;
+const read = (runs: readonly TextRun[], sheet = SHEET) =>
+  slicedWork.run('readSheetText', { runs, sheet });
+
+const nameOf = async (...block: TextRun[]) =>
+  (await read([...PLAN, ...block])).name;
 
 test.each(['plain.pdf', 'rotate-90.pdf', 'cropped.pdf', 'half-size-print.pdf'])(
   '%s is A-101 Floor Plan, and is found by its rooms',
   async file => {
     const { document, sheet } = await openPlan(savedWay(file));
-    const { name, searchText } = readSheetText(
-      await document.readText(0),
-      sheet,
-    );
+    const { name, searchText } = await read(await document.readText(0), sheet);
     expect(name).toBe('A-101 Floor Plan');
     expect(searchText).toContain('BEDROOM 2');
   },
 );
 
-test('a larger revision, job number or paper size is not the sheet number', () => {
+test('a larger revision, job number or paper size is not the sheet number', async () => {
   expect(
-    nameOf(
+    await nameOf(
       run('REV 2', 300, 400, 60),
       run('PROJECT NO.', 700, 300, 10),
       run('P-2041', 700, 280, 44),
@@ -61,9 +61,9 @@ test('a larger revision, job number or paper size is not the sheet number', () =
   ).toBe('M2.1 2nd Floor HVAC Plan');
 });
 
-test('a block with no captions is read by size and place, with its title up the side', () => {
+test('a block with no captions is read by size and place, with its title up the side', async () => {
   expect(
-    nameOf(
+    await nameOf(
       run('S-201', 320, 160, 56),
       run('FOUNDATION PLAN', 260, 620, 26, true),
       run('Harbour Architects', 180, 1500, 40, true),
@@ -76,29 +76,32 @@ test.each([
   ['N° de plan', 'Titre', '1024', 'Réseaux enterrés'],
   ['Tekeningnummer:', 'Onderwerp:', 'E-PL-03-B1', 'Verlichting'],
   ['Nº de plano', 'Título', 'IE.04', 'Instalación eléctrica'],
-])('the caption %s marks the number', (numberIs, titleIs, number, title) => {
-  expect(
-    nameOf(
-      run(titleIs, 1000, 300, 10),
-      run(title, 1000, 280, 20),
-      run('Datum', 1000, 160, 10),
-      run('03.10.2019', 1000, 140, 20),
-      run(numberIs, 500, 160, 10),
-      run(number, 500, 140, 20),
-    ),
-  ).toBe(`${number} ${title}`);
+])(
+  'the caption %s marks the number',
+  async (numberIs, titleIs, number, title) => {
+    expect(
+      await nameOf(
+        run(titleIs, 1000, 300, 10),
+        run(title, 1000, 280, 20),
+        run('Datum', 1000, 160, 10),
+        run('03.10.2019', 1000, 140, 20),
+        run(numberIs, 500, 160, 10),
+        run(number, 500, 140, 20),
+      ),
+    ).toBe(`${number} ${title}`);
+  },
+);
+
+test('a caption may share its run with the number', async () => {
+  expect(await nameOf(run('DWG NO: C - 300', 500, 150))).toBe('C-300');
 });
 
-test('a caption may share its run with the number', () => {
-  expect(nameOf(run('DWG NO: C - 300', 500, 150))).toBe('C-300');
-});
-
-test('a page with no title block has no name', () => {
-  expect(nameOf()).toBeNull();
+test('a page with no title block has no name', async () => {
+  expect(await nameOf()).toBeNull();
   expect(
-    nameOf(run('REV 2', 300, 150, 60), run('12/03/2024', 600, 150, 30)),
+    await nameOf(run('REV 2', 300, 150, 60), run('12/03/2024', 600, 150, 30)),
   ).toBeNull();
-  expect(readSheetText([], SHEET)).toMatchObject({
+  expect(await read([])).toMatchObject({
     name: null,
     searchText: '',
   });

@@ -7,7 +7,7 @@ import {
 import { recipe, type Services } from '../../../shared/application/token';
 import type { Drawing, Sheet } from '../../../shared/domain/entities';
 import { stopIfCancelled } from '../../../shared/domain/errors';
-import { readSheetText } from '../../reading';
+import { BACKGROUND_WORK } from '../../reading';
 import type { Addendum } from '../domain/addenda';
 import { sheetNumberIn } from '../domain/sheetNames';
 import { PLAN_INTAKE, type Attendant } from './PlanIntake';
@@ -99,8 +99,14 @@ class Revisions {
       const runs = await this.services
         .get(PLAN_SHELF)
         .use(page, plan => plan.readText(page.pageIndex));
-      stopIfCancelled(attendant.signal);
-      if (sheetNumberIn(readSheetText(runs, page).name ?? '') === number) {
+      const { name } = await this.services
+        .get(BACKGROUND_WORK)
+        .run(
+          'readSheetText',
+          { runs, sheet: page },
+          { signal: attendant.signal },
+        );
+      if (sheetNumberIn(name ?? '') === number) {
         return page.pageIndex;
       }
     }

@@ -20,7 +20,7 @@ import {
   THUMBNAIL_SIDE,
 } from '../../../shared/domain/entities';
 import { updated } from '../../../shared/domain/job/changes';
-import { readSheetText } from '../../reading';
+import { BACKGROUND_WORK, type BackgroundWork } from '../../reading';
 import { nameFromTitle } from '../domain/sheetNames';
 
 const NO_SHEETS: readonly Sheet[] = [];
@@ -47,6 +47,7 @@ class SheetFinisher extends Watched {
     private readonly desk: Desk,
     private readonly files: FileStore,
     private readonly renderer: PlanRenderer,
+    private readonly work: BackgroundWork,
   ) {
     super();
     this.shelf = new PlanShelf({
@@ -130,7 +131,7 @@ class SheetFinisher extends Watched {
         // Asked for together, the two share one parse of the page.
         const [thumbnailUri, text] = await Promise.all([
           sheet.thumbnailUri || this.drawThumbnail(sheet, plan),
-          sheet.searchText === null ? readText(sheet, plan) : null,
+          sheet.searchText === null ? this.readText(sheet, plan) : null,
         ]);
         const now = this.stillOpen(sheet);
         if (now) {
@@ -171,14 +172,16 @@ class SheetFinisher extends Watched {
     return path;
   }
 
+  private async readText(sheet: Sheet, plan: PlanDocument) {
+    const runs = await plan.readText(sheet.pageIndex);
+    return this.work.run('readSheetText', { runs, sheet });
+  }
+
   private stillOpen(sheet: Sheet): Sheet | undefined {
     const now = this.desk.projectId ? this.desk.job.sheet(sheet.id) : undefined;
     return now && keyOf(now) === keyOf(sheet) ? now : undefined;
   }
 }
-
-const readText = async (sheet: Sheet, plan: PlanDocument) =>
-  readSheetText(await plan.readText(sheet.pageIndex), sheet);
 
 export const SHEET_FINISHER = recipe(
   'SheetFinisher',
@@ -187,5 +190,6 @@ export const SHEET_FINISHER = recipe(
       services.get(DESK),
       services.get(FILE_STORE),
       services.get(PLAN_RENDERER),
+      services.get(BACKGROUND_WORK),
     ),
 );

@@ -5,7 +5,7 @@ import type {
   SheetPoint,
 } from '../../../../shared/domain/geometry/points';
 import { metresPerPx } from '../../../../shared/domain/quantities/measure';
-import { letteringOf, type Lettering } from '../../domain/Lettering';
+import type { Lettering } from '../../domain/Lettering';
 import { lineBetween, type Spot } from '../../domain/lines/Line';
 import { readRoomLabel } from '../../domain/rooms/roomLabel';
 import type { Survey } from '../../domain/rooms/survey';
@@ -84,7 +84,7 @@ export class RoomFinder {
     const known = this.surveyAround(tap, 0);
     const quick = known && (await traceIn(known));
     if (quick?.isSure) {
-      return this.answer(document, quick);
+      return this.answer({ document, work }, quick);
     }
 
     const isCentred = quick && this.surveyAround(tap, FIRST_REACH - 1);
@@ -105,7 +105,7 @@ export class RoomFinder {
         best = { ...trace, isSure: trace.isSure && isLarge };
       }
     }
-    return this.answer(document, best);
+    return this.answer({ document, work }, best);
   }
 
   /** Surveys where the pointer is, so that a click there is answered at once. */
@@ -114,7 +114,7 @@ export class RoomFinder {
       // Whatever fails here fails again on the click, which reports it.
       this.lookingAhead = Promise.allSettled([
         this.survey(opened, firstWindow(this.sheet, at)),
-        this.readLettering(opened.document),
+        this.readLettering(opened),
       ]).then(() => (this.lookingAhead = undefined));
     }
     return Promise.resolve(this.lookingAhead);
@@ -144,11 +144,11 @@ export class RoomFinder {
     return surveyed;
   }
 
-  private async readLettering(document: Opened['document']) {
-    return (this.lettering ??= letteringOf(
-      await document.readText(this.sheet.pageIndex),
-      this.sheet,
-    ));
+  private async readLettering({ document, work }: Opened) {
+    return (this.lettering ??= await work.run('letteringOf', {
+      runs: await document.readText(this.sheet.pageIndex),
+      sheet: this.sheet,
+    }));
   }
 
   /** The nearest survey that reaches at least `margin` metres beyond a point. */
@@ -175,13 +175,13 @@ export class RoomFinder {
   }
 
   private async answer(
-    document: Opened['document'],
+    opened: Opened,
     { box, outline, others, isSure, spills }: Trace & { box: Box },
   ): Promise<RoomAnswer> {
     if (!outline) {
       return spills.length > 0 ? 'not enclosed' : 'on a wall';
     }
-    const lettering = await this.readLettering(document);
+    const lettering = await this.readLettering(opened);
     const [first, ...rest] = [outline, ...others].map(reading => {
       const points = this.placed(box, reading.corners);
       return {

@@ -1,5 +1,6 @@
 import type { Box } from '../../../../shared/domain/geometry/points';
 import { gapsBetween, type Lettering } from '../Lettering';
+import type { Work } from '../Work';
 import { captionOf, type Caption } from './titleBlockWords';
 
 /** Something written in a title block, with the caption of its cell where there is one. */
@@ -49,7 +50,7 @@ function splitOwnCaption(lettering: Lettering): Entry | null {
 }
 
 /** Sets the captions aside, and gives each to the nearest entry after or under it. */
-export function readEntries(all: readonly Lettering[]): Entry[] {
+export function* readEntries(all: readonly Lettering[]): Work<Entry[]> {
   const captions: Entry[] = [];
   const entries: Entry[] = [];
   for (const lettering of all) {
@@ -65,8 +66,10 @@ export function readEntries(all: readonly Lettering[]): Entry[] {
         },
       );
     }
+    yield;
   }
-  const claims = captions.flatMap(caption => {
+  const claims = [];
+  for (const caption of captions) {
     let claim = { caption, index: -1, far: FURTHEST_REACH };
     entries.forEach((entry, index) => {
       const far = reach(caption, entry);
@@ -74,8 +77,11 @@ export function readEntries(all: readonly Lettering[]): Entry[] {
         claim = { caption, index, far };
       }
     });
-    return claim.index < 0 ? [] : [claim];
-  });
+    if (claim.index >= 0) {
+      claims.push(claim);
+    }
+    yield;
+  }
   for (const { caption, index } of claims.sort((a, b) => a.far - b.far)) {
     entries[index] = {
       ...entries[index],

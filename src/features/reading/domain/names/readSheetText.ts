@@ -1,12 +1,13 @@
 import { boxAround, type Box } from '../../../../shared/domain/geometry/points';
-import type { TextRun } from '../../../../shared/domain/page';
 import {
   cornersOf,
   letteringOf,
   median,
   type Lettering,
+  type PageText,
   type SheetSize,
 } from '../Lettering';
+import type { Work } from '../Work';
 import { readEntries } from './captions';
 import { findSheetNumber, placeIn } from './sheetNumber';
 import { findSheetTitle, inTitleCase } from './sheetTitle';
@@ -33,31 +34,29 @@ function frameOf(all: readonly Lettering[], sheet: SheetSize): Box {
   ]);
 }
 
-/** Takes runs as the renderer gives them, in fractions of the page. */
-export function readSheetText(
-  runs: readonly TextRun[],
-  sheet: SheetSize,
-): SheetText {
-  const lettering = letteringOf(runs, sheet);
+export function* readSheetText({ runs, sheet }: PageText): Work<SheetText> {
+  const lettering = yield* letteringOf({ runs, sheet });
   const largestFirst = [...lettering]
     .sort((a, b) => b.size - a.size)
     .map(({ text }) => text);
   const searchText = [...new Set(largestFirst)]
     .join('\n')
     .slice(0, LONGEST_SEARCH_TEXT);
+  yield;
 
   const bodySize = median(lettering.map(({ size }) => size));
   const frame = frameOf(lettering, sheet);
-  const entries = readEntries(
+  yield;
+  const entries = yield* readEntries(
     lettering.filter(({ box }) =>
       placeIn(frame, box).some(at => Math.min(at, 1 - at) < MARGIN),
     ),
   );
-  const number = findSheetNumber(entries, bodySize, frame);
+  const number = yield* findSheetNumber(entries, bodySize, frame);
   if (!number) {
     return { number: null, name: null, searchText };
   }
-  const title = findSheetTitle(entries, number, bodySize, sheet);
+  const title = yield* findSheetTitle(entries, number, bodySize, sheet);
   return {
     number: number.text,
     name: title ? `${number.text} ${inTitleCase(title)}` : number.text,

@@ -1,5 +1,6 @@
 import type { Box } from '../../../../shared/domain/geometry/points';
 import { centreOf } from '../Lettering';
+import type { Work } from '../Work';
 import type { Entry } from './captions';
 
 /** A discipline's letters and a number: A-101, S2.1, AF101, A1-101, A-100-B. */
@@ -49,11 +50,11 @@ function shapeWeight(code: string, isCaptioned: boolean): number {
 }
 
 /** The entry most like a sheet number by its shape, caption, size and place, if any is enough like one. */
-export function findSheetNumber(
+export function* findSheetNumber(
   entries: readonly Entry[],
   bodySize: number,
   frame: Box,
-): Entry | null {
+): Work<Entry | null> {
   let best: Entry | null = null;
   let bestScore = ENOUGH;
   for (const entry of entries) {
@@ -73,6 +74,7 @@ export function findSheetNumber(
     if (score > bestScore) {
       [best, bestScore] = [{ ...entry, text }, score];
     }
+    yield;
   }
   return best;
 }

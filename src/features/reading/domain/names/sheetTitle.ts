@@ -1,4 +1,5 @@
 import { gapsBetween, spaceBetween, type SheetSize } from '../Lettering';
+import type { Work } from '../Work';
 import { asRead, type Entry } from './captions';
 import { isSmallPrint, namesADrawing } from './titleBlockWords';
 
@@ -23,7 +24,7 @@ function isNextLine(above: Entry, below: Entry): boolean {
 }
 
 /** Gathers lines of one size that stand one under another. */
-function paragraphsOf(entries: readonly Entry[]): Entry[][] {
+function* paragraphsOf(entries: readonly Entry[]): Work<Entry[][]> {
   const paragraphs: Entry[][] = [];
   for (const entry of [...entries].sort((a, b) => asRead(a).y - asRead(b).y)) {
     const open = paragraphs.find(lines =>
@@ -34,17 +35,18 @@ function paragraphsOf(entries: readonly Entry[]): Entry[][] {
     } else {
       paragraphs.push([entry]);
     }
+    yield;
   }
   return paragraphs;
 }
 
 /** The words near the sheet number that are most like its title, by caption, wording, size and nearness. */
-export function findSheetTitle(
+export function* findSheetTitle(
   entries: readonly Entry[],
   number: Entry,
   bodySize: number,
   { widthPx, heightPx }: SheetSize,
-): string | null {
+): Work<string | null> {
   const away = (entry: Entry) =>
     spaceBetween(entry.box, number.box) /
     Math.max(Math.hypot(widthPx, heightPx), 450 * bodySize);
@@ -57,7 +59,8 @@ export function findSheetTitle(
   );
   let best: string | null = null;
   let bestScore = ENOUGH;
-  for (const lines of paragraphsOf(nearby)) {
+  for (const lines of yield* paragraphsOf(nearby)) {
+    yield;
     const text = lines.map(line => line.text).join(' ');
     const [{ caption, size }] = lines;
     if (

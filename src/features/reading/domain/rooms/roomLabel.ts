@@ -1,4 +1,7 @@
-import type { SheetPoint } from '../../../../shared/domain/geometry/points';
+import {
+  boxAround,
+  type SheetPoint,
+} from '../../../../shared/domain/geometry/points';
 import { spansAt } from '../../../../shared/domain/markup/rings';
 import { toBase } from '../../../../shared/domain/units/units';
 import { centreOf, gapsBetween, type Lettering } from '../Lettering';
@@ -94,7 +97,12 @@ export function readRoomLabel(
   outline: readonly SheetPoint[],
   area: number,
 ) {
-  const inside = lettering.filter(({ box }) => {
+  const around = boxAround(outline);
+  const level = lettering.filter(
+    ({ box }) =>
+      box.y < around.y + around.height && box.y + box.height > around.y,
+  );
+  const inside = level.filter(({ box }) => {
     const [x, y] = centreOf(box);
     return spansAt([outline], y).some(([left, right]) => x > left && x < right);
   });

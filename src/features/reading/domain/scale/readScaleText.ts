@@ -18,9 +18,8 @@ export function* readScaleText(given: {
   lengths: PrintedLength[];
   looksReduced: boolean;
 }> {
-  const { runs, embedded, sheet } = given;
-  const lettering = letteringOf(runs, sheet);
-  yield;
+  const { embedded, sheet } = given;
+  const lettering = yield* letteringOf(given);
   const stated = [
     ...statedInFile(embedded),
     ...(yield* findScaleNotes(lettering, sheet)),

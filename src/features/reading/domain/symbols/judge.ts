@@ -49,7 +49,7 @@ export function* judgeSightings(given: {
 }): Work<Match[]> {
   const { symbol } = given;
   const size = Math.max(symbol.width, symbol.height);
-  const lettering = letteringOf(given.runs, given.sheet);
+  const lettering = yield* letteringOf(given);
   const home = centreOf(symbol);
   const ownWord = wordAt(home, symbol, lettering);
   const read = [];

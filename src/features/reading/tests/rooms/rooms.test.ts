@@ -15,7 +15,6 @@ import {
   RoomFinder,
   type RoomAnswer,
 } from '../../application/rooms/RoomFinder';
-import { letteringOf } from '../../domain/Lettering';
 import { readRoomLabel } from '../../domain/rooms/roomLabel';
 import { drawPlan, openPlan } from '../draughtsman';
 import { COPIES, inventPlan, WALL_STYLES } from './inventPlan';
@@ -159,13 +158,12 @@ test('a sketch with one-line walls is measured, but is not sure', async () => {
 describe('the label in a room of 20 m²', () => {
   const read = (...lines: [text: string, y: number][]) =>
     readRoomLabel(
-      letteringOf(
-        lines.map(([text, y]) => ({
-          text,
-          box: { x: 40, y, width: 20, height: 4 },
-        })),
-        { widthPx: 1, heightPx: 1 },
-      ),
+      lines.map(([text, y]) => ({
+        text,
+        box: { x: 40, y, width: 20, height: 4 },
+        upright: false,
+        size: 4,
+      })),
       [
         [0, 0],
         [100, 0],
