@@ -54,6 +54,8 @@ export default function ProposalScreen() {
         )}
         <FlatList
           style={{ flex: 1 }}
+          // With no control among the pages, a keyboard could not scroll them.
+          tabIndex={isWide ? 0 : undefined}
           data={view.pages}
           extraData={width}
           initialNumToRender={2}

@@ -16,7 +16,7 @@ export function Tappable({
     <Pressable
       role="button"
       disabled={disabled}
-      className={`active:opacity-60 ${disabled ? 'opacity-40' : 'hover:opacity-90'} ${className}`}
+      className={`active:opacity-60 ${disabled ? 'opacity-40' : 'web:hover:brightness-95'} ${className}`}
       onPress={() => {
         finishTyping();
         onPress();
