@@ -32,11 +32,14 @@ export const bundledAssetsContract: Contract<BundledAssets> = {
 
 export const workbooksContract: Contract<Workbooks> = {
   async 'reads what it wrote'(workbooks) {
-    const tab = { sheet: 'Łódź', data: [['=A1 <b>', 1.35]] };
+    const blank = { format: '0.00', formula: 'D1' };
+    const data = [['=A1 <b>', blank, { ...blank, value: 1.35 }]];
     const bytes = await workbooks.write([
-      { ...tab, columns: [], stickyRowsCount: 1 },
+      { sheet: 'Łódź', data, columns: [], stickyRowsCount: 1 },
     ]);
-    expect(await workbooks.read(bytes)).toEqual([tab]);
+    expect(await workbooks.read(bytes)).toEqual([
+      { sheet: 'Łódź', data: [['=A1 <b>', null, 1.35]] },
+    ]);
   },
 
   async 'says how to save a file that it cannot read'(workbooks) {

@@ -1,5 +1,5 @@
 import type { Sheet } from 'read-excel-file/universal';
-import type { Row } from 'write-excel-file/universal-single-thread';
+import type { Row } from '../../domain/cells';
 import { token } from '../token';
 
 export interface TabToWrite {

@@ -1,4 +1,4 @@
-import type { Cell, Row } from 'write-excel-file/universal-single-thread';
+import type { Cell, Row } from '../../../../shared/domain/cells';
 import { INKS } from '../print/marks';
 
 export const FORMATS = {
@@ -30,6 +30,5 @@ export const headingRow = (headings: readonly Heading[]): Row =>
     align: isFigure ? 'right' : 'left',
   }));
 
-/** With a formula, `value` is its result, for viewers that do not calculate. */
 export const figure = (value: number, format: string, formula?: string) =>
-  ({ type: Number, value, format, formula }) satisfies Cell;
+  ({ value, format, formula }) satisfies Cell;

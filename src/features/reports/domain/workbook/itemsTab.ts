@@ -1,4 +1,4 @@
-import type { Cell, Row } from 'write-excel-file/universal-single-thread';
+import type { Cell, Row } from '../../../../shared/domain/cells';
 import type { Project } from '../../../../shared/domain/entities';
 import { percentOf } from '../../../../shared/domain/numbers/decimal';
 import { taxableCost } from '../../../../shared/domain/pricing/bidBuild';
@@ -63,7 +63,6 @@ function costCell(
   return item.measureOnly
     ? null
     : {
-        type: Number,
         format: FORMATS.money,
         formula: `IF(G${n}="","",${formula})`,
       };
@@ -88,7 +87,6 @@ function itemRow(
         figure(line.quantity, FORMATS.whole, `ROUNDUP(ROUND(${withWaste},8),0)`)
       : figure(line.quantity, FORMATS.quantity, withWaste),
     {
-      type: Number,
       value: extended === null ? undefined : (item.unitCost ?? undefined),
       format: FORMATS.unitCost,
     },

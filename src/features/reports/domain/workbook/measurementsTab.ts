@@ -1,4 +1,4 @@
-import type { Row } from 'write-excel-file/universal-single-thread';
+import type { Row } from '../../../../shared/domain/cells';
 import { settle } from '../../../../shared/domain/numbers/decimal';
 import type { Line, Piece } from '../../../../shared/domain/quantities/Line';
 import { fromBase } from '../../../../shared/domain/units/units';

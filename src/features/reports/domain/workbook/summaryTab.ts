@@ -1,4 +1,4 @@
-import type { Row } from 'write-excel-file/universal-single-thread';
+import type { Row } from '../../../../shared/domain/cells';
 import { percentOf } from '../../../../shared/domain/numbers/decimal';
 import { priceAlternates } from '../../../../shared/domain/pricing/alternates';
 import {
