@@ -104,6 +104,25 @@ test.each(WAYS)(
   },
 );
 
+test.each([
+  [135, '1,080.00 SF'],
+  [136, '34 sheets'],
+])('by item, %d ft of boarded wall is offered as %s', async (feet, offered) => {
+  const bid = new Estimate({ proposal: { pricesBy: 'item' } });
+  const board = bid.item('length', {
+    name: 'Board',
+    unit: 'sheet',
+    unitCost: 14,
+    wastePct: 10,
+    steps: [
+      { type: 'height', height: { value: 8, unit: 'ft' }, sides: 1 },
+      { type: 'coverage', covers: { value: 32, unit: 'SF' }, unit: 'sheet' },
+    ],
+  });
+  bid.run(board, feet);
+  expect(await wordsOf(bid)).toContain(`Board | ${offered} |`);
+});
+
 test('it prices alternates, and none whose item is unpriced', async () => {
   const names = ['Tile', 'No porch', 'Skylight'];
   const bid = new Estimate({

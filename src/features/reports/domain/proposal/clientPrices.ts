@@ -10,7 +10,11 @@ import {
   isUnpriced,
   type Line,
 } from '../../../../shared/domain/quantities/Line';
-import type { Amount } from '../../../../shared/domain/units/units';
+import {
+  fromBase,
+  unitOf,
+  type Amount,
+} from '../../../../shared/domain/units/units';
 import type { Estimate } from '../Estimate';
 import type { Wording } from './wording';
 
@@ -39,6 +43,21 @@ export const isOffered = ({ item, quantity }: Line): boolean =>
 
 export const awaitsPrice = (line: Line): boolean =>
   isOffered(line) && isUnpriced(line.item);
+
+/** Nobody is sold 33.75 sheets, so a part of a pack is given as the size that it covers. */
+function netQuantity({ item, measured, source, conversions }: Line): Amount {
+  const own = { value: measured, unit: item.unit };
+  const earlier = [source, ...conversions]
+    .map(({ total, unit }) => ({ value: fromBase(total, unit), unit }))
+    .reverse();
+  return (
+    [own, ...earlier].find(
+      ({ value, unit }) =>
+        value > 0 &&
+        (!unitOf(unit).whole || Number.isInteger(roundTo(value, 6))),
+    ) ?? own
+  );
+}
 
 function exactShares(
   { project, lines, trades }: Figures,
@@ -69,7 +88,7 @@ function exactShares(
         group.lines.map(line => ({
           name: line.item.name,
           group: group.trade.name,
-          quantity: { value: line.measured, unit: line.item.unit },
+          quantity: netQuantity(line),
           price: priceOf([line]),
         })),
       );
