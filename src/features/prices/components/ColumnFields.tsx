@@ -85,7 +85,7 @@ export function ColumnFields({
           <Choice<number | undefined>
             key={role}
             label={`${name} column`}
-            className="w-[30%] min-w-[120px] grow"
+            className="w-[30%] min-w-[140px] grow"
             options={[{ value: undefined, label: 'None' }, ...options]}
             value={table.columns[role]}
             onChange={index => assign(role, index)}

@@ -34,15 +34,12 @@ export class PriceBook {
   static readonly EMPTY = new PriceBook([]);
 
   readonly prices: readonly Price[];
-  private readonly byId = new Map<string, Price>();
-  private readonly byIdentity = new Map<string, Price>();
+  /** Each is made when first needed: listing and searching use neither. */
+  private byId?: Map<string, Price>;
+  private byIdentity?: Map<string, Price>;
 
   private constructor(private readonly entries: readonly Entry[]) {
     this.prices = entries.map(({ price }) => price);
-    for (const price of this.prices) {
-      this.byId.set(price.id, price);
-      this.byIdentity.set(identityOf(price), price);
-    }
   }
 
   with(prices: readonly Price[]): PriceBook {
@@ -58,10 +55,14 @@ export class PriceBook {
   }
 
   price(id: string | null): Price | undefined {
+    this.byId ??= new Map(this.prices.map(price => [price.id, price]));
     return id === null ? undefined : this.byId.get(id);
   }
 
   known(identity: string): Price | undefined {
+    this.byIdentity ??= new Map(
+      this.prices.map(price => [identityOf(price), price]),
+    );
     return this.byIdentity.get(identity);
   }
 

@@ -23,6 +23,9 @@ interface Request extends Pick<ExportOrder, 'signal' | 'listWarnings'> {
   onProgress(fraction: number): void;
 }
 
+/** Each move of the bar draws the screen again, which takes time from the export. */
+const PROGRESS_STEP = 0.04;
+
 /** Writes one export of the open project and hands it to the user. One that fails or is cancelled leaves no file. */
 export async function makeExport(
   kind: ExportKind,
@@ -42,7 +45,13 @@ export async function makeExport(
   // Start-up empties both folders, so a failure to tidy must not hide how the export went.
   const tidy = (left: string) => files.remove(left).catch(() => undefined);
   const breathe = breathing(request.signal);
-  const show = (fraction: number) => onProgress(Math.min(fraction, 0.99));
+  let shown = -Infinity;
+  const show = (fraction: number) => {
+    if (fraction >= shown + PROGRESS_STEP) {
+      shown = fraction;
+      onProgress(Math.min(fraction, 0.99));
+    }
+  };
   try {
     if (kind.format === 'pdf') {
       services.get(PRINTER).warmUp?.();
