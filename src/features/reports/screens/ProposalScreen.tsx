@@ -28,7 +28,7 @@ export default function ProposalScreen() {
   const controls = <ProposalControls view={view} />;
   return (
     <Page>
-      <TopBar title="Client proposal" subtitle={view.projectName} width="table">
+      <TopBar title="Proposal" subtitle={view.projectName} width="table">
         {room < READABLE_WIDTH && (
           <IconButton
             label={isZoomed ? 'Zoom out' : 'Zoom in'}
