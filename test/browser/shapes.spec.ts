@@ -58,7 +58,7 @@ test('arcs, circles, cut-outs and copies add up, and the bid check sees an overl
       await choose('Close');
       await expect(page.getByRole('dialog')).toBeHidden();
     }
-    await choose('Area', 'Select', 'Pick several');
+    await choose('Area', 'Select', 'Select many');
     await board.drag([100, 100], [1280, 1300]);
     await expect(runningValue(page)).toHaveText('362.50 SF');
     await choose('Back');
