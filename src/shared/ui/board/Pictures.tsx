@@ -39,7 +39,7 @@ export function Pictures({ width, height, ...collage }: Props) {
           <G transform={`matrix(${collage.toScreen.join(' ')})`}>
             {collage.pictures.map(({ uri, box }) => (
               <Image
-                key={uri}
+                key={`${uri} ${box.x} ${box.y} ${box.width}`}
                 href={{ uri }}
                 preserveAspectRatio="none"
                 {...box}
