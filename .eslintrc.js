@@ -145,6 +145,8 @@ module.exports = {
   rules: {
     // Trade colours and measured sizes are known only at run time.
     'react-native/no-inline-styles': 'off',
+    // The browser draws text outside a Text, and a phone refuses it.
+    'react-native/no-raw-text': ['error', { skip: ['SvgText'] }],
     // Pixel work and file headers are bit arithmetic.
     'no-bitwise': 'off',
   },

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -16,6 +16,9 @@ const SHOWN_MS = 5000;
 export function ToastBar({ toast }: { toast: Toast }) {
   const { message, action, isFailure } = toast;
   const { top } = useSafeAreaInsets();
+  // Only a desktop's header has an empty middle that is wide enough.
+  const fitsInHeader =
+    useWindowDimensions().width >= 1400 && message.length < 50;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -26,7 +29,7 @@ export function ToastBar({ toast }: { toast: Toast }) {
   return (
     <View
       className="absolute inset-x-4 items-center"
-      style={[touches.childrenOnly, { top: top + 68 }]}
+      style={[touches.childrenOnly, { top: top + (fitsInHeader ? 8 : 68) }]}
     >
       <View
         role={isFailure ? 'alert' : 'status'}
