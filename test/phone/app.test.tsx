@@ -1,5 +1,5 @@
 import { onEachPhone, openFromMail, willStartWith } from './onEachPhone';
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import {
   act,
   fireEvent,
@@ -31,7 +31,7 @@ import {
   tapSheet,
 } from '../support/board';
 import { squareJob } from '../support/builders';
-import { savedWay } from '../support/planFiles';
+import { pdfOf, savedWay } from '../support/planFiles';
 import { contentsOf, projectFileOf } from '../support/projectFiles';
 import { enter, press } from '../support/renderApp';
 import { device, unboxDevice, type Given } from './device';
@@ -281,6 +281,34 @@ onEachPhone(() => {
     await openFirstSheet();
     await press('Back');
     await expectBid('$63.53');
+  });
+
+  test('an A4 page keeps its fractions of a point, upright or turned', async () => {
+    const pdf = await pdfOf(2, (page, index) => {
+      page.setSize(841.89, 595.276);
+      page.setRotation(degrees(90 * index));
+    });
+    await importPlan(['A4.pdf', await pdf.save()]);
+    await screen.findAllByTestId('sheet-tile');
+    await press('Bid', 'tab');
+    const { bytes } = await sharedBy('Export', 'Project file');
+    const [long, short] = [1683.78, 1190.552].map(px => expect.closeTo(px));
+    expect(contentsOf(bytes).jobs[0].sheets).toMatchObject([
+      { widthPx: long, heightPx: short },
+      { widthPx: short, heightPx: long },
+    ]);
+  });
+
+  test('a large PDF goes under the markup as a picture', async () => {
+    const pdf = await pdfOf(1);
+    pdf.context.register(pdf.context.stream(new Uint8Array(21_000_000)));
+    device.choices.push([
+      ['Job.tallyrod', projectFileOf(squareJob(), await pdf.save())],
+    ]);
+    await press('Open project file');
+    await press('Bid', 'tab');
+    const { bytes } = await sharedBy('Export', 'Marked-up plan PDF');
+    expect(bytes.includes('/DCTDecode')).toBe(true);
   });
 
   test("a supplier's list and workbook come into the price book, which goes out again", async () => {

@@ -1,3 +1,4 @@
+import { PX_PER_POINT } from './entities';
 import type { Box } from './geometry/points';
 
 /** One byte a pixel, row by row: 0 is black and 255 white. */
@@ -29,7 +30,22 @@ export interface EmbeddedScale {
 export interface PageEntry {
   /** Points to one of the page's own units. */
   readonly userUnit: number;
+  /** Cropped and upright, in the page's own units. */
+  readonly size: Pick<Box, 'width' | 'height'>;
   readonly scales: readonly EmbeddedScale[];
+}
+
+/**
+ * A PDF page in sheet pixels. Android squeezes a page into whole points, which would shorten every
+ * length at a standard scale, so the page's own entry gives the fraction where the two agree.
+ */
+export function sheetSize(drawn: PageEntry['size'], entry?: PageEntry) {
+  const pixelsAlong = (side: 'width' | 'height') => {
+    const stated = entry?.size[side] ?? NaN;
+    const units = Math.trunc(stated) === drawn[side] ? stated : drawn[side];
+    return units * (entry?.userUnit ?? 1) * PX_PER_POINT;
+  };
+  return { widthPx: pixelsAlong('width'), heightPx: pixelsAlong('height') };
 }
 
 export const WHOLE_PAGE = { x: 0, y: 0, width: 1, height: 1 };

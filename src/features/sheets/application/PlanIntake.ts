@@ -19,17 +19,14 @@ import {
   type PlanDocument,
 } from '../../../shared/application/ports/PlanRenderer';
 import { recipe } from '../../../shared/application/token';
-import {
-  newId,
-  PX_PER_POINT,
-  type Drawing,
-} from '../../../shared/domain/entities';
+import { newId, type Drawing } from '../../../shared/domain/entities';
 import {
   Cancelled,
   Refusal,
   stopIfCancelled,
 } from '../../../shared/domain/errors';
 import { LIMITS } from '../../../shared/domain/limits';
+import { sheetSize, type PageEntry } from '../../../shared/domain/page';
 
 /** How slow work on a file keeps in touch with the user. */
 export interface Attendant {
@@ -138,17 +135,16 @@ class PlanIntake {
     const sizes = await Promise.all(
       Array.from({ length: plan.pageCount }, (_, page) => plan.pageSize(page)),
     );
-    const drawing = (pageIndex: number, userUnit = 1): Drawing => ({
+    const drawing = (pageIndex: number, entry?: PageEntry): Drawing => ({
       ...source,
       sourceType: 'pdf',
       pageIndex,
-      widthPx: sizes[pageIndex].width * userUnit * PX_PER_POINT,
-      heightPx: sizes[pageIndex].height * userUnit * PX_PER_POINT,
+      ...sheetSize(sizes[pageIndex], entry),
     });
     // A page looks the same whatever its /UserUnit, so drawing need not wait for that.
     onOpen?.(drawing(0));
     const entries = await reading;
-    return sizes.map((_, page) => drawing(page, entries[page]?.userUnit));
+    return sizes.map((_, page) => drawing(page, entries[page]));
   }
 
   /** A PNG within the limit keeps its clean lines. Any other photo becomes an upright JPEG that every device reads alike. */

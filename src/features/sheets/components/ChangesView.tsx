@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Image } from 'react-native-svg';
 import type { Measurement, Sheet } from '../../../shared/domain/entities';
 import type { Transform } from '../../../shared/domain/geometry/points';
 import {
   BoardLayer,
   boxInView,
   OnSheet,
+  SheetPicture,
   type BoardView,
 } from '../../../shared/ui/board';
 import { Dot, Note, Text } from '../../../shared/ui/kit';
@@ -92,18 +92,8 @@ function Changes({
   return (
     <BoardLayer view={view}>
       <OnSheet view={view}>
-        <Image
-          href={{ uri: whole.uri }}
-          preserveAspectRatio="none"
-          {...whole.box}
-        />
-        {close && (
-          <Image
-            href={{ uri: close.uri }}
-            preserveAspectRatio="none"
-            {...close.box}
-          />
-        )}
+        <SheetPicture picture={whole} zoom={view.zoom} />
+        {close && <SheetPicture picture={close} zoom={view.zoom} />}
       </OnSheet>
     </BoardLayer>
   );

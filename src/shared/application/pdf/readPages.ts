@@ -5,7 +5,11 @@ import {
   type PDFObject,
 } from '@cantoo/pdf-lib';
 import { PX_PER_POINT } from '../../domain/entities';
-import { boxAround, type SheetPoint } from '../../domain/geometry/points';
+import {
+  boxAround,
+  type Box,
+  type SheetPoint,
+} from '../../domain/geometry/points';
 import type { EmbeddedScale, PageEntry } from '../../domain/page';
 import { numberIn, numbersIn } from './crossReferences';
 import { PdfBytes } from './PdfBytes';
@@ -13,6 +17,11 @@ import { PdfObjects } from './PdfObjects';
 
 /** A page, then the branches of the page tree that it inherits from. */
 type Lineage = readonly (PDFObject | undefined)[];
+
+interface Shown {
+  readonly page: Box;
+  readonly quarterTurns: number;
+}
 
 export async function readPages(
   size: number,
@@ -46,6 +55,7 @@ async function readPage(pdf: PdfObjects, lineage: Lineage): Promise<PageEntry> {
   const stated = numberIn(await pdf.entry(lineage[0], 'UserUnit')) ?? 1;
   const userUnit = stated > 0 ? stated : 1;
   const pxPerUnit = PX_PER_POINT * userUnit;
+  const shown = await shownPart(pdf, lineage);
   const scales: EmbeddedScale[] = [];
 
   for (const viewport of await pdf.list(lineage[0], 'VP')) {
@@ -60,11 +70,16 @@ async function readPage(pdf: PdfObjects, lineage: Lineage): Promise<PageEntry> {
           unit instanceof PDFString || unit instanceof PDFHexString
             ? unit.decodeText().trim()
             : '',
-        box: boxAround(corners.map(await placing(pdf, lineage, pxPerUnit))),
+        box: boxAround(corners.map(placing(shown, pxPerUnit))),
       });
     }
   }
-  return { userUnit, scales };
+  const { width, height } = shown.page;
+  const size =
+    shown.quarterTurns % 2
+      ? { width: height, height: width }
+      : { width, height };
+  return { userUnit, size, scales };
 }
 
 function cornersOf(rectangle: PDFObject | undefined): SheetPoint[] | undefined {
@@ -77,19 +92,21 @@ function cornersOf(rectangle: PDFObject | undefined): SheetPoint[] | undefined {
     : undefined;
 }
 
-/** From the page's own coordinates to sheet pixels, cropped and upright. */
-async function placing(pdf: PdfObjects, lineage: Lineage, pxPerUnit: number) {
+async function shownPart(pdf: PdfObjects, lineage: Lineage): Promise<Shown> {
   const inherited = async (key: string) =>
     (await Promise.all(lineage.map(node => pdf.entry(node, key)))).find(
       Boolean,
     );
-  const page = boxAround(
-    cornersOf(
-      (await inherited('CropBox')) ?? (await inherited('MediaBox')),
-    ) ?? [[0, 0]],
-  );
-  const quarterTurns = ((numberIn(await inherited('Rotate')) ?? 0) / 90) & 3;
+  const rectangle =
+    (await inherited('CropBox')) ?? (await inherited('MediaBox'));
+  return {
+    page: boxAround(cornersOf(rectangle) ?? [[0, 0]]),
+    quarterTurns: ((numberIn(await inherited('Rotate')) ?? 0) / 90) & 3,
+  };
+}
 
+/** From the page's own coordinates to sheet pixels, cropped and upright. */
+function placing({ page, quarterTurns }: Shown, pxPerUnit: number) {
   return ([x, y]: SheetPoint): SheetPoint => {
     // From the left, bottom, right and top edges: each clockwise turn brings the next one to the left.
     const from = [

@@ -14,6 +14,8 @@ export interface OutsideFile {
  * there. One that finds no room rejects with `StorageFullError`, and a failed one leaves no part behind.
  */
 export interface FileStore {
+  /** Given where a file of more bytes than this is too slow to read whole. */
+  readonly largestRead?: number;
   /** Copies a file in without holding it in memory. */
   keep(file: OutsideFile, path: string): Promise<void>;
   write(path: string, bytes: Uint8Array): Promise<void>;

@@ -26,9 +26,32 @@ function OnEasel(collage: Collage) {
   return <View id={id} style={StyleSheet.absoluteFill} />;
 }
 
+/** In an Svg that magnifies by `zoom`. iOS decodes a picture only as large as its stated size, so a close-up states more and is scaled back. */
+export function SheetPicture({
+  picture: { uri, box },
+  zoom,
+}: {
+  picture: Collage['pictures'][number];
+  zoom: number;
+}) {
+  const times = Math.ceil(zoom);
+  return (
+    <Image
+      // On iOS an Image that is given another address never frees its last picture.
+      key={uri}
+      href={{ uri }}
+      preserveAspectRatio="none"
+      width={box.width * times}
+      height={box.height * times}
+      transform={`matrix(${1 / times} 0 0 ${1 / times} ${box.x} ${box.y})`}
+    />
+  );
+}
+
 /** Pictures from the plan renderer, in a view of this size. */
 export function Pictures({ width, height, ...collage }: Props) {
   const renderer = useService(PLAN_RENDERER);
+  const zoom = Math.hypot(collage.toScreen[0], collage.toScreen[1]);
   return (
     <View aria-hidden style={[touches.none, { width, height }]}>
       {renderer.easelIn ? (
@@ -38,11 +61,10 @@ export function Pictures({ width, height, ...collage }: Props) {
           <Rect {...collage.paper} fill={INK.paper} />
           <G transform={`matrix(${collage.toScreen.join(' ')})`}>
             {collage.pictures.map(({ uri, box }) => (
-              <Image
+              <SheetPicture
                 key={`${uri} ${box.x} ${box.y} ${box.width}`}
-                href={{ uri }}
-                preserveAspectRatio="none"
-                {...box}
+                picture={{ uri, box }}
+                zoom={zoom}
               />
             ))}
           </G>

@@ -2,7 +2,7 @@ export { Board } from './Board';
 export { BoardLayer, OnSheet } from './BoardLayer';
 export type { Camera } from './Camera';
 export { INK } from './ink';
-export { Picture } from './Pictures';
+export { Picture, SheetPicture } from './Pictures';
 export { useOverview } from './PlanPage';
 export type { Hands, Pointer } from './Press';
 export { useCamera } from './useCamera';

@@ -42,7 +42,8 @@ export class Underlays {
 
   private async read({ sourceFile, password }: Sheet) {
     const files = this.order.services.get(FILE_STORE);
-    return ((await files.size(sourceFile)) ?? Infinity) > LARGEST_PDF_BYTES
+    const size = (await files.size(sourceFile)) ?? Infinity;
+    return size > (files.largestRead ?? LARGEST_PDF_BYTES)
       ? null
       : OriginalPages.open(await files.read(sourceFile), password, this.plan);
   }

@@ -42,6 +42,9 @@ async function bytesIn(folder: string): Promise<number> {
 }
 
 export class PhoneFiles implements FileStore {
+  /** Hermes decodes base64 at a few megabytes a second. */
+  readonly largestRead = 20_000_000;
+
   /** Where native code finds a stored file. */
   fullPath(path: string): string {
     return `${APP_FOLDER}/files/${path}`;

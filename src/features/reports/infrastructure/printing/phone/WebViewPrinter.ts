@@ -11,8 +11,9 @@ const PATIENCE_MS = 120_000;
 
 /** The web view cannot read the app's files, so the fonts go inside the page. */
 async function fontRules(): Promise<string> {
+  // Printing does not wait for a font, and without `swap` text whose font is still loading is invisible.
   const rule = (weight: string, font: string) =>
-    `@font-face{font-family:Inter;font-weight:${weight};src:url(data:font/ttf;base64,${font})}`;
+    `@font-face{font-family:Inter;font-weight:${weight};font-display:swap;src:url(data:font/ttf;base64,${font})}`;
   return (
     rule('normal', await assetAsBase64('print/Inter-Regular.ttf')) +
     rule('bold', await assetAsBase64('print/Inter-Bold.ttf'))
