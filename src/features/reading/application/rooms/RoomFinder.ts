@@ -114,7 +114,6 @@ export class RoomFinder {
       // Whatever fails here fails again on the click, which reports it.
       this.lookingAhead = Promise.allSettled([
         this.survey(opened, firstWindow(this.sheet, at)),
-        this.readLettering(opened),
       ]).then(() => (this.lookingAhead = undefined));
     }
     return Promise.resolve(this.lookingAhead);
@@ -132,11 +131,11 @@ export class RoomFinder {
       window.zoom,
       signal,
     );
-    const survey = await work.run(
-      'surveyWalls',
-      { image, pixel: this.scale / zoom },
-      { signal },
-    );
+    const [survey] = await Promise.all([
+      work.run('surveyWalls', { image, pixel: this.scale / zoom }, { signal }),
+      // The renderer is free meanwhile, and the room will need its name.
+      this.readLettering({ document, work }),
+    ]);
     const surveyed = { box, survey, centre: window.centre };
     if (window.step === 0) {
       this.surveyed = [surveyed, ...this.surveyed].slice(0, SURVEYS_KEPT);

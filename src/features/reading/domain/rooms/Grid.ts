@@ -37,17 +37,34 @@ export class Grid {
     );
     const lastRow = Math.min(this.rows - 1, Math.floor(maxY / cell));
     const scan = { x: 0, y: 0, dx: 1, dy: 0, length: 0 };
+    const runAt = (row: number) => {
+      scan.y = (row + 0.5) * cell;
+      const through = passage(scan, strip, margin);
+      return through && through.leave > 0
+        ? {
+            from: Math.max(0, Math.round(through.enter / cell)),
+            to: Math.min(columns, Math.round(through.leave / cell)),
+          }
+        : null;
+    };
+    const low = runAt(lastRow - 1);
+    const isSquare = Math.abs(strip.dx * strip.dy) < 0.001;
+    let run: typeof low = null;
     for (
       let row = Math.max(0, Math.floor(minY / cell));
       row <= lastRow;
       row++
     ) {
-      scan.y = (row + 0.5) * cell;
-      const through = passage(scan, strip, margin);
-      if (through && through.leave > 0) {
-        const from = Math.max(0, Math.round(through.enter / cell));
-        const to = Math.min(columns, Math.round(through.leave / cell));
-        visit(row * columns + from, row * columns + to);
+      // Most walls lie square to the sheet, and cover the same columns all the way down.
+      const repeats: boolean =
+        isSquare &&
+        row < lastRow &&
+        !!run &&
+        run.from === low?.from &&
+        run.to === low.to;
+      run = repeats ? run : runAt(row);
+      if (run) {
+        visit(row * columns + run.from, row * columns + run.to);
       }
     }
   }

@@ -1,5 +1,5 @@
-import { across, shifted, spotOn } from '../lines/Line';
-import { LIKELY, type Barrier } from './Barrier';
+import { across, agreement, shifted, spotOn } from '../lines/Line';
+import { CERTAIN, LIKELY, type Barrier } from './Barrier';
 import { SIZES } from './sizes';
 import {
   areParallel,
@@ -77,6 +77,11 @@ export function gapsAfter(wall: Barrier, ahead: readonly Barrier[]): Gap[] {
           across(wall, middleOf(other)) + (side * other.thickness) / 2,
       );
     const resumes = resumed.length > 0;
+    const slant = Math.abs(agreement(wall, next.other));
+    // Walls meet square or well splayed. A little askew, this one is a fitting.
+    if (!resumes && slant > 0.1 && slant < 0.45 && wall.points < CERTAIN) {
+      return [];
+    }
     const left = resumes ? Math.max(0, Math.min(...reach(-1))) : 0;
     const right = Math.min(
       wall.thickness,

@@ -1,5 +1,6 @@
 import {
   across,
+  beside,
   endOf,
   indexLines,
   lineBetween,
@@ -34,8 +35,32 @@ const USUAL_WALL = 0.115;
 interface Signs {
   /** The width that door leaves fill. */
   readonly doors: number;
-  /** Lines along it, as of glass, a sill or a sliding door. */
+  /** Lines along it, as of glass or a sill. */
   readonly lines: number;
+}
+
+/** Two leaves on their own tracks, each reaching about halfway from its jamb. A sliding window has a sill along each face too. */
+function hasSlidingDoor(gap: Gap, edges: readonly Line[]): boolean {
+  const { length, thickness } = gap;
+  const runs = edges
+    .filter(edge => runWithin(gap, edge, 0.04) > 0.35 * length)
+    .map(edge => beside(gap, edge));
+  const hasSill = (face: number) =>
+    runs.some(
+      ({ from, to, offset }) =>
+        to - from > 0.85 * length && Math.abs(offset - face) < 0.025,
+    );
+  const halves = runs.filter(({ from, to }) => to - from < 0.65 * length);
+  const near = halves.filter(({ from }) => from < 0.1 * length);
+  const far = halves.filter(({ to }) => to > 0.9 * length);
+  const standsOff = (these: typeof runs, those: typeof runs) =>
+    these.some(a => those.every(b => Math.abs(a.offset - b.offset) > 0.015));
+  return (
+    length > 2 * SIZES.narrowestDoor &&
+    standsOff(near, far) &&
+    standsOff(far, near) &&
+    !(hasSill(0) && hasSill(thickness))
+  );
 }
 
 function judge(
@@ -96,7 +121,7 @@ export function* closeOpenings(
         ),
     );
   const openings: Barrier[] = [];
-  /** Those with no door drawn and only one jamb,, by the wall that they lead from. */
+  /** Those with no door drawn and only one jamb, by the wall that they lead from. */
   const bare = new Map<Barrier, Barrier>();
   for (const wall of walls) {
     for (const facing of [wall, flipped(wall)]) {
@@ -124,7 +149,7 @@ export function* closeOpenings(
         if (verdict) {
           const opening = barrierOn(
             gap,
-            verdict.kind,
+            hasSlidingDoor(gap, edges) ? 'doorway' : verdict.kind,
             Math.min(verdict.points, gap.wallPoints),
           );
           const isShown =

@@ -57,6 +57,7 @@ export function* withoutPatterns(
   yield;
   const reach = 2 * SIZES.thickestWall;
   const kept: WeighedEdge[] = [];
+  const widelySpaced: WeighedEdge[] = [];
   for (const edge of weighed) {
     const alike: { other: WeighedEdge; offset: number }[] = [];
     for (const other of edge.length < SIZES.narrowestDoor
@@ -93,7 +94,33 @@ export function* withoutPatterns(
         ({ other, offset }) =>
           (other.nearPattern ||= Math.abs(offset) < 3.2 * pitch),
       );
+      if (pitch > SIZES.thickestPartition) {
+        widelySpaced.push(edge);
+      }
     } else {
+      kept.push(edge);
+    }
+    yield;
+  }
+
+  // A wall's face can fall in step with dimensions and fittings by chance. Its other face shows it for a wall.
+  const facing = indexByHeading(
+    kept.filter(({ length }) => length >= SIZES.narrowestDoor),
+    -1,
+  );
+  for (const edge of widelySpaced) {
+    const isBack = (other: WeighedEdge) => {
+      const { from, to, offset } = beside(edge, other);
+      return (
+        agreement(edge, other) < -0.999 &&
+        offset > SIZES.thinnestWall &&
+        to - from > 0.9 * Math.max(edge.length, other.length)
+      );
+    };
+    if (
+      edge.weight > 0.8 * ink.pixel &&
+      facing(edge, SIZES.thinnestWall, SIZES.thickestPartition).some(isBack)
+    ) {
       kept.push(edge);
     }
     yield;

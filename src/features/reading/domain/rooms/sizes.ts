@@ -5,6 +5,7 @@ export const SIZES = {
   thickestWall: 0.65,
   shortestWall: 0.2,
   narrowestDoor: 0.5,
+  widestCupboardDoor: 0.66,
   widestDoor: 1.3,
   widestDoubleDoor: 2.1,
   /** A garage door, or a run of windows. */

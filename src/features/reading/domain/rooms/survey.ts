@@ -42,6 +42,16 @@ const LONGEST_BREAK = 0.1;
 const atLeast = (points: number, barriers: readonly Barrier[]) =>
   barriers.filter(barrier => barrier.points >= points);
 
+/** An opening is found along each face of its wall, and in each reading. */
+function eachOnce(openings: readonly Barrier[]): Barrier[] {
+  const keyOf = ({ kind, points, x, y, dx, dy, length, thickness }: Barrier) =>
+    kind +
+    [points, x, y, dx, dy, length, thickness]
+      .map(n => Math.round(n * 200))
+      .join();
+  return [...new Map(openings.map(one => [keyOf(one), one])).values()];
+}
+
 export function* surveyWalls({
   image,
   pixel,
@@ -64,8 +74,10 @@ export function* surveyWalls({
   );
   // Doubtful walls stop the search for an opening's far side, so the best walls are also tried alone.
   const found = [
-    ...(yield* closeOpenings(atLeast(LIKELY, walls), swings, edgesNear)),
-    ...(yield* closeOpenings(atLeast(CERTAIN, walls), swings, edgesNear)),
+    ...eachOnce([
+      ...(yield* closeOpenings(atLeast(LIKELY, walls), swings, edgesNear)),
+      ...(yield* closeOpenings(atLeast(CERTAIN, walls), swings, edgesNear)),
+    ]),
     ...walls.sort((a, b) => a.points - b.points || a.length - b.length),
   ];
   const joined = yield* joinedUp(atLeast(CERTAIN, found));

@@ -38,6 +38,9 @@ function arcAt(ink: Ink, centre: Spot, radius: number, angle: number) {
       stray = out;
     }
   }
+  if (peak <= 0) {
+    return null;
+  }
   x += dx * stray;
   y += dy * stray;
   const ground = Math.max(

@@ -1,13 +1,13 @@
-import { spansAt } from '../../../../shared/domain/markup/rings';
-import { spotOn, type Line, type Spot } from '../lines/Line';
+import type { Line, Spot } from '../lines/Line';
 import type { Work } from '../Work';
 import { barrierOn, CERTAIN, LIKELY, type Barrier } from './Barrier';
 import { withoutClutter } from './clutter';
+import { AGREEMENT, leaks, LEAST_WALLED, looksSound } from './doubts';
 import { facesAlong } from './faces';
 import { FloorGrid, type Side } from './FloorGrid';
 import { outlineOf, type Outline } from './outline';
 import { SIZES } from './sizes';
-import { runWithin, type Strip } from './Strip';
+import { runWithin } from './Strip';
 import type { Survey } from './survey';
 
 interface Asked {
@@ -29,15 +29,8 @@ export interface Trace extends Reading {
   readonly others: readonly Outline[];
 }
 
-/** Readings that differ by less than this share of the area agree. */
-const AGREEMENT = 0.04;
 /** With less of its floor than this on the tap's side of a door-wide neck, an outline may be two rooms. */
 const MAIN_PART = 0.75;
-const MOST_CORNERS = 20;
-const LEAST_WALLED = 0.4;
-/** In metres. */
-const WIDEST_CUPBOARD_DOOR = 0.66;
-const LONGEST_STUB = 2.5;
 
 function* read(
   { survey, tap, lines }: Asked,
@@ -62,37 +55,6 @@ function* read(
   const outline = outlineOf(faces, border, barriers, floor.area);
   return { outline: outline.area > 0 ? outline : null, spills: [] };
 }
-
-/** The length of those strips that have the outline's floor on both sides. */
-function lengthWithin({ corners }: Outline, strips: readonly Strip[]): number {
-  const ring = corners.map(({ x, y }) => [x, y] as const);
-  const isFloor = ({ x, y }: Spot) =>
-    spansAt([ring], y).some(([left, right]) => x > left && x < right);
-  return strips
-    .filter(strip =>
-      [-0.3, strip.thickness + 0.3].every(aside =>
-        isFloor(spotOn(strip, strip.length / 2, aside)),
-      ),
-    )
-    .reduce((total, { length }) => total + length, 0);
-}
-
-/** A door or a long wall with one floor on both sides shows a leak into the next room. */
-const leaks = ({ doors, usual }: Survey, outline: Outline) =>
-  lengthWithin(
-    outline,
-    doors.filter(({ length }) => length > WIDEST_CUPBOARD_DOOR),
-  ) > 0 ||
-  lengthWithin(
-    outline,
-    usual.filter(({ kind }) => kind === 'wall'),
-  ) > LONGEST_STUB;
-
-const looksSound = (outline: Outline) =>
-  outline.corners.length <= MOST_CORNERS &&
-  outline.walled > LEAST_WALLED &&
-  outline.guessed < SIZES.narrowestDoor &&
-  outline.islands < AGREEMENT * outline.area;
 
 /** The last resort, for a sketch with one-line walls or a room with one wall unread: any long line stops the floor. */
 function* withinLines(asked: Asked): Work<Outline | null> {
@@ -139,10 +101,12 @@ export function* traceRoom(asked: Asked): Work<Trace> {
   if (isLeaky && second && shareIn(second) < MAIN_PART) {
     return doubted(second);
   }
-  const furnished = (yield* read(asked, crowded)).outline;
+  // Floor behind a slot too narrow for a room's door may lie past a break in a wall, as under a label.
+  const furnished = (yield* read(asked, crowded, SIZES.widestCupboardDoor))
+    .outline;
   const isSure =
     !isLeaky &&
-    looksSound(outline) &&
+    looksSound(survey, outline) &&
     (!shut || shareIn(shut) > MAIN_PART) &&
     [lenient, furnished].every(
       other => Math.abs(shareIn(other) - 1) < AGREEMENT,

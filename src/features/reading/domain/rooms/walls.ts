@@ -10,6 +10,7 @@ import {
   PROBABLE,
   type Barrier,
 } from './Barrier';
+import { findCurves } from './curves';
 import {
   COMMON,
   isPartition,
@@ -235,6 +236,17 @@ export function* gradeWalls(
   )) {
     vouchFor(wall, near).forEach(band => held.add(band));
     yield;
+  }
+  const pieces = standing.filter(
+    ({ length, leans, points, body }) =>
+      length < LONG &&
+      !leans &&
+      points >= POSSIBLE &&
+      (body === 'solid' || body === 'hollow'),
+  );
+  for (const piece of (yield* findCurves(pieces)).flat()) {
+    piece.points = Math.max(piece.points, PROBABLE);
+    held.add(piece);
   }
   return standing
     .filter(

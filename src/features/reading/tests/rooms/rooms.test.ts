@@ -16,7 +16,7 @@ import {
   type RoomAnswer,
 } from '../../application/rooms/RoomFinder';
 import { readRoomLabel } from '../../domain/rooms/roomLabel';
-import { drawPlan, openPlan } from '../draughtsman';
+import { drawPlan, openPlan, type Pen } from '../draughtsman';
 import { COPIES, inventPlan, WALL_STYLES } from './inventPlan';
 
 const QUARTER_INCH = 1 / 36;
@@ -153,6 +153,60 @@ test('a sketch with one-line walls is measured, but is not sure', async () => {
   const room = found(await tapper(open)([400, 400]));
   expect(room.area / 120).toBeCloseTo(1, 1.3);
   expect(room.isSure).toBe(false);
+});
+
+describe('in a walled space of 20 by 12 ft', () => {
+  const FILLED = { isFilled: true, width: 0 };
+  const wall = (pen: Pen, x: number, y: number, long: number, deep: number) =>
+    pen.path(`M${x} ${y}h${long}v${deep}h${-long}Z`, FILLED);
+  /** The drawing adds the bottom wall. There are 18 points to the foot. */
+  const roomWith = async (draw: (pen: Pen) => void) => {
+    const open = await drawPlan([600, 560], pen => {
+      pen.path('M91 91H469V316H460V100H100V316H91Z', FILLED);
+      pen.path('M60 40V500M40 60H560M520 40V500M40 520H560', { width: 0.4 });
+      draw(pen);
+    });
+    return found(await tapper(open)([500, 480]));
+  };
+
+  test('a sliding door is a doorway, and a sliding window is not', async () => {
+    const slider = (pen: Pen) => {
+      wall(pen, 91, 316, 129, 9);
+      wall(pen, 328, 316, 141, 9);
+      pen.path('M220 318h56v2.5h-56ZM272 320.5h56v2.5h-56Z', { width: 0.5 });
+    };
+    const { doorways } = await roomWith(slider);
+    expect(doorways.map(ends => distance(...ends) * QUARTER_INCH)).toEqual([
+      expect.closeTo(6, 0.5),
+    ]);
+    const glazed = await roomWith(pen => {
+      slider(pen);
+      pen.path('M220 316h108M220 325h108', { width: 0.5 });
+    });
+    expect(glazed.doorways).toEqual([]);
+  });
+
+  test.each([
+    [180, 157.1],
+    [300, 45.4],
+  ])('a bow of radius %d adds its %d SF', async (radius, added) => {
+    const room = await roomWith(pen =>
+      pen.path(
+        `M100 316A${radius} ${radius} 0 0 0 460 316H${radius > 180 ? 475 : 469}A${radius + 9} ${radius + 9} 0 0 1 ${radius > 180 ? 85 : 91} 316Z`,
+        FILLED,
+      ),
+    );
+    expect(room.area / (240 + added)).toBeCloseTo(1, 1.4);
+  });
+
+  test('a cupboard whose corner is blanked out by a label puts the room in doubt', async () => {
+    const room = await roomWith(pen => {
+      wall(pen, 91, 316, 378, 9);
+      wall(pen, 380, 100, 7, 68);
+      wall(pen, 414, 196, 46, 7);
+    });
+    expect(room.isSure).toBe(false);
+  });
 });
 
 describe('the label in a room of 20 m²', () => {
