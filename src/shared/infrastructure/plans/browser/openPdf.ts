@@ -6,6 +6,7 @@ import { paperOf, type OpenPlan } from './OpenPlan';
 
 const BLOCK_BYTES = 64 * 1024;
 const BLOCKS_KEPT = 64;
+const STRIP_ROWS = 32;
 
 let started: Promise<Pdfium> | undefined;
 
@@ -59,20 +60,24 @@ function inBlocks(file: Blob): ByteSource {
   };
 }
 
+/** A strip at a time, since a copy of the whole picture would wait for garbage collection. */
 function canvasOf({ bytes, stride }: Rows, cut: Cut): OffscreenCanvas {
   const { width, height } = cut;
-  const image = new ImageData(width, height);
-  const pixels = new Uint32Array(image.data.buffer);
-  for (let y = 0, to = 0; y < height; y++) {
-    for (let x = 0, from = y * stride; x < width; x++, from += 3) {
-      pixels[to++] =
-        0xff000000 |
-        (bytes[from] << 16) |
-        (bytes[from + 1] << 8) |
-        bytes[from + 2];
-    }
-  }
   const paper = paperOf(cut);
-  paper.putImageData(image, 0, 0);
+  const strip = new ImageData(width, STRIP_ROWS);
+  const pixels = new Uint32Array(strip.data.buffer);
+  for (let top = 0; top < height; top += STRIP_ROWS) {
+    const bottom = Math.min(height, top + STRIP_ROWS);
+    for (let y = top, to = 0; y < bottom; y++) {
+      for (let x = 0, from = y * stride; x < width; x++, from += 3) {
+        pixels[to++] =
+          0xff000000 |
+          (bytes[from] << 16) |
+          (bytes[from + 1] << 8) |
+          bytes[from + 2];
+      }
+    }
+    paper.putImageData(strip, 0, top);
+  }
   return paper.canvas;
 }
