@@ -61,7 +61,8 @@ test('arcs, circles, cut-outs and copies add up, and the bid check sees an overl
     await choose('Area', 'Select', 'Select many');
     await board.drag([100, 100], [1280, 1300]);
     await expect(runningValue(page)).toHaveText('362.50 SF');
-    await choose('Back');
+    // Chromium can take a tap just after a quick drag as stopping a fling, and send no click.
+    await button(page, 'Back').click();
     await press(page.getByRole('tab', { name: 'Bid' }));
     await expect(
       page
