@@ -63,14 +63,14 @@ test('arcs, circles, cut-outs and copies add up, and the bid check sees an overl
     await expect(runningValue(page)).toHaveText('362.50 SF');
     // Chromium can take a tap just after a quick drag as stopping a fling, and send no click.
     await button(page, 'Back').click();
-    await press(page.getByRole('tab', { name: 'Bid' }));
+    await page.getByRole('tab', { name: 'Bid' }).click();
     await expect(
       page
         .getByTestId('bid-warning')
         .filter({ hasText: /overlaps .* by [\d.]+ SF/ }),
     ).toBeVisible();
   });
-  await choose('Dismiss');
+  await button(page, 'Dismiss').click();
   await expect(button(page, 'Restore 1 dismissed overlap')).toBeVisible();
 });
 
