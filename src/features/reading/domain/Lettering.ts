@@ -68,7 +68,3 @@ export function spaceBetween(a: Box, b: Box): number {
   const [x, y] = gapsBetween(a, b);
   return Math.hypot(Math.max(0, x), Math.max(0, y));
 }
-
-export function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
-}

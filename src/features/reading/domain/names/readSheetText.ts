@@ -2,11 +2,11 @@ import { boxAround, type Box } from '../../../../shared/domain/geometry/points';
 import {
   cornersOf,
   letteringOf,
-  median,
   type Lettering,
   type PageText,
   type SheetSize,
 } from '../Lettering';
+import { median } from '../median';
 import type { Work } from '../Work';
 import { readEntries } from './captions';
 import { findSheetNumber, placeIn } from './sheetNumber';

@@ -8,7 +8,8 @@ import {
 } from '../lines/Line';
 import type { Work } from '../Work';
 import { bodyOf, type Body } from './body';
-import { crossSection, median, type Section } from './crossSection';
+import { crossSection, type Section } from './crossSection';
+import { median } from '../median';
 import type { WeighedEdge } from './patterns';
 import { SIZES } from './sizes';
 import type { Strip } from './Strip';

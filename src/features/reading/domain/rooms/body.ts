@@ -1,5 +1,6 @@
 import type { Ink } from '../lines/Ink';
-import { median, type Section } from './crossSection';
+import { type Section } from './crossSection';
+import { median } from '../median';
 import type { Strip } from './Strip';
 
 /** What is drawn between two faces. "Lined" is filled with lines along it, as a window or a wall's layers are. */

@@ -19,10 +19,6 @@ export interface Section {
 const MARGIN = 2;
 const WIDEST_PEN = 0.06;
 
-export function median(values: readonly number[]): number {
-  return new Float32Array(values).sort()[values.length >> 1];
-}
-
 /** Reads a face from a profile that starts on the floor outside it. */
 function outlineOf(profile: readonly number[], floor: number, step: number) {
   const limit = Math.min(profile.length / 2, MARGIN + 2 + WIDEST_PEN / step);

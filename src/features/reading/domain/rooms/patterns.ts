@@ -2,7 +2,7 @@ import type { Edge } from '../lines/findEdges';
 import type { Ink } from '../lines/Ink';
 import { agreement, beside, indexByHeading } from '../lines/Line';
 import type { Work } from '../Work';
-import { median } from './crossSection';
+import { median } from '../median';
 import { SIZES } from './sizes';
 
 export interface WeighedEdge extends Edge {

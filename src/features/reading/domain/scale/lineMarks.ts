@@ -1,4 +1,4 @@
-import { median } from '../Lettering';
+import { median } from '../median';
 
 /** A place where a dimension could end. */
 export interface Mark {

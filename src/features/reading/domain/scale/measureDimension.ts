@@ -3,7 +3,8 @@ import type {
   Segment,
   SheetPoint,
 } from '../../../../shared/domain/geometry/points';
-import { median, type Lettering } from '../Lettering';
+import { type Lettering } from '../Lettering';
+import { median } from '../median';
 import type { Patch } from '../Patch';
 import type { Work } from '../Work';
 import { findMarks, type Mark } from './lineMarks';

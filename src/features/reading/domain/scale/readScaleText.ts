@@ -1,6 +1,7 @@
 import type { EmbeddedScale, TextRun } from '../../../../shared/domain/page';
 import { PAPER_METRES_PER_PX } from '../../../../shared/domain/scales';
-import { letteringOf, median, type SheetSize } from '../Lettering';
+import { letteringOf, type SheetSize } from '../Lettering';
+import { median } from '../median';
 import type { Work } from '../Work';
 import { findPrintedLengths, type PrintedLength } from './printedLengths';
 import { findScaleNotes, statedInFile, type StatedScale } from './scaleNotes';

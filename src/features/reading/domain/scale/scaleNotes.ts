@@ -3,12 +3,8 @@ import { lengthParser } from '../../../../shared/domain/numbers/parseLength';
 import type { EmbeddedScale } from '../../../../shared/domain/page';
 import { PAPER_METRES_PER_PX } from '../../../../shared/domain/scales';
 import { toBase } from '../../../../shared/domain/units/units';
-import {
-  median,
-  spaceBetween,
-  type Lettering,
-  type SheetSize,
-} from '../Lettering';
+import { spaceBetween, type Lettering, type SheetSize } from '../Lettering';
+import { median } from '../median';
 import { namesADrawing } from '../names/titleBlockWords';
 import type { Work } from '../Work';
 import { sheetUnitFor, type Ratio } from './ScaleOffer';

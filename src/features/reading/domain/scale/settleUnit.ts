@@ -1,5 +1,5 @@
 import { unitOf, type TapeUnit } from '../../../../shared/domain/units/units';
-import { median } from '../Lettering';
+import { median } from '../median';
 import { differentLengths, type Agreement } from './agreements';
 import { mismatch, WRONG } from './paper';
 import type { StatedScale } from './scaleNotes';

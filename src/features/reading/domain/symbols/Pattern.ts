@@ -1,5 +1,6 @@
 import type { Box } from '../../../../shared/domain/geometry/points';
-import { centreOf, median } from '../Lettering';
+import { centreOf } from '../Lettering';
+import { median } from '../median';
 import type { Work } from '../Work';
 import {
   COS,

@@ -1,4 +1,5 @@
-import { centreOf, median } from '../Lettering';
+import { centreOf } from '../Lettering';
+import { median } from '../median';
 import type { Work } from '../Work';
 import { clustersOf } from './clusters';
 import {

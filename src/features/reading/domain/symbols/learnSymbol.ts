@@ -1,6 +1,6 @@
 import type { Box } from '../../../../shared/domain/geometry/points';
 import type { GreyImage } from '../../../../shared/domain/page';
-import { median } from '../Lettering';
+import { median } from '../median';
 import type { Patch } from '../Patch';
 import type { Work } from '../Work';
 import { FAINTEST, mapEdges } from './EdgeMap';
