@@ -3,13 +3,8 @@ import { BidTotalText, UndoRedo } from './ProjectTopBar';
 
 /** The head of a screen that edits the open project: the running total, Undo and Redo. */
 export function JobTopBar(props: Pick<TopBarProps, 'title' | 'width'>) {
-  const subtitle = (
-    <>
-      Bid total <BidTotalText />
-    </>
-  );
   return (
-    <TopBar {...props} subtitle={subtitle}>
+    <TopBar {...props} subtitle={<BidTotalText prefix="Bid total " />}>
       <UndoRedo />
     </TopBar>
   );

@@ -41,24 +41,21 @@ export function UndoRedo({
 }
 
 /** The bid total as text, on its own so that nothing around it renders again when it moves. */
-export function BidTotalText() {
+export function BidTotalText({ prefix = '' }: { prefix?: string }) {
   const notation = useNotation();
-  return useJob(job => notation.money(job.bid.total, job.project.currency));
+  return useJob(
+    job => prefix + notation.money(job.bid.total, job.project.currency),
+  );
 }
 
 /** The head of the Sheets, Takeoff and Bid tabs. Its children are the tab's own actions. */
 export function ProjectTopBar({ children }: PropsWithChildren) {
   const routes = useRoutes();
   const [projectId, name] = useJob(({ project }) => [project.id, project.name]);
-  const subtitle = (
-    <>
-      Bid total <BidTotalText />
-    </>
-  );
   return (
     <TopBar
       title={name}
-      subtitle={subtitle}
+      subtitle={<BidTotalText prefix="Bid total " />}
       width="table"
       titleAction={{
         label: 'Project details',
