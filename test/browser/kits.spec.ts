@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openBoard } from './board';
-import { button, expect, isPhone, press, test } from './support';
+import { button, expect, press, test } from './support';
 
 const field = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });
@@ -10,12 +10,7 @@ const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
 
 async function openKit(page: Page, name: string) {
-  if (isPhone()) {
-    await press(button(page, 'Takeoff menu'));
-  }
-  await press(
-    button(page, isPhone() ? 'Cost kits' : 'Add from cost kit').first(),
-  );
+  await press(button(page, 'Add from cost kit').first());
   await field(page, 'Search kits').fill(name);
   await press(button(page, name));
 }

@@ -34,7 +34,7 @@ test('a half-size print gets its true scale, and one box counts its outlets', as
   await expect(runningValue(page)).toHaveText('18 EA', { timeout: 30_000 });
   await press(button(page, 'Review all'));
   const match = page.getByRole('checkbox', { name: /^Match 1:/ });
-  await expect(match.locator('img')).toBeAttached();
+  await expect(match.locator('canvas')).toBeAttached();
   await press(match);
   await press(button(page, 'Done'));
   await expect(page.getByText('Added 17 EA to Count 1')).toBeVisible();
