@@ -1,85 +1,90 @@
 import sharp from 'sharp';
 import { runningValue } from './board';
 import { LIVING, openPlan, shownFigure } from './house';
-import { button, expect, isPhone, press, test } from './support';
+import { button, expect, press, test } from './support';
 
 const near = ({ x, y }: { x: number; y: number }) => ({
   x: expect.closeTo(x, -0.5),
   y: expect.closeTo(y, -0.5),
 });
 
-test('fingers pinch, pan and place exactly through the loupe', async ({
-  page,
-}) => {
-  test.skip(!isPhone());
-  const board = await openPlan(page);
-  await press(button(page, 'Area'));
-  await board.tap(LIVING[0], LIVING[1]);
+test(
+  'fingers pinch, pan and place exactly through the loupe',
+  { tag: '@phone' },
+  async ({ page }) => {
+    const board = await openPlan(page);
+    await press(button(page, 'Area'));
+    await board.tap(LIVING[0], LIVING[1]);
 
-  const [before, anchor] = [await board.box(), await board.spotOf([600, 600])];
-  await (
-    await board.pinch([600, 600], 2)
-  )();
-  expect((await board.box()).width / before.width).toBeCloseTo(2, 1);
-  expect(await board.spotOf([600, 600])).toEqual(near(anchor));
+    const [before, anchor] = [
+      await board.box(),
+      await board.spotOf([600, 600]),
+    ];
+    await (
+      await board.pinch([600, 600], 2)
+    )();
+    expect((await board.box()).width / before.width).toBeCloseTo(2, 1);
+    expect(await board.spotOf([600, 600])).toEqual(near(anchor));
 
-  for (const [x, y] of LIVING.slice(2)) {
-    const finger = await board.hold([x + 70, y - 90]);
+    for (const [x, y] of LIVING.slice(2)) {
+      const finger = await board.hold([x + 70, y - 90]);
+      await expect(page.getByTestId('loupe')).toBeVisible();
+      await finger.slideTo([x, y]);
+      await finger.lift();
+    }
+    await expect(page.getByText(/4 points/)).toBeVisible();
+    await board.tap(LIVING[0]);
+    expect(Math.abs((await shownFigure(page)) / 224 - 1)).toBeLessThan(0.01);
+
+    await press(button(page, 'Select'));
+    await press(page.getByRole('switch', { name: 'Snap' }));
+    const finger = await board.hold(LIVING[2]);
+    await finger.slideTo([894 + 144, 766]);
     await expect(page.getByTestId('loupe')).toBeVisible();
-    await finger.slideTo([x, y]);
     await finger.lift();
-  }
-  await expect(page.getByText(/4 points/)).toBeVisible();
-  await board.tap(LIVING[0]);
-  expect(Math.abs((await shownFigure(page)) / 224 - 1)).toBeLessThan(0.01);
+    await expect(page.getByText('Moved a point')).toBeVisible();
+    expect(Math.abs((await shownFigure(page)) / 252 - 1)).toBeLessThan(0.01);
 
-  await press(button(page, 'Select'));
-  await press(page.getByRole('switch', { name: 'Snap' }));
-  const finger = await board.hold(LIVING[2]);
-  await finger.slideTo([894 + 144, 766]);
-  await expect(page.getByTestId('loupe')).toBeVisible();
-  await finger.lift();
-  await expect(page.getByText('Moved a point')).toBeVisible();
-  expect(Math.abs((await shownFigure(page)) / 252 - 1)).toBeLessThan(0.01);
+    // The far wall is out of view until a pinch uncovers it, and must show before the fingers lift.
+    await press(button(page, 'Zoom in'));
+    const lift = await board.pinch([900, 700], 0.25);
+    const wall = await board.spotOf([1731, 500]);
+    const picture = await page.screenshot({
+      clip: { x: wall.x - 3, y: wall.y, width: 6, height: 2 },
+    });
+    expect((await sharp(picture).stats()).channels[0].min).toBeLessThan(128);
+    await lift();
+  },
+);
 
-  // The far wall is out of view until a pinch uncovers it, and must show before the fingers lift.
-  await press(button(page, 'Zoom in'));
-  const lift = await board.pinch([900, 700], 0.25);
-  const wall = await board.spotOf([1731, 500]);
-  const picture = await page.screenshot({
-    clip: { x: wall.x - 3, y: wall.y, width: 6, height: 2 },
-  });
-  expect((await sharp(picture).stats()).channels[0].min).toBeLessThan(128);
-  await lift();
-});
+test(
+  'a pen draws while fingers move the sheet, and a flick glides',
+  { tag: '@phone' },
+  async ({ page }) => {
+    const board = await openPlan(page);
+    await press(button(page, 'Area'));
+    await board.dot(LIVING[0], LIVING[1]);
+    await board.tap([1500, 1000]);
+    await expect(page.getByText('The pen draws, and fingers')).toBeVisible();
+    await board.dot(LIVING[2], LIVING[3], LIVING[0]);
+    await expect(runningValue(page)).toHaveText('224.00 SF');
 
-test('a pen draws while fingers move the sheet, and a flick glides', async ({
-  page,
-}) => {
-  test.skip(!isPhone());
-  const board = await openPlan(page);
-  await press(button(page, 'Area'));
-  await board.dot(LIVING[0], LIVING[1]);
-  await board.tap([1500, 1000]);
-  await expect(page.getByText('The pen draws, and fingers')).toBeVisible();
-  await board.dot(LIVING[2], LIVING[3], LIVING[0]);
-  await expect(runningValue(page)).toHaveText('224.00 SF');
-
-  await board.tap([1500, 1000]);
-  await press(button(page, /^Use a finger/));
-  await press(button(page, 'Count'));
-  const before = await board.box();
-  await board.flick([1200, 800], -60);
-  await expect
-    .poll(async () => (await board.box()).x)
-    .toBeLessThan(before.x - 100);
-  // The layers are drawn again, over the whole board, when the glide ends.
-  await expect
-    .poll(() => page.getByTestId('board-layers').boundingBox())
-    .toMatchObject({ x: expect.closeTo(0, 1) });
-  await board.tap([2350, 800]);
-  await expect(runningValue(page)).toHaveText('1 EA');
-});
+    await board.tap([1500, 1000]);
+    await press(button(page, /^Use a finger/));
+    await press(button(page, 'Count'));
+    const before = await board.box();
+    await board.flick([1200, 800], -60);
+    await expect
+      .poll(async () => (await board.box()).x)
+      .toBeLessThan(before.x - 100);
+    // The layers are drawn again, over the whole board, when the glide ends.
+    await expect
+      .poll(() => page.getByTestId('board-layers').boundingBox())
+      .toMatchObject({ x: expect.closeTo(0, 1) });
+    await board.tap([2350, 800]);
+    await expect(runningValue(page)).toHaveText('1 EA');
+  },
+);
 
 test(
   'mouse and keyboard do a whole takeoff',

@@ -71,9 +71,9 @@ export class NodePlanRenderer implements PlanRenderer {
         await this.files.write(path, new Uint8Array(jpeg));
         return { width, height };
       },
-      async renderRegion(_, { signal }) {
+      async renderRegion(_, { width, signal }) {
         stopIfCancelled(signal);
-        return { uri: BLANK_PICTURE, release() {} };
+        return { uri: `${BLANK_PICTURE}#${width}`, release() {} };
       },
       async readPixels(page, request) {
         stopIfCancelled(request.signal);
