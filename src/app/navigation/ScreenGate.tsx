@@ -1,24 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import {
-  Suspense,
-  useEffect,
-  useSyncExternalStore,
-  type PropsWithChildren,
-} from 'react';
+import { useEffect, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { ArrivingFiles } from '../../features/projects';
 import { OpenJobContext, useDesk } from '../../shared/ui/hooks/useJob';
 import { InViewContext } from '../../shared/ui/hooks/useServices';
 import { UndoKeys } from '../../shared/ui/job/UndoKeys';
-import { Button, Failed, Page, Waiting } from '../../shared/ui/kit';
+import { Button, Failed, Page } from '../../shared/ui/kit';
+import { WAITING_PAGE } from '../../shared/ui/onDemand';
 import { useRoutes } from '../../shared/ui/routes';
-
-const WAITING = (
-  <Page>
-    <Waiting />
-  </Page>
-);
 
 function ProjectGate({
   projectId,
@@ -60,17 +50,13 @@ function ProjectGate({
       </Failed>
     </Page>
   ) : (
-    WAITING
+    WAITING_PAGE
   );
 }
 
-/** Lets a screen rest while another covers it, and waits for its code to load. */
+/** Lets a screen rest while another covers it. */
 function Resting({ children }: PropsWithChildren) {
-  return (
-    <InViewContext value={useIsFocused()}>
-      <Suspense fallback={WAITING}>{children}</Suspense>
-    </InViewContext>
-  );
+  return <InViewContext value={useIsFocused()}>{children}</InViewContext>;
 }
 
 /** In a browser the navigator only puts a tab behind the others, where the Tab key would still reach its controls. */

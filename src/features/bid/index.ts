@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../shared/ui/onDemand';
 
-export const BidScreen = lazy(() => import('./screens/BidScreen'));
+export const BidScreen = onDemand(() => import('./screens/BidScreen'));
 export { WarningCount } from './components/WarningCount';

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../shared/ui/onDemand';
 
-export const FieldScreen = lazy(() => import('./screens/FieldScreen'));
-export const BudgetScreen = lazy(() => import('./screens/BudgetScreen'));
+export const FieldScreen = onDemand(() => import('./screens/FieldScreen'));
+export const BudgetScreen = onDemand(() => import('./screens/BudgetScreen'));

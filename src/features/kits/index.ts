@@ -1,9 +1,12 @@
-import { lazy } from 'react';
+import { onDemand } from '../../shared/ui/onDemand';
 
-export { SaveKitDialog } from './components/SaveKitDialog';
 export type { KitOrder } from './domain/addBuiltInKit';
 
-export const KitsScreen = lazy(() => import('./screens/KitsScreen'));
+export const KitsScreen = onDemand(() => import('./screens/KitsScreen'));
+export const SaveKitDialog = onDemand(
+  () => import('./components/SaveKitForm'),
+  null,
+);
 
 /** The bundled kits are large, so they load only when wanted. */
 export const loadBuiltInKits = () => import('./domain/addBuiltInKit');

@@ -1,3 +1,3 @@
-import { lazy } from 'react';
+import { onDemand } from '../../shared/ui/onDemand';
 
-export const ViewerScreen = lazy(() => import('./screens/ViewerScreen'));
+export const ViewerScreen = onDemand(() => import('./screens/ViewerScreen'));

@@ -1,5 +1,5 @@
-import { lazy } from 'react';
+import { onDemand } from '../../shared/ui/onDemand';
 
 export { ArrivingFiles } from './components/ArrivingFiles';
 export { StartScreen } from './screens/StartScreen';
-export const DetailsScreen = lazy(() => import('./screens/DetailsScreen'));
+export const DetailsScreen = onDemand(() => import('./screens/DetailsScreen'));

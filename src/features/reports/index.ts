@@ -1,6 +1,8 @@
-import { lazy } from 'react';
+import { onDemand } from '../../shared/ui/onDemand';
 
-export const ProposalScreen = lazy(() => import('./screens/ProposalScreen'));
+export const ProposalScreen = onDemand(
+  () => import('./screens/ProposalScreen'),
+);
 export { PRINTER } from './application/Printer';
 export { ExportMenu } from './components/ExportMenu';
 export { ExportProgress } from './components/ExportProgress';

@@ -1,5 +1,7 @@
-import { lazy } from 'react';
+import { onDemand } from '../../shared/ui/onDemand';
 
-export const SettingsScreen = lazy(() => import('./screens/SettingsScreen'));
-export const CompanyScreen = lazy(() => import('./screens/CompanyScreen'));
-export const AboutScreen = lazy(() => import('./screens/AboutScreen'));
+export const SettingsScreen = onDemand(
+  () => import('./screens/SettingsScreen'),
+);
+export const CompanyScreen = onDemand(() => import('./screens/CompanyScreen'));
+export const AboutScreen = onDemand(() => import('./screens/AboutScreen'));

@@ -1,7 +1,9 @@
-import { lazy } from 'react';
+import { onDemand } from '../../shared/ui/onDemand';
 
-export const SheetsScreen = lazy(() => import('./screens/SheetsScreen'));
-export const RevisionScreen = lazy(() => import('./screens/RevisionScreen'));
+export const SheetsScreen = onDemand(() => import('./screens/SheetsScreen'));
+export const RevisionScreen = onDemand(
+  () => import('./screens/RevisionScreen'),
+);
 export { SheetOptions } from './components/SheetOptions';
 export { usePlanImport } from './hooks/usePlanImport';
 export { useReplaceDrawing } from './hooks/useReplaceDrawing';

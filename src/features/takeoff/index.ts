@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../shared/ui/onDemand';
 
-export const TakeoffScreen = lazy(() => import('./screens/TakeoffScreen'));
-export const ItemScreen = lazy(() => import('./screens/ItemScreen'));
+export const TakeoffScreen = onDemand(() => import('./screens/TakeoffScreen'));
+export const ItemScreen = onDemand(() => import('./screens/ItemScreen'));

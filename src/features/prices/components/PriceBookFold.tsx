@@ -1,9 +1,8 @@
-import { lazy, Suspense } from 'react';
 import type { LineItem } from '../../../shared/domain/entities';
 import { Fold, Waiting } from '../../../shared/ui/kit';
+import { onDemand } from '../../../shared/ui/onDemand';
 
-const ItemLink = lazy(() => import('./ItemLink'));
-const Repricing = lazy(() => import('./Repricing'));
+const ItemLink = onDemand(() => import('./ItemLink'), <Waiting />);
 
 /** For the item editor. The book is read only once the fold is opened. */
 export function PriceBookFold({ item }: { item: LineItem }) {
@@ -16,18 +15,7 @@ export function PriceBookFold({ item }: { item: LineItem }) {
           : 'Take a price from your book, or save this one'
       }
     >
-      <Suspense fallback={<Waiting />}>
-        <ItemLink item={item} />
-      </Suspense>
+      <ItemLink item={item} />
     </Fold>
-  );
-}
-
-/** Reprices the open project's linked items, after showing the differences. */
-export function RepriceFromBook({ onClose }: { onClose(): void }) {
-  return (
-    <Suspense>
-      <Repricing onClose={onClose} />
-    </Suspense>
   );
 }
