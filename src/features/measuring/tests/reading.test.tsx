@@ -62,6 +62,7 @@ test('matches skip what is counted, can be left out or sent on, and are one undo
 
   await tapSheet(OUTLETS[0]);
   await press('Send some…');
+  await screen.findByText('No other item is measured by count.');
   await press('New item');
   await enter('Name', 'GFCI');
   await screen.findByText(/^Tap those that go to GFCI/);

@@ -9,15 +9,20 @@ import { NewItemDialog } from './NewItemDialog';
 
 export function MoveToItemDialog({
   kind,
+  fromId,
   onPick,
   onClose,
 }: {
   kind: Kind;
+  /** The item that they leave, which is not offered. */
+  fromId?: LineItem['id'];
   onPick(item: LineItem): void;
   onClose(): void;
 }) {
   const items = useJob(job =>
-    job.items.filter(item => item.kind === kind && takesShapes(item)),
+    job.items.filter(
+      item => item.id !== fromId && item.kind === kind && takesShapes(item),
+    ),
   );
   const [isMaking, setMaking] = useState(false);
   const pick = (item: LineItem) => {

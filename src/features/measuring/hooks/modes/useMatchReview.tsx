@@ -155,6 +155,7 @@ export function useMatchReview(search: SymbolSearch): Face | null {
         {asking === 'item' && (
           <MoveToItemDialog
             kind="count"
+            fromId={item?.id}
             onClose={() => setAsking(null)}
             onPick={picked => {
               setReceiver(picked);
