@@ -82,7 +82,7 @@ function offersFor(dimension: Dimension, system: UnitSystem): Offer[] {
           'Band of fixed width',
         ],
         [{ type: 'openings' }, 'Door widths come off base and trim'],
-        [{ type: 'extra' }, 'Slack, added once'],
+        [{ type: 'extra' }, 'Slack, for the whole item'],
         [rate('count'), 'Fasteners, weight or hours'],
       ];
     case 'area':
@@ -99,7 +99,7 @@ function offersFor(dimension: Dimension, system: UnitSystem): Offer[] {
         [{ type: 'roll' }, 'Carpet or sheet vinyl, in whole strips'],
         [{ type: 'spacing' }, 'Joists or rebar, by length'],
         [rate('weight'), 'Sheet metal', 'Weight by gauge'],
-        [{ type: 'extra' }, 'Spare stock, added once'],
+        [{ type: 'extra' }, 'Spare stock, for the whole item'],
         [rate('length'), 'Tape, compound, screws or hours'],
       ];
     case 'count':
@@ -107,14 +107,14 @@ function offersFor(dimension: Dimension, system: UnitSystem): Offer[] {
         [{ type: 'times' }, 'Three hinges for each door', 'Several for each'],
         [{ type: 'drops' }, 'Cable or flex for each marker'],
         [pack('box'), 'Whole boxes'],
-        [{ type: 'extra' }, 'Corner studs or spares, added once'],
+        [{ type: 'extra' }, 'Corner studs or spares, for the whole item'],
         [rate('weight'), 'Weight, volume or hours'],
       ];
     default:
       return [
         [pack('bag'), 'Whole bags or pails'],
         [{ type: 'times' }, 'Swell or compaction'],
-        [{ type: 'extra' }, 'An amount added once'],
+        [{ type: 'extra' }, 'An amount for the whole item'],
         [rate('weight'), 'Weight or hours'],
       ];
   }

@@ -29,9 +29,9 @@ export type ConversionStep = Readonly<
   | { type: 'roll'; width: Amount; direction: 'least' | 'long' | 'short' }
   /** Duct length to its surface. A round duct has a diameter for `width` and no height. */
   | { type: 'duct'; width: Amount; height: Amount | null }
-  /** Comes off the whole item once: width × height from each side of an area, door widths from a length. */
+  /** Comes off the whole item, before repeats: width × height from each side of an area, door widths from a length. */
   | { type: 'openings'; openings: readonly Opening[] }
-  /** Added to the whole item once: corner studs, slack at the panel. */
+  /** Added to the whole item, before repeats: corner studs, slack at the panel. */
   | { type: 'extra'; amount: Amount }
   /** `label` names what is multiplied: "coats", "conductors", "plates". */
   | { type: 'times'; factor: number; label: string }

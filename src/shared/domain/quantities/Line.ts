@@ -27,6 +27,8 @@ export interface Stage {
   readonly total: number;
   /** The unit to show it in, which also gives its dimension. */
   readonly unit: string;
+  /** Metres of doorway that have come off a base, before repeats. */
+  readonly doorways?: number;
 }
 
 /** A line item with its figures: the one kind of row that every screen and export shows. */
@@ -58,6 +60,10 @@ export function stageOf(pieces: readonly Piece[], unit: string): Stage {
     ),
   };
 }
+
+/** A stage's total before repeats. */
+export const sizeOnce = ({ pieces }: Stage): number =>
+  pieces.reduce((total, piece) => total + piece.size, 0);
 
 export function resized(
   stage: Stage,

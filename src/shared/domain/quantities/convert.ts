@@ -9,7 +9,7 @@ import {
   type Dimension,
   type UnitSystem,
 } from '../units/units';
-import { resized, type Piece, type Stage } from './Line';
+import { resized, sizeOnce, type Piece, type Stage } from './Line';
 import { rollArea } from './rollGoods';
 
 type SizedStep = Exclude<
@@ -137,17 +137,18 @@ export function convert(
       piece.size > 0 ? convertPiece(step, piece, dimension) : 0,
     );
   }
+  const once = sizeOnce(stage);
   const total =
     step.type === 'extra'
-      ? stage.total + toBase(step.amount)
+      ? once + toBase(step.amount)
       : less(
-          stage.total,
+          once,
           dimension === 'area'
             ? openingsArea(step.openings) * sides
             : doorWidths(step.openings),
         );
-  // These belong to the item as a whole, so each piece takes its share and locations still add up.
+  // These belong to the item as a whole, so each piece takes its share, which repeats with it.
   return resized(stage, unit, piece =>
-    stage.total > 0 ? (piece.size / stage.total) * total : 0,
+    once > 0 ? (piece.size / once) * total : 0,
   );
 }

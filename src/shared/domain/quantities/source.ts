@@ -58,18 +58,22 @@ export function takenFrom(
       return dimension === 'count'
         ? source
         : resized(source, 'EA', piece => Number(piece.size > 0));
-    default:
-      return dimension === 'area'
-        ? resized(
-            source,
-            plainUnit('length', system),
-            ({ measurement, sheet }) =>
-              less(
-                perimeterOf(measurement, sheet),
-                takes === 'base' ? doorwaysOf(measurement, sheet) : 0,
-              ),
-          )
-        : null;
+    default: {
+      if (dimension !== 'area') {
+        return null;
+      }
+      const doorwaysIn = ({ measurement, sheet }: Piece) =>
+        takes === 'base' ? doorwaysOf(measurement, sheet) : 0;
+      return {
+        ...resized(source, plainUnit('length', system), piece =>
+          less(perimeterOf(piece.measurement, piece.sheet), doorwaysIn(piece)),
+        ),
+        doorways: source.pieces.reduce(
+          (total, piece) => total + doorwaysIn(piece),
+          0,
+        ),
+      };
+    }
   }
 }
 
@@ -121,9 +125,15 @@ export function sourceOf(
     stages.push(hasDepth(leader.item) ? withoutDepths(taken) : taken);
   }
   return stages.length > 1
-    ? stageOf(
-        stages.flatMap(stage => stage.pieces),
-        stages[0].unit,
-      )
+    ? {
+        ...stageOf(
+          stages.flatMap(stage => stage.pieces),
+          stages[0].unit,
+        ),
+        doorways: stages.reduce(
+          (total, stage) => total + (stage.doorways ?? 0),
+          0,
+        ),
+      }
     : (stages[0] ?? own);
 }

@@ -9,7 +9,7 @@ import {
   type UnitSystem,
 } from '../units/units';
 import { pitchFactor } from './convert';
-import type { Line, Stage } from './Line';
+import { sizeOnce, type Line, type Stage } from './Line';
 
 const OTHER_TAPE_UNIT: Record<string, string> = {
   ft: 'm',
@@ -87,8 +87,10 @@ export function describeStep(
       return `× girth of ${size(step.width)}${step.height ? ` × ${size(step.height)}` : ' round'}`;
     case 'openings':
       return `− ${notation.quantity(fromBase(before.total - after.total, before.unit), before.unit)} of openings`;
-    case 'extra':
-      return `+ ${size(step.amount)}`;
+    case 'extra': {
+      const repeats = before.total / sizeOnce(before);
+      return `+ ${size(step.amount)}${repeats > 1 ? ` × ${number(repeats)}` : ''}`;
+    }
     case 'times':
       return `× ${number(step.factor)} ${step.label}`.trim();
     case 'rate': {
@@ -119,6 +121,14 @@ export function workingOf(
   }
 
   const moves: { does: string; gives: Amount }[] = [];
+  const once = sizeOnce(source);
+  const { doorways = 0 } = source;
+  if (doorways > 0) {
+    moves.push({
+      does: `− ${show(inUnit(doorways, source.unit))} of doorways`,
+      gives: inUnit(once, source.unit),
+    });
+  }
   const repeats = [...new Set(source.pieces.map(piece => piece.repeats))];
   if (repeats.some(times => times !== 1)) {
     const factors = repeats
@@ -158,10 +168,9 @@ export function workingOf(
     line.quantity === line.withWaste
       ? ''
       : `, so ${notation.quantity(line.quantity, item.unit)}`;
-  const once = source.pieces.reduce((total, piece) => total + piece.size, 0);
   const start =
     moves.length > 0
-      ? inUnit(once, source.unit)
+      ? inUnit(once + doorways, source.unit)
       : { value: line.measured, unit: item.unit };
   // "34.00, so 35 sheets" would read as a mistake.
   const unrounded = (value: number) =>

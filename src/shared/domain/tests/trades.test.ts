@@ -170,6 +170,21 @@ describe('electrical, plumbing and HVAC', () => {
     );
   });
 
+  test('slack and openings are given for one typical unit, and repeat with it', () => {
+    const wire = bid.item('length', {
+      steps: [{ type: 'extra', amount: ft(6) }],
+    });
+    const trim = bid.follower(wire, 'measured', {
+      steps: [{ type: 'openings', openings: [DOOR] }],
+    });
+    bid.run(wire, 40);
+    bid.apply([updated('sheets', bid.sheet, { repeats: 24 })]);
+    expect(bid.working(wire)).toBe(
+      '40.00 LF × 24 repeats = 960.00 LF; + 6 ft × 24 = 1,104.00 LF',
+    );
+    expect(bid.quantity(trim)).toBe('888.00 LF');
+  });
+
   test('pipe with risers, and the trench under its plan length', () => {
     const pipe = bid.item('length', {
       unit: 'stick',

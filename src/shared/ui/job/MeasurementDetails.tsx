@@ -22,7 +22,8 @@ import { OpenSides } from '../forms/OpenSides';
 import { SlotField } from '../forms/SlotField';
 import { useSlots } from '../forms/useSlots';
 import { useDesk, useEdit, useJob } from '../hooks/useJob';
-import { Button, Dialog } from '../kit';
+import { counted } from '../../domain/words';
+import { Button, Dialog, Note } from '../kit';
 
 interface Props {
   /** Off where the screen behind has its own way to delete. */
@@ -117,6 +118,11 @@ function DetailsForm({
         {field(location, 'flex-1')}
         {field(repeats, 'w-24', '×')}
       </View>
+      {hasOpenings && measurement.doorways.length > 0 && (
+        <Note
+          message={`The base leaves out ${counted(measurement.doorways.length, 'doorway')} found on the drawing. If you list doors here, it leaves out those instead.`}
+        />
+      )}
       {hasOpenings && <OpeningFields form={form} openings={openings} />}
       {canDelete && (
         <Button
