@@ -154,7 +154,11 @@ test('it carries the letterhead, the wording, the drawings with their addenda, a
     },
   ];
   bid.apply([
-    updated('sheets', bid.sheet, { fileName: 'rev-b.pdf', superseded }),
+    updated('sheets', bid.sheet, {
+      fileName: 'rev-b.pdf',
+      superseded,
+      repeats: 24,
+    }),
   ]);
   const company = {
     ...SETTINGS.company,
@@ -168,7 +172,7 @@ test('it carries the letterhead, the wording, the drawings with their addenda, a
     'January 8, 2027 | VALID UNTIL | February 7, 2027',
     'Total | Price to follow',
     'Exclusions | • | Permits | • | Appliances',
-    's.pdf: S | • | Addendum rev-b.pdf, received January 5, 2027: S',
+    's.pdf: S (typical of 24) | • | Addendum rev-b.pdf, received January 5, 2027: S',
     'One year warranty.',
     'For Peña | Signature | Date | For Harlow',
   ]) {

@@ -90,6 +90,7 @@ describe('drywall and paint', () => {
       '3 gal',
       '49.00 LF',
     ]);
+    expect(bid.working(base)).toBe('52.00 LF − 3.00 LF of doorways = 49.00 LF');
   });
 
   test("one wall's own height reaches every follower", () => {

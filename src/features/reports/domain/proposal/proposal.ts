@@ -26,6 +26,10 @@ function drawingsOf({ sheets, settings }: Estimate): string[] {
     new Map<string, string[]>(),
   ];
   for (const sheet of sheets) {
+    const name =
+      sheet.repeats > 1
+        ? `${sheet.name} (typical of ${sheet.repeats})`
+        : sheet.name;
     [...sheet.superseded, sheet].forEach(({ fileName }, issue) => {
       const received = sheet.superseded[issue - 1]?.replacedAt;
       const [list, source] = received
@@ -34,7 +38,7 @@ function drawingsOf({ sheets, settings }: Estimate): string[] {
             `Addendum ${fileName}, received ${printedDate(parseISO(received), settings)}`,
           ]
         : [originals, fileName];
-      list.set(source, [...(list.get(source) ?? []), sheet.name]);
+      list.set(source, [...(list.get(source) ?? []), name]);
     });
   }
   return [...originals, ...addenda].map(
