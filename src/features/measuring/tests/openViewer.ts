@@ -19,8 +19,8 @@ export async function openViewer(
   const project = aProject();
   const sheet = sheetS(project, sheetFields);
   const ports = standInPorts();
- // The drawing is read in the background, so whether a drag snapped to it would be a matter of timing.
- await ports.smallValues.set('snap', 'off');
+  // The drawing is read in the background, so whether a drag snapped to it would be a matter of timing.
+  await ports.smallValues.set('snap', 'off');
   await ports.files.write(
     sheetS(project).sourceFile,
     await readFile('test/fixtures/saved-ways/plain.pdf'),

@@ -25,16 +25,14 @@ export function useAddenda() {
   return {
     ...next,
     replace: () =>
-      revisions
-        .proposeSheet(next)
-        .then(
-          () =>
-            routes.navigate('Revision', {
-              projectId: sheet.projectId,
-              sheetId: sheet.id,
-            }),
-          showFailure,
-        ),
+      revisions.proposeSheet(next).then(
+        () =>
+          routes.navigate('Revision', {
+            projectId: sheet.projectId,
+            sheetId: sheet.id,
+          }),
+        showFailure,
+      ),
     keepBoth: () =>
       edit('Keep both sheets', job =>
         renameSheet(
