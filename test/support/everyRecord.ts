@@ -84,6 +84,7 @@ export function intricateJob(): JobContents {
     overrides: { height: feet(9) },
     openings: [{ type: 'door', count: 1, width: feet(3), height: feet(7) }],
     openEdges: [2],
+    isDoubtful: true,
     doorways: [
       [
         [10, 0],

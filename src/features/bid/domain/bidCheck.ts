@@ -108,6 +108,14 @@ function lineFindings(
       at: incomplete[0],
     });
   }
+  const doubtful = job.measurementsOf(item.id).filter(room => room.isDoubtful);
+  if (doubtful.length > 0) {
+    // First, since a warning leads to its first finding, and a room is harder to find than a price.
+    findings.unshift({
+      reason: `has ${counted(doubtful.length, 'room')} marked "Not sure"`,
+      at: doubtful[0],
+    });
+  }
   return findings;
 }
 

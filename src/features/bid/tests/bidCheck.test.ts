@@ -80,6 +80,17 @@ test('an incomplete shape leads to its spot on the sheet', async () => {
   ]);
 });
 
+test('a room that the app was not sure of leads to that room, priced or not', async () => {
+  const { item } = floor('Carpet', 0, { unitCost: null });
+  const room = bid.draw(item, squareAt(300), { isDoubtful: true });
+  expect(await warnings()).toMatchObject([
+    {
+      message: 'Carpet has 1 room marked "Not sure" and has no unit cost',
+      target: { measurementId: room.id },
+    },
+  ]);
+});
+
 test('a quantity that cannot be trusted says why', async () => {
   const wall = bid.item('length', {
     name: 'Wall',

@@ -80,6 +80,12 @@ export const copyParts = (
 export const removeParts = (job: JobView, parts: readonly Part[]): ChangeSet =>
   reachedBy(job, parts).map(takenOut);
 
+/** The user has looked these over, and they are right. */
+export const confirmParts = (job: JobView, parts: readonly Part[]): ChangeSet =>
+  reachedBy(job, parts).map(({ measurement }) =>
+    updated('measurements', measurement, { isDoubtful: false }),
+  );
+
 export function moveParts(
   job: JobView,
   parts: readonly Part[],

@@ -16,7 +16,7 @@ import { withEdgeOpen, withStretchOpen } from '../domain/walls';
 /** In metres. Two finishes this close meet; the thinnest partition keeps them further apart. */
 const MEETING_GAP = 0.05;
 
-/** Stores a measurement whose points were edited. It goes with its last point. */
+/** Stores a measurement whose points were edited, which ends any doubt of it. It goes with its last point. */
 export function reshape(job: JobView, edited: Measurement): ChangeSet {
   const stored = job.measurement(edited.id);
   if (!stored || edited.points.length === 0) {
@@ -27,7 +27,13 @@ export function reshape(job: JobView, edited: Measurement): ChangeSet {
   }
   const { points, arcs, openEdges, doorways } = edited;
   return [
-    updated('measurements', stored, { points, arcs, openEdges, doorways }),
+    updated('measurements', stored, {
+      points,
+      arcs,
+      openEdges,
+      doorways,
+      isDoubtful: false,
+    }),
   ];
 }
 

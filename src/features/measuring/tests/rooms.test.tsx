@@ -1,5 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { runningValue, tapSheet } from '../../../../test/support/board';
+import {
+  dragOnSheet,
+  runningValue,
+  tapSheet,
+} from '../../../../test/support/board';
+import { anItem, drawn, SQUARE } from '../../../../test/support/builders';
 import { press } from '../../../../test/support/renderApp';
 import { openViewer } from './openViewer';
 
@@ -65,4 +70,24 @@ test('a drawn line cuts a room, and leaving the tool keeps it', async () => {
   await screen.findByText(/^Added .* to Area 1$/, {}, PATIENTLY);
   expect(measured()['Area 1'] / 168).toBeCloseTo(1, 1.7);
   expect(rooms()[0].openEdges).toHaveLength(1);
+});
+
+test('a room stays marked "Not sure" until it is passed or its outline is edited', async () => {
+  await openViewer((project, sheet) => {
+    const floor = anItem(project, { kind: 'area' });
+    return {
+      lineItems: [floor],
+      measurements: [drawn(floor, sheet, SQUARE, { isDoubtful: true })],
+    };
+  });
+  const isMarked = () =>
+    !!screen.queryByTestId('doubtful-rooms', { includeHiddenElements: true });
+  expect(isMarked()).toBe(true);
+  await tapSheet([50, 50]);
+  await press('Looks right');
+  expect(isMarked()).toBe(false);
+  await press('Undo');
+  expect(isMarked()).toBe(true);
+  await dragOnSheet([100, 100], [200, 200]);
+  expect(isMarked()).toBe(false);
 });

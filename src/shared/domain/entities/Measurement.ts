@@ -42,6 +42,8 @@ export interface Measurement extends Shape {
   readonly openEdges: readonly number[];
   /** Stretches of the outline that cross a doorway; they come off the base only. */
   readonly doorways: readonly Segment[];
+  /** A one-tap room that the app was not sure of, and that the user has neither edited nor passed. */
+  readonly isDoubtful: boolean;
   /** The id of the area this is a hole in, on the same item and sheet. */
   readonly cutsOutOf: string | null;
   readonly typed: TapeReading | null;

@@ -119,6 +119,7 @@ export function newMeasurement(
     openings: [],
     openEdges: [],
     doorways: [],
+    isDoubtful: false,
     cutsOutOf: null,
     typed: null,
     ...fields,

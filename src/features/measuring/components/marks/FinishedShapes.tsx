@@ -1,6 +1,6 @@
 import { memo, useMemo } from 'react';
 import { Path } from 'react-native-svg';
-import { hatchPath } from '../../../../shared/domain/markup/paths';
+import { hatchPath, shapePath } from '../../../../shared/domain/markup/paths';
 import { ringsOf } from '../../../../shared/domain/markup/rings';
 import { isIncomplete } from '../../../../shared/domain/quantities/measure';
 import {
@@ -19,6 +19,7 @@ import { useLooks, useOpenSheet } from '../../hooks/useOpenSheet';
 import { Handles } from './Handles';
 import { ItemShapes } from './ItemShapes';
 import { QuantityLabels } from './QuantityLabels';
+import { DOUBT_DASH } from './RoomMarks';
 
 /** With more shapes than this in view they are specks, and are drawn as plainly as can be. */
 const CROWD = 1500;
@@ -50,6 +51,7 @@ export const FinishedShapes = memo(
     const unfinished = inView.filter(({ measurement }) =>
       isIncomplete(measurement),
     );
+    const doubtful = inView.filter(({ measurement }) => measurement.isDoubtful);
     const detailed = inView
       .filter(
         entry =>
@@ -96,6 +98,16 @@ export const FinishedShapes = memo(
               )
             );
           })}
+          {doubtful.length > 0 && (
+            <Path
+              testID="doubtful-rooms"
+              d={doubtful.map(room => shapePath(room.measurement)).join('')}
+              fill="none"
+              stroke={INK.doubt}
+              strokeWidth={3 / view.zoom}
+              strokeDasharray={DOUBT_DASH.map(part => part / view.zoom)}
+            />
+          )}
         </OnSheet>
         <Handles
           view={view}
@@ -104,7 +116,13 @@ export const FinishedShapes = memo(
         />
         <QuantityLabels
           view={view}
-          shapes={hasLabels ? [...unfinished, ...detailed] : unfinished}
+          shapes={[
+            ...new Set([
+              ...unfinished,
+              ...doubtful,
+              ...(hasLabels ? detailed : []),
+            ]),
+          ]}
           markers={inView.filter(({ marker }) => marker !== null)}
           cutOuts={cutOuts}
         />

@@ -14,6 +14,7 @@ import { useJob } from '../../../../shared/ui/hooks/useJob';
 import { boxAbout, type Indexed } from '../../domain/ShapeIndex';
 import { useLooks, useOpenSheet, useReadings } from '../../hooks/useOpenSheet';
 import { Pill, pillSize } from './Pill';
+import { NOT_SURE } from './RoomMarks';
 
 const LONGEST_NAME = 20;
 /** A label any longer than this would bury its run. */
@@ -45,7 +46,7 @@ export function QuantityLabels({ view, shapes, markers, cutOuts }: Props) {
   const { quantity } = useReadings();
 
   const wanted = shapes.flatMap(({ measurement, minX, minY, maxX, maxY }) => {
-    const { id, kind, lineItemId, repeats } = measurement;
+    const { id, kind, lineItemId, repeats, isDoubtful } = measurement;
     const { x, y } = toScreen(
       view,
       kind === 'area'
@@ -75,14 +76,16 @@ export function QuantityLabels({ view, shapes, markers, cutOuts }: Props) {
       (kind === 'area'
         ? across
         : SHARE_OF_RUN * Math.max(maxX - minX, maxY - minY)) * view.zoom;
-    const text = [name ? `${shortened(name)} · ${value}` : value, value].find(
-      each => pillSize(each).width <= room,
-    );
+    const fitting = (...texts: string[]) =>
+      texts.find(each => pillSize(each).width <= room);
+    const text = isDoubtful
+      ? (fitting(`${NOT_SURE} · ${value}`) ?? NOT_SURE)
+      : fitting(name ? `${shortened(name)} · ${value}` : value, value);
     return text
       ? {
           id,
           text,
-          fill: labelColour(look.colour),
+          fill: isDoubtful ? INK.doubt : labelColour(look.colour),
           anchor: [x, y] as const,
           ...pillSize(text),
         }

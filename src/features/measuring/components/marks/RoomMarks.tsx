@@ -11,7 +11,8 @@ import type { FoundRoom } from '../../../reading';
 import { onScreen } from './Handles';
 import { Pill, pillSize } from './Pill';
 
-const NOT_SURE = 'Not sure';
+export const NOT_SURE = 'Not sure';
+export const DOUBT_DASH = [7, 4];
 
 interface Props {
   view: BoardView;
@@ -41,7 +42,7 @@ export function RoomMarks({ view, colour, rooms, lines, reading }: Props) {
           fillOpacity={0.2}
           stroke={isSure ? colour : INK.doubt}
           strokeWidth={2.5}
-          strokeDasharray={isSure ? undefined : [7, 4]}
+          strokeDasharray={isSure ? undefined : DOUBT_DASH}
           strokeLinejoin="round"
         />
       ))}

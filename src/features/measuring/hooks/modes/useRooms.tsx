@@ -87,7 +87,10 @@ export function useRooms(): Face {
 
   const accept = (isLeaving: boolean) =>
     proposal.accept(found => {
-      const outlines = found.map(({ outline }) => outline);
+      const outlines = found.map(({ outline, isSure }) => ({
+        ...outline,
+        isDoubtful: !isSure,
+      }));
       // A room can be accepted before its mark was ever on screen.
       const doubted = found
         .filter(({ isSure }) => !isSure)

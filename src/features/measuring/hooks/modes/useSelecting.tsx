@@ -1,4 +1,5 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Link from 'lucide-react-native/icons/link';
@@ -138,6 +139,11 @@ export function useSelecting(): Face {
       />
     ),
     chips: [
+      shapes.some(({ isDoubtful }) => isDoubtful) && {
+        label: 'Looks right',
+        icon: Check,
+        run: edits.confirm,
+      },
       !!looseEnd && {
         label: 'Connect',
         icon: Link,

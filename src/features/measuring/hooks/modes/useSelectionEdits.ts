@@ -8,6 +8,7 @@ import { useEdit, useJob } from '../../../../shared/ui/hooks/useJob';
 import { ask } from '../../../../shared/ui/kit';
 import { measurementsAfter } from '../../application/addShapes';
 import {
+  confirmParts,
   copyParts,
   middleOfAll,
   moveParts,
@@ -99,6 +100,7 @@ export function useSelectionEdits(
     },
     paste: (at: SheetPoint | null) => lay('Paste', clipboard, at),
     duplicate: () => lay('Duplicate', copyParts(job, parts)),
+    confirm: () => edit('Looks right', () => confirmParts(job, parts)),
     /** The selected point, or else all that is selected. */
     remove() {
       if (!only || point === null) {

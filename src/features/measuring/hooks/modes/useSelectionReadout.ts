@@ -64,7 +64,9 @@ export function useSelectionReadout(
   ];
   return {
     value,
-    hint: facts.filter(Boolean).join(' · '),
+    hint: only.isDoubtful
+      ? 'Not sure. Drag a corner, or choose Looks right.'
+      : facts.filter(Boolean).join(' · '),
     problem: isIncomplete(only)
       ? `Incomplete: it needs ${FEWEST_POINTS[only.kind]} points.`
       : null,

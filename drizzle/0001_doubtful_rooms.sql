@@ -1,0 +1,1 @@
+ALTER TABLE `measurements` ADD `is_doubtful` integer DEFAULT false NOT NULL;
