@@ -228,7 +228,7 @@ onEachPhone(() => {
     await enter('Search kits', 'slab');
     await press('4 in slab on grade');
     await press('Add kit');
-    await screen.findByRole('button', { name: 'Slab edge forms' });
+    await screen.findByRole('button', { name: /^Slab edge forms/ });
 
     await relaunch();
     await press('Quick budget');

@@ -18,7 +18,11 @@ const step: z.ZodType<ConversionStep> = z.discriminatedUnion('type', [
   stepOf('section', { width: amount, depth: amount }),
   stepOf('pitch', { rise: aboveZero, along: z.enum(['slope', 'hip']) }),
   stepOf('drops', { length: amount, count: aboveZero.int() }),
-  stepOf('spacing', { spacing: amount, plusOne: z.boolean() }),
+  stepOf('spacing', {
+    spacing: amount,
+    plusOne: z.boolean(),
+    studLength: amount.optional(),
+  }),
   stepOf('roll', {
     width: amount,
     direction: z.enum(['least', 'long', 'short']),
@@ -90,6 +94,8 @@ const question = z.strictObject({
   ]),
   field: words,
   itemIds: z.array(words).min(1),
+  /** The items whose price is for the usual answer's size, and goes in proportion to it. */
+  pricesOf: z.array(words).optional(),
   choices: z.array(choice.extend({ metric: choice.optional() })).optional(),
 });
 

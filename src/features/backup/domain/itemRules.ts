@@ -41,7 +41,11 @@ const step: z.ZodType<ConversionStep> = z.discriminatedUnion('type', [
   stepOf('section', { width: amount, depth: amount }),
   stepOf('pitch', { rise: size, along: z.enum(['slope', 'hip']) }),
   stepOf('drops', { length: amount, count: size }),
-  stepOf('spacing', { spacing: divisor, plusOne: flag }),
+  stepOf('spacing', {
+    spacing: divisor,
+    plusOne: flag,
+    studLength: divisor.optional(),
+  }),
   stepOf('roll', {
     width: divisor,
     direction: z.enum(['least', 'long', 'short']),

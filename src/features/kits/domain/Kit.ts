@@ -11,6 +11,8 @@ export interface KitItem extends Omit<
   | 'isBudget'
   | 'kitItemId'
 > {
+  /** What its copies carry: its id, and after an "@" any size other than the usual. */
+  readonly kitItemId: string;
   /** The number typed in on arrival, for what no plan shows. */
   readonly quantity: number | null;
 }
@@ -23,6 +25,8 @@ export interface KitQuestion {
   readonly step: ConversionStep['type'] | 'quantity';
   readonly field: string;
   readonly itemIds: readonly string[];
+  /** The items whose price is for the usual answer's size, and goes in proportion to it. */
+  readonly pricesOf?: readonly string[];
   readonly choices?: readonly { label: string; value: Answer }[];
 }
 
@@ -41,6 +45,9 @@ export interface Kit {
 /** Whether the user has to measure it, rather than its quantity following or being given. */
 export const isMeasuredByHand = (item: KitItem): boolean =>
   item.follows.length === 0 && item.quantity === null;
+
+export const isCopyOf = ({ kitItemId }: LineItem, id: string): boolean =>
+  kitItemId?.split('@')[0] === id;
 
 export const leadersOf = (kit: Kit, item: KitItem): KitItem[] =>
   kit.items.filter(({ id }) =>

@@ -17,7 +17,13 @@ import { followersOf } from '../../../shared/domain/job/followers';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { floorsServed, isRoomPart } from '../../../shared/domain/job/roomParts';
 import { isUnpriced } from '../../../shared/domain/quantities/Line';
-import { headsOf, isMeasuredByHand, type Kit, type KitItem } from './Kit';
+import {
+  headsOf,
+  isCopyOf,
+  isMeasuredByHand,
+  type Kit,
+  type KitItem,
+} from './Kit';
 
 /** The project's items whose measurements stand in for a kit's leaders, by the leader's id. */
 export type Sources = Readonly<Record<string, LineItem | undefined>>;
@@ -30,9 +36,7 @@ export interface Addition {
 }
 
 export const isInJob = (job: JobView, kit: Kit): boolean =>
-  job.items.some(({ kitItemId }) =>
-    kit.items.some(({ id }) => id === kitItemId),
-  );
+  job.items.some(item => kit.items.some(({ id }) => isCopyOf(item, id)));
 
 /** The kit now prices it, so it is no longer "unpriced", and it takes the kit's name and trade if it had none. */
 const carrying = (source: LineItem, leader: KitItem, name: string) =>
@@ -121,7 +125,6 @@ export function addKit(
       name: isMeasuredByHand(template)
         ? unusedName(job, template.name)
         : template.name,
-      kitItemId: template.id,
       sortOrder: job.nextItemOrder + index,
       follows: source
         ? [{ itemId: source.id, takes: 'measured' }]

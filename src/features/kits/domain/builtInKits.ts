@@ -19,6 +19,7 @@ function itemIn(
     system === 'metric' ? { ...bundled, ...bundled.metric } : bundled;
   return {
     id: item.id,
+    kitItemId: item.id,
     tradeId: tradeIdOf(item.tradeName),
     name: item.name,
     kind: item.kind,

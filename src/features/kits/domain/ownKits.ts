@@ -9,6 +9,7 @@ import {
   type Trade,
 } from '../../../shared/domain/entities';
 import { inAnotherUnit } from '../../../shared/domain/pricing/unitCost';
+import { studLengthOf } from '../../../shared/domain/quantities/studs';
 import {
   unitInSystem,
   type UnitSystem,
@@ -22,6 +23,7 @@ type OwnItem = OwnKit['items'][number];
 /** What a kit keeps of an item: nothing that belongs to one project. */
 const templateOf = (item: OwnItem): Omit<KitItem, 'quantity'> => ({
   id: item.id,
+  kitItemId: item.id,
   tradeId: item.tradeId,
   name: item.name,
   kind: item.kind,
@@ -77,8 +79,13 @@ const questionsFor = (items: readonly KitItem[]): KitQuestion[] =>
     const sizes = new Set(
       asked.map(item => JSON.stringify(answerIn(item, question))),
     );
+    const studs = question.step === 'height' ? items.filter(studLengthOf) : [];
     return sizes.size === 1
-      ? { ...question, itemIds: asked.map(({ id }) => id) }
+      ? {
+          ...question,
+          itemIds: asked.map(({ id }) => id),
+          pricesOf: studs.map(({ id }) => id),
+        }
       : [];
   }).slice(0, 3);
 

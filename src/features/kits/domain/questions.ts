@@ -12,6 +12,7 @@ import {
   type UnitSystem,
 } from '../../../shared/domain/units/units';
 import type { Answer, Kit, KitItem, KitQuestion } from './Kit';
+import { sizedTo } from './sizedPrices';
 
 /** What an item holds for a question, if it has that kind of step. */
 export function answerIn(
@@ -54,24 +55,34 @@ function answeredItem(
   };
 }
 
+function withAnswer(kit: Kit, question: KitQuestion, answer: Answer): Kit {
+  const usual = usualAnswer(kit, question);
+  const isSize = typeof usual === 'object' && typeof answer === 'object';
+  return {
+    ...kit,
+    items: kit.items
+      .map(item =>
+        question.itemIds.includes(item.id)
+          ? answeredItem(item, question, answer)
+          : item,
+      )
+      .map(item =>
+        isSize && question.pricesOf?.includes(item.id)
+          ? sizedTo(item, usual, answer)
+          : item,
+      ),
+  };
+}
+
 /** `answers` are by each question's label. */
 export const answered = (
   kit: Kit,
-  answers: Readonly<Record<string, Answer>>,
-): Kit => ({
-  ...kit,
-  items: kit.items.map(item =>
-    kit.questions
-      .filter(
-        ({ label, itemIds }) => label in answers && itemIds.includes(item.id),
-      )
-      .reduce(
-        (soFar, question) =>
-          answeredItem(soFar, question, answers[question.label]),
-        item,
-      ),
-  ),
-});
+  answers: Readonly<Record<string, Answer | undefined>>,
+): Kit =>
+  kit.questions.reduce((soFar, question) => {
+    const answer = answers[question.label];
+    return answer === undefined ? soFar : withAnswer(soFar, question, answer);
+  }, kit);
 
 interface AnswerField {
   readonly usualText: string;

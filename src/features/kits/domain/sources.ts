@@ -3,7 +3,7 @@ import type { JobView } from '../../../shared/domain/job/Job';
 import { followsItem } from '../../../shared/domain/job/soundness';
 import { isUnpriced, type Line } from '../../../shared/domain/quantities/Line';
 import type { Sources } from './addKit';
-import { headsOf, isMeasuredByHand, type Kit } from './Kit';
+import { headsOf, isCopyOf, isMeasuredByHand, type Kit } from './Kit';
 
 /** The project's items with measurements of their own, which a kit can use in place of its leaders. */
 export const measuredLines = (job: JobView): Line[] =>
@@ -53,8 +53,7 @@ export function doubledItems(
         return (
           source &&
           costsOn(job, source).some(
-            ({ name, kitItemId }) =>
-              name === item.name || kitItemId === item.id,
+            cost => cost.name === item.name || isCopyOf(cost, item.id),
           )
         );
       }),

@@ -83,13 +83,8 @@ export function useAnswers(kit: Kit, sources: Sources) {
   return {
     fields,
     showProblems: () => setChecked(true),
-    /** Null while any answer is refused. */
-    answers: fields.reduce<Record<string, Answer> | null>(
-      (all, { question, answer }) =>
-        all && answer !== undefined
-          ? { ...all, [question.label]: answer }
-          : null,
-      {},
+    answers: Object.fromEntries(
+      fields.map(({ question, answer }) => [question.label, answer]),
     ),
   };
 }

@@ -39,19 +39,21 @@ export function useKitForm(
   const knownRate =
     listed.currency === KIT_CURRENCY ? kitRateOf(project) : otherRate;
   const rate = listed.currency === project.currency ? 1 : knownRate;
-  const linked = useLinkedPrices(listed);
+  const questions = useAnswers(listed, sources);
+  // An answer can change what a pack covers, so linked prices are converted after it.
+  const sized = answered(listed, questions.answers);
+  const linked = useLinkedPrices(sized);
   const kit =
-    rate === null ? listed : linked.shown(pricedFor(listed, project, rate));
+    rate === null ? sized : linked.shown(pricedFor(sized, project, rate));
   const doubled = useJob(job => doubledItems(job, listed, sources));
   const choices = tickable(kit.items);
   const ticks = useTicks(choices, doubled);
-  const questions = useAnswers(kit, sources);
 
   const add = async () => {
-    if (!questions.answers) {
+    const wrong = questions.fields.find(({ answer }) => answer === undefined);
+    if (wrong) {
       questions.showProblems();
-      const wrong = questions.fields.find(({ answer }) => answer === undefined);
-      showToast(`Check “${wrong?.question.label}” first.`);
+      showToast(`Check “${wrong.question.label}” first.`);
       return;
     }
     hideToast();
@@ -59,8 +61,7 @@ export function useKitForm(
       setAskingRate(true);
       return;
     }
-    // An answer can change what a pack covers, so linked prices are converted after it.
-    const priced = await linked.toAdd(answered(kit, questions.answers));
+    const priced = await linked.toAdd(kit);
     if (
       isInJob(desk.job, kit) &&
       !(await askFirst({

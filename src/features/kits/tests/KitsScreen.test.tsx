@@ -43,7 +43,7 @@ test('another currency asks once for a rate, and a second copy asks first', asyn
   await press('Add kit');
   await screen.findByText('Kit added');
   expect(first.desk.job.items[1]).toMatchObject({
-    name: '38 × 89 mm studs',
+    name: '38 × 89 mm studs, 2.4 m',
     unitCost: 10.305,
   });
 

@@ -173,7 +173,7 @@ test('search finds a kit by its name, trade or items, in either spelling', () =>
     Array(4).fill('hvac'),
   );
   expect(found('2x4 stud')).toMatchObject([
-    { kit: { id: 'interior-partition' }, itemNames: ['2×4 studs'] },
+    { kit: { id: 'interior-partition' }, itemNames: ['2×4 studs, 8 ft'] },
   ]);
   expect(found('vapor')).toMatchObject([{ kit: { id: 'slab-on-grade' } }]);
   expect(found('(.*')).toEqual([]);

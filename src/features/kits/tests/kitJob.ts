@@ -11,6 +11,7 @@ import { Job } from '../../../shared/domain/job/Job';
 import type { UnitSystem } from '../../../shared/domain/units/units';
 import { addBuiltInKit, type KitOrder } from '../domain/addBuiltInKit';
 import { builtInKits } from '../domain/builtInKits';
+import { isCopyOf } from '../domain/Kit';
 
 export const ft = (value: number) => ({ value, unit: 'ft' });
 export const run = (feet: number): TapeReading => ({
@@ -60,7 +61,7 @@ export function kitJob(
 ) {
   job.apply(addBuiltInKit(job, { kitId, ...order }).changes);
   const item = (key: string) =>
-    job.items.find(each => each.kitItemId === `${kitId}.${key}`)!;
+    job.items.find(each => isCopyOf(each, `${kitId}.${key}`))!;
   return {
     job,
     item,

@@ -4,7 +4,7 @@ import type { SaveQueue } from '../../../shared/application/SaveQueue';
 import type { LineItem, Price } from '../../../shared/domain/entities';
 import { takePrice, type Priceable } from '../domain/takePrice';
 
-type Template = Priceable & Pick<LineItem, 'id' | 'measureOnly'>;
+type Template = Priceable & Pick<LineItem, 'id' | 'kitItemId' | 'measureOnly'>;
 
 export interface LinkableKit {
   readonly id: string;
@@ -51,7 +51,7 @@ export async function readLinkedPrices(
   const links = await saves.list('priceLinks');
   const prices = new Map<string, Price>();
   for (const item of items) {
-    const { priceId } = links.find(({ id }) => id === item.id) ?? item;
+    const { priceId } = links.find(({ id }) => id === item.kitItemId) ?? item;
     const price = priceId && (await saves.get('prices', priceId));
     if (price && !item.measureOnly) {
       prices.set(item.id, price);

@@ -13,7 +13,10 @@ export function useLinkedPrices<K extends LinkableKit>(listed: K) {
   const saves = useService(SAVE_QUEUE);
   const read = () => readLinkedPrices(saves, listed.items);
   const { data } = useQuery({
-    queryKey: CACHED.linkedPrices(listed.id),
+    queryKey: [
+      ...CACHED.linkedPrices(listed.id),
+      listed.items.map(item => item.kitItemId),
+    ],
     queryFn: read,
   });
   return {

@@ -125,12 +125,22 @@ export function stepForm(
         { value: true, label: 'Both ends' },
         { value: false, label: 'One end' },
       ]);
+      const studLength =
+        step.studLength &&
+        lengthSlot('Stud length', step.studLength, long, {
+          hint: 'Change the unit cost and name to match.',
+        });
       return {
-        slots: dimension === 'length' ? [spacing, plusOne] : [spacing],
+        slots: [
+          spacing,
+          ...(dimension === 'length' ? [plusOne] : []),
+          ...(studLength ? [studLength] : []),
+        ],
         build: take => ({
           type,
           spacing: take(spacing),
           plusOne: take(plusOne),
+          ...(studLength && { studLength: take(studLength) }),
         }),
       };
     }

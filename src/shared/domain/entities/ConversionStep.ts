@@ -23,8 +23,8 @@ export type ConversionStep = Readonly<
   | { type: 'pitch'; rise: number; along: 'slope' | 'hip' }
   /** Adds `count` drops or risers to each run, or turns each marker into that many. */
   | { type: 'drops'; length: Amount; count: number }
-  /** A run to a number of members, or an area to their length. */
-  | { type: 'spacing'; spacing: Amount; plusOne: boolean }
+  /** A run to a number of members, or an area to their length. `studLength` is what each is priced for. */
+  | { type: 'spacing'; spacing: Amount; plusOne: boolean; studLength?: Amount }
   /** Area to the whole strips that cover it, run the long way, the short way, or whichever takes least. */
   | { type: 'roll'; width: Amount; direction: 'least' | 'long' | 'short' }
   /** Duct length to its surface. A round duct has a diameter for `width` and no height. */

@@ -5,6 +5,7 @@ import { convert, unitAfter } from './convert';
 import { resized, type Line, type Stage } from './Line';
 import { takesStrips } from './rollGoods';
 import { sourceOf, type Surroundings } from './source';
+import { areStudsShort } from './studs';
 
 export const OPENINGS_TOO_LARGE = 'has openings larger than their wall';
 
@@ -52,6 +53,9 @@ export function figureLine(item: LineItem, around: Surroundings): Line {
     result = sound(convert(result, step, next, sides), problems, step);
     conversions.push({ ...result, step });
     sides = step.type === 'height' ? step.sides : sides;
+  }
+  if (areStudsShort(item, source, around)) {
+    problems.add('has a wall taller than its stud length');
   }
 
   const unit = unitOf(item.unit);
