@@ -1,129 +1,77 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { filesOf } from '../../../shared/application/copyOfJob';
 import {
   EXPORTS_FOLDER,
-  FILE_STORE,
   SCRATCH_FOLDER,
 } from '../../../shared/application/ports/FileStore';
 import { SAVE_QUEUE } from '../../../shared/application/SaveQueue';
 import { SETTINGS_BOOK } from '../../../shared/application/SettingsBook';
-import { readJob } from '../../../shared/application/storedJobs';
 import type { Services } from '../../../shared/application/token';
-import { TRADE_LIST } from '../../../shared/application/TradeList';
-import { newId, timestamp } from '../../../shared/domain/entities';
-import { Refusal, stopIfCancelled } from '../../../shared/domain/errors';
+import { newId } from '../../../shared/domain/entities';
+import {
+  Refusal,
+  stopIfCancelled,
+  StorageFullError,
+} from '../../../shared/domain/errors';
 import { LIMITS } from '../../../shared/domain/limits';
 import { safeFileName } from '../../../shared/domain/words';
-import {
-  DamagedFileError,
-  ENDING,
-  fileEntry,
-  FORMAT,
-  jobEntry,
-  MANIFEST_ENTRY,
-  nameOf,
-  portable,
-  type Library,
-  type Manifest,
-} from '../domain/format';
-import { readJobEntry, readManifest } from '../domain/readEntries';
+import { ENDING, type Library } from '../domain/format';
+import { kitRules, priceRules } from '../domain/manifestRules';
 import { sizeInWords } from '../domain/sizeInWords';
 import { ARCHIVER, type ArchiveWatch } from './Archiver';
+import { gatherJob, manifestEntry, type GatheredJob } from './gatherEntries';
 import { discard } from './tidyFiles';
+
+export interface PackWatch extends ArchiveWatch {
+  /** Names something that the file had to go without, such as: the project “Loft”. */
+  onLeftOut?(what: string): void;
+}
 
 interface Order {
   readonly name: string;
-  readonly projectIds: readonly string[];
+  readonly projects: readonly { readonly id: string; readonly name: string }[];
   readonly library: Library | null;
 }
 
-/** A file that could not be opened again is worse than none, since the user may delete the original. */
-function provenText(
-  what: string,
-  value: object,
-  read: (text: string) => unknown,
-): string {
-  const text = JSON.stringify(value);
-  try {
-    read(text);
-  } catch (error) {
-    throw error instanceof DamagedFileError
-      ? new Refusal(
-          `No file was saved, since ${what} would not open again. ${error.fault}`,
-        )
-      : error;
-  }
-  return text;
-}
-
-/** Writes the records out as JSON, and lists them with the plans that go beside them. */
-async function gather(
+async function gatherJobs(
   services: Services,
-  { projectIds, library }: Order,
   scratch: string,
-  signal?: AbortSignal,
-) {
-  const files = services.get(FILE_STORE);
-  const entries: { name: string; path: string; size: number }[] = [];
-  const add = async (name: string, path: string) => {
-    const size = await files.size(path);
-    if (size !== null) {
-      entries.push({ name, path, size });
-    }
-    return size;
-  };
-  const addJson = async (name: string, text: string) => {
-    await files.writeText(`${scratch}/${name}`, text);
-    const size = await add(name, `${scratch}/${name}`);
-    if ((size ?? 0) > LIMITS.projectRecordBytes) {
-      throw new Refusal(
-        `No file was saved, since a project's records can take up to ${sizeInWords(LIMITS.projectRecordBytes)} in one.`,
-      );
-    }
-  };
-
-  const trades = services.get(TRADE_LIST).all;
-  const tradeIds = new Set<string>();
-  const projects = [];
-  for (const folder of projectIds) {
+  { projects, library }: Order,
+  { signal, onLeftOut }: PackWatch,
+): Promise<GatheredJob[]> {
+  const isBackup = library !== null;
+  const jobs = [];
+  for (const { id, name } of projects) {
     stopIfCancelled(signal);
-    const contents = await readJob(services.get(SAVE_QUEUE), folder);
-    contents.lineItems.forEach(item => tradeIds.add(item.tradeId));
-    await addJson(
-      jobEntry(folder),
-      provenText(`“${contents.project.name}”`, portable(contents), text =>
-        readJobEntry(text, trades),
-      ),
-    );
-    const missingFiles = [];
-    for (const path of filesOf(contents)) {
-      if ((await add(fileEntry(folder, nameOf(path)), path)) === null) {
-        missingFiles.push(nameOf(path));
+    try {
+      const job = await gatherJob(services, scratch, id, isBackup);
+      job.lostPlans.forEach(plan =>
+        onLeftOut?.(`the plan “${plan}” of “${name}”`),
+      );
+      jobs.push(job);
+    } catch (error) {
+      // One bad project must not cost the others their backup. A full disk is no project's fault.
+      if (!isBackup || error instanceof StorageFullError) {
+        throw error;
       }
+      onLeftOut?.(`the project “${name}”`);
     }
-    projects.push({ folder, missingFiles });
   }
-  const manifest: Manifest = {
-    ...FORMAT,
-    savedAt: timestamp(),
-    projects,
-    trades: trades.filter(trade => library || tradeIds.has(trade.id)),
-    library,
-  };
-  await addJson(MANIFEST_ENTRY, provenText('it', manifest, readManifest));
-  return entries;
+  return jobs;
 }
 
 async function pack(
   services: Services,
   order: Order,
-  watch: ArchiveWatch,
+  watch: PackWatch,
 ): Promise<string> {
   const scratch = `${SCRATCH_FOLDER}/${newId()}`;
   const folder = `${EXPORTS_FOLDER}/${newId()}`;
   const path = `${folder}/${safeFileName(order.name, ENDING)}`;
   try {
-    const entries = await gather(services, order, scratch, watch.signal);
+    const jobs = await gatherJobs(services, scratch, order, watch);
+    const entries = jobs
+      .flatMap(job => job.entries)
+      .concat(await manifestEntry(services, scratch, jobs, order.library));
     if (
       entries.reduce((sum, { size }) => sum + size, 0) >
       LIMITS.unpackedArchiveBytes
@@ -145,20 +93,20 @@ async function pack(
 /** Gives the stored file's path. It holds unsaved edits too. */
 export async function packProject(
   services: Services,
-  projectId: string,
-  watch: ArchiveWatch = {},
+  id: string,
+  watch: PackWatch = {},
 ): Promise<string> {
-  const project = await services.get(SAVE_QUEUE).get('projects', projectId);
+  const name = (await services.get(SAVE_QUEUE).get('projects', id))?.name ?? '';
   return pack(
     services,
-    { name: project?.name ?? '', projectIds: [projectId], library: null },
+    { name, projects: [{ id, name }], library: null },
     watch,
   );
 }
 
 export async function packEverything(
   services: Services,
-  watch: ArchiveWatch = {},
+  watch: PackWatch = {},
 ): Promise<string> {
   const saves = services.get(SAVE_QUEUE);
   const [projects, kits, prices, priceLinks] = await Promise.all([
@@ -167,15 +115,24 @@ export async function packEverything(
     saves.list('prices'),
     saves.list('priceLinks'),
   ]);
+  const isSound =
+    (noun: string, rules: typeof kitRules | typeof priceRules) =>
+    (each: { name: string }) => {
+      const { success } = rules.safeParse(each);
+      if (!success) {
+        watch.onLeftOut?.(`the ${noun} “${each.name}”`);
+      }
+      return success;
+    };
   return pack(
     services,
     {
       name: `Tallyrod backup ${lightFormat(new Date(), 'yyyy-MM-dd')}`,
-      projectIds: projects.map(project => project.id),
+      projects,
       library: {
         settings: services.get(SETTINGS_BOOK).current,
-        kits,
-        prices,
+        kits: kits.filter(isSound('kit', kitRules)),
+        prices: prices.filter(isSound('price', priceRules)),
         priceLinks,
       },
     },

@@ -47,7 +47,7 @@ const settings = record<Settings>({
   lastBackupAt: moment.nullable(),
 });
 
-const kit = record<OwnKit>({
+export const kitRules = record<OwnKit>({
   id,
   name: words,
   unitSystem,
@@ -56,7 +56,7 @@ const kit = record<OwnKit>({
   updatedAt: moment,
 });
 
-const price = record<Price>({
+export const priceRules = record<Price>({
   id,
   code: words.nullable(),
   section: words.nullable(),
@@ -88,8 +88,8 @@ export const manifestRules = record<Manifest>({
   ),
   library: record<Library>({
     settings,
-    kits: z.array(kit),
-    prices: z.array(price),
+    kits: z.array(kitRules),
+    prices: z.array(priceRules),
     priceLinks: z.array(record<PriceLink>({ id, priceId: id })),
   }).nullable(),
 });

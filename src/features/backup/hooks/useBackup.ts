@@ -5,7 +5,6 @@ import { SETTINGS_BOOK } from '../../../shared/application/SettingsBook';
 import { timestamp } from '../../../shared/domain/entities';
 import { CACHED } from '../../../shared/ui/cached';
 import { useServices, useSettings } from '../../../shared/ui/hooks/useServices';
-import { showToast } from '../../../shared/ui/kit';
 import { sizeInWords } from '../domain/sizeInWords';
 import { useFileWork } from './useFileWork';
 
@@ -32,12 +31,13 @@ export function useBackup() {
       : 'Never',
     async backUp() {
       if (
-        await handOver('Backing up', ({ packEverything }, watch) =>
-          packEverything(services, watch),
+        await handOver(
+          'Backing up',
+          ({ packEverything }, watch) => packEverything(services, watch),
+          'Backup made. Keep it somewhere other than this device.',
         )
       ) {
         services.get(SETTINGS_BOOK).change({ lastBackupAt: timestamp() });
-        showToast('Backup made. Keep it somewhere other than this device.');
       }
     },
     dialogs,

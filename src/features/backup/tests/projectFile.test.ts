@@ -1,3 +1,4 @@
+import { seedJobs, squareJob } from '../../../../test/support/builders';
 import { MASONRY } from '../../../../test/support/everyRecord';
 import { contentsOf } from '../../../../test/support/projectFiles';
 import { filesOf } from '../../../shared/application/copyOfJob';
@@ -98,8 +99,47 @@ test('no file is handed over that would not open again', async () => {
   const before = await everything();
   const refusal = `“${job.project.name}” would not open again. It holds an impossible value, at sheets.0.widthPx.`;
   await expect(packProject(services, job.project.id)).rejects.toThrow(refusal);
-  await expect(packEverything(services)).rejects.toThrow(refusal);
   expect(await everything()).toEqual(before);
+});
+
+test('a backup goes on without what cannot be copied, and names it', async () => {
+  const [office, phone] = [await usedDevice(), await newDevice()];
+  const { services, records, files, job } = office;
+  const [unsound, unreadable] = ['Loft', 'Porch'].map(name =>
+    squareJob({ name }),
+  );
+  await seedJobs(records, unsound, unreadable);
+  await records.put('sheets', { ...unsound.sheets[0], widthPx: 0 });
+  const [price] = await records.list('prices');
+  await records.put('prices', {
+    ...price,
+    id: 'bad',
+    name: 'Nail',
+    amount: -1,
+  });
+  const [list, read] = [records.list.bind(records), files.read.bind(files)];
+  const fail = () => Promise.reject(new Error('I/O error'));
+  records.list = (collection, id) =>
+    id === unreadable.project.id ? fail() : list(collection, id);
+  files.read = (path, range) =>
+    path === job.sheets[0].sourceFile ? fail() : read(path, range);
+
+  const leftOut: string[] = [];
+  const backup = await packEverything(services, {
+    onLeftOut: what => leftOut.push(what),
+  });
+  expect(leftOut.sort()).toEqual([
+    `the plan “${job.sheets[0].fileName}” of “${job.project.name}”`,
+    'the price “Nail”',
+    'the project “Loft”',
+    'the project “Porch”',
+  ]);
+  await phone.open(await files.read(backup));
+  const { name, total } = (await records.get('projects', job.project.id))!;
+  expect(await phone.records.list('projects')).toMatchObject([{ name, total }]);
+  expect(await phone.records.list('prices')).toEqual([price]);
+  // A project's own file may be made just before it is deleted, so it never goes without a plan that is there.
+  await expect(packProject(services, job.project.id)).rejects.toThrow('I/O');
 });
 
 test('no edit can leave a cut-out or a follower that a file would refuse', async () => {

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { dependencies, version } from '../../../../package.json';
 import { outsideFile } from '../../../../test/standins/MemoryFiles';
-import { squareJob } from '../../../../test/support/builders';
+import { aProject, squareJob } from '../../../../test/support/builders';
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
 
 const fixture = (name: string) =>
@@ -81,6 +81,21 @@ test('company details and the logo are kept, and a broken logo changes nothing',
     },
   ]);
   expect(await ports.files.list('scratch')).toEqual([]);
+});
+
+test('a backup that lacks a project is handed over, and says which', async () => {
+  const loft = squareJob({ name: 'Loft' });
+  const { ports } = await renderApp({
+    jobs: [{ project: aProject() }, loft],
+    at: '/settings',
+  });
+  await ports.records.put('sheets', { ...loft.sheets[0], widthPx: 0 });
+  await press('Back up everything');
+  await waitFor(() => expect(screen.queryByText('Never')).toBeNull());
+  expect(ports.sharer.sent).toHaveLength(1);
+  expect(
+    screen.getByText(/made without the project “Loft”, which/),
+  ).toBeOnTheScreen();
 });
 
 test('About gives the version, and the licence of every library that ships', async () => {
