@@ -2,17 +2,18 @@ import { breathing } from '../../../shared/application/breathing';
 import type { Price } from '../../../shared/domain/entities';
 import { isKnownUnit } from '../../../shared/domain/units/units';
 import {
+  PriceMatcher,
+  type ReusedCode,
+  type ReusedCodes,
+} from '../domain/lists/PriceMatcher';
+import {
   RowReader,
   type Listed,
   type Readings,
   type Skip,
 } from '../domain/lists/readRows';
 import { holdsPrices, type Table } from '../domain/lists/tables';
-import {
-  identityOf,
-  type PriceBook,
-  type PriceFields,
-} from '../domain/PriceBook';
+import type { PriceBook, PriceFields } from '../domain/PriceBook';
 import { unknownUnits, type UnitMap } from '../domain/unknownUnits';
 
 export interface ImportChoices extends Readings {
@@ -21,6 +22,7 @@ export interface ImportChoices extends Readings {
   readonly currency?: string;
   readonly basis?: Price['basis'];
   readonly units?: UnitMap;
+  readonly reusedCodes?: ReusedCodes;
 }
 
 interface Setting {
@@ -47,6 +49,7 @@ export interface ImportPlan {
   readonly skipped: Skipped[];
   doubtfulFigure: string | null;
   hasDoubtfulM: boolean;
+  readonly reusedCodes: readonly ReusedCode[];
   /** What rows that do not say have been given; undefined if every row says. */
   currency?: string;
   basis?: Price['basis'];
@@ -71,7 +74,7 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const breathe = breathing(signal);
   const mappedBefore = unknownUnits(book.prices);
-  const placesSeen = new Map<string, string>();
+  const matcher = new PriceMatcher(book, choices.reusedCodes);
   const plan: ImportPlan = {
     added: [],
     changed: [],
@@ -79,6 +82,7 @@ export async function planImport(
     skipped: [],
     doubtfulFigure: null,
     hasDoubtfulM: false,
+    reusedCodes: matcher.reused,
   };
 
   function currencyFor({ currency }: Listed, old: Price | undefined) {
@@ -114,15 +118,15 @@ export async function planImport(
 
   function take(listed: Listed, place: string) {
     const { code, name, amount, section = null, unit: own = 'EA' } = listed;
-    const identity = identityOf({ code, section, name, unit: own });
-    const first = placesSeen.get(identity);
-    if (first) {
+    const { old, repeats } = matcher.match(
+      { code, section, name, unit: own },
+      place,
+    );
+    if (repeats) {
       const reason = code ? 'Repeated code' : 'Repeated name and unit';
-      plan.skipped.push({ name, place, reason, detail: first });
+      plan.skipped.push({ name, place, reason, detail: repeats });
       return;
     }
-    placesSeen.set(identity, place);
-    const old = book.known(identity);
     const unit = listed.unit ?? old?.unit ?? own;
     const price = {
       code,

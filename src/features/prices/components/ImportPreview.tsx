@@ -3,6 +3,7 @@ import {
   readUnsigned,
   type DecimalMark,
 } from '../../../shared/domain/numbers/parseNumber';
+import { counted } from '../../../shared/domain/words';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import {
   ActionBar,
@@ -16,6 +17,7 @@ import {
 } from '../../../shared/ui/kit';
 import { CurrencyField } from '../../../shared/ui/RegionFields';
 import type { ImportPlan } from '../application/planImport';
+import type { ReusedCode, ReusedCodes } from '../domain/lists/PriceMatcher';
 import { holdsPrices } from '../domain/lists/tables';
 import type { MeaningOfM } from '../domain/lists/unitLabels';
 import type { PriceBook } from '../domain/PriceBook';
@@ -32,6 +34,15 @@ import { ImportRows, ImportCounts } from './ImportOutcome';
 type Choosing = Pick<ImportPreviewModel, 'choices' | 'choose'> & {
   plan: ImportPlan;
 };
+
+function reusedQuestion(reused: readonly ReusedCode[]): string {
+  const [{ code, was, name }] = reused;
+  const others =
+    reused.length > 1
+      ? ` ${counted(reused.length - 1, 'more code has', 'more codes have')} two names.`
+      : '';
+  return `Code ${code} is “${was}”, and now also “${name}”.${others} Keep both if they are different products. If it is only renamed, linked items follow it.`;
+}
 
 /** What the list leaves in doubt. Import waits for the answers. */
 function Doubts({ plan, choices, choose }: Choosing) {
@@ -67,6 +78,20 @@ function Doubts({ plan, choices, choose }: Choosing) {
             ]}
             value={choices.m}
             onChange={m => choose({ m })}
+          />
+        </Note>
+      )}
+      {plan.reusedCodes.length > 0 && (
+        <Note warning message={reusedQuestion(plan.reusedCodes)}>
+          <Segmented<ReusedCodes | undefined>
+            label="A code with two names"
+            hideLabel
+            options={[
+              { value: 'other product', label: 'Keep both' },
+              { value: 'renamed', label: 'Only renamed' },
+            ]}
+            value={choices.reusedCodes}
+            onChange={reusedCodes => choose({ reusedCodes })}
           />
         </Note>
       )}

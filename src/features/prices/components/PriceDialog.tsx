@@ -12,7 +12,7 @@ import { plainUnit } from '../../../shared/domain/units/units';
 import { FormButtons } from '../../../shared/ui/forms/FormButtons';
 import { useNotation, useSettings } from '../../../shared/ui/hooks/useServices';
 import {
-  askFirst,
+  ask,
   Button,
   Choice,
   Dialog,
@@ -23,7 +23,13 @@ import {
   useEntry,
 } from '../../../shared/ui/kit';
 import { CurrencyField } from '../../../shared/ui/RegionFields';
-import { identityOf, tidied, type PriceBook } from '../domain/PriceBook';
+import {
+  identityOf,
+  productOf,
+  tidied,
+  type PriceBook,
+  type PriceFields,
+} from '../domain/PriceBook';
 import { isPack } from '../domain/takePrice';
 import { usePriceBook } from '../hooks/usePriceBook';
 import { usePriceWords } from '../hooks/usePriceWords';
@@ -73,6 +79,34 @@ export function PriceDialog({
     orBlank(parseAboveZero),
   );
 
+  /** Null if another price is known the same way, and the user must think again. */
+  async function idFor(fields: PriceFields): Promise<string | null> {
+    const alike = book.known(identityOf(fields));
+    const others = alike.filter(price => price !== stored);
+    const same = others.find(price => productOf(price) === productOf(fields));
+    const twin = same ?? others.at(0);
+    const clash =
+      twin &&
+      `“${twin.name}”, at ${words.whole(twin)}, has the same ${twin.code ? 'code' : 'section, name and unit'}.`;
+    if (!clash || (stored && !same && alike.includes(stored))) {
+      return stored?.id ?? newId();
+    }
+    if (stored) {
+      showToast(clash);
+      return null;
+    }
+    return ask({
+      title: 'Replace that price?',
+      message: clash,
+      answers: same
+        ? [{ label: 'Replace', value: twin.id, look: 'primary' }]
+        : [
+            { label: 'Replace', value: twin.id },
+            { label: 'Keep both', value: newId(), look: 'primary' },
+          ],
+    });
+  }
+
   const save = async () => {
     const [named, typed, size] = [name.check(), amount.check(), covers.check()];
     const hasSize = isPack(form.unit);
@@ -95,19 +129,10 @@ export function PriceDialog({
           ? { value: settle(size.value), unit: form.coversUnit }
           : null,
     };
-    const twin = book.known(identityOf(fields));
-    if (twin && twin !== stored) {
-      const clash = `“${twin.name}”, at ${words.whole(twin)}, has the same ${twin.code ? 'code' : 'section, name and unit'}.`;
-      if (stored) {
-        showToast(clash);
-        return;
-      }
-      const question = { title: 'Replace that price?', action: 'Replace' };
-      if (!(await askFirst({ ...question, message: clash }))) {
-        return;
-      }
+    const id = await idFor(fields);
+    if (!id) {
+      return;
     }
-    const id = (stored ?? twin)?.id ?? newId();
     const price = { ...fields, id, updatedAt: timestamp() };
     prices.save([price]);
     onClose();

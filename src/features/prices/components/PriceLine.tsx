@@ -18,6 +18,7 @@ export function PriceLine({
   const unit = shownUnit(price);
   const detail = [
     was && `Was ${words.whole(was)}`,
+    was && was.name !== price.name && `“${was.name}”`,
     price.code,
     price.basis === 'installed' && 'Installed',
     price.covers &&
@@ -32,7 +33,7 @@ export function PriceLine({
           {price.name}
         </Text>
         {detail.length > 0 && (
-          <Text variant="caption" tone="soft" numberOfLines={1}>
+          <Text variant="caption" tone="soft" numberOfLines={was ? 2 : 1}>
             {detail.join(' · ')}
           </Text>
         )}

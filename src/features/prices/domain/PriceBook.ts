@@ -7,14 +7,15 @@ export type PriceFields = Omit<Price, 'id' | 'updatedAt'>;
 export const tidied = (text: string): string =>
   text.replace(/[\s\u200B]+/g, ' ').trim();
 
+export type Named = Pick<Price, 'code' | 'section' | 'name' | 'unit'>;
+
 /** A price is known by its code, else by its section, name and unit. */
-export const identityOf = ({
-  code,
-  section,
-  name,
-  unit,
-}: Pick<Price, 'code' | 'section' | 'name' | 'unit'>): string =>
+export const identityOf = ({ code, section, name, unit }: Named): string =>
   (code ?? `${section ?? ''}\n${name}\n${unit}`).toLowerCase();
+
+/** Two suppliers can use one code, and then the name tells their products apart. */
+export const productOf = (price: Named): string =>
+  `${identityOf(price)}\n${price.name.toLowerCase()}`;
 
 interface Entry {
   readonly price: Price;
@@ -36,7 +37,7 @@ export class PriceBook {
   readonly prices: readonly Price[];
   /** Each is made when first needed: listing and searching use neither. */
   private byId?: Map<string, Price>;
-  private byIdentity?: Map<string, Price>;
+  private byIdentity?: Map<string, Price[]>;
 
   private constructor(private readonly entries: readonly Entry[]) {
     this.prices = entries.map(({ price }) => price);
@@ -59,11 +60,16 @@ export class PriceBook {
     return id === null ? undefined : this.byId.get(id);
   }
 
-  known(identity: string): Price | undefined {
-    this.byIdentity ??= new Map(
-      this.prices.map(price => [identityOf(price), price]),
-    );
-    return this.byIdentity.get(identity);
+  known(identity: string): readonly Price[] {
+    if (!this.byIdentity) {
+      this.byIdentity = new Map();
+      for (const price of this.prices) {
+        const alike = this.byIdentity.get(identityOf(price)) ?? [];
+        alike.push(price);
+        this.byIdentity.set(identityOf(price), alike);
+      }
+    }
+    return this.byIdentity.get(identity) ?? [];
   }
 
   /** How many prices each section has. */

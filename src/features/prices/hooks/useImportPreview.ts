@@ -57,7 +57,8 @@ export function useImportPreview(
     plannedFor === choices &&
     plan.added.length + plan.changed.length + plan.unchanged.length > 0 &&
     (plan.doubtfulFigure === null || choices.mark !== undefined) &&
-    (!plan.hasDoubtfulM || choices.m !== undefined);
+    (!plan.hasDoubtfulM || choices.m !== undefined) &&
+    (plan.reusedCodes.length === 0 || choices.reusedCodes !== undefined);
   return {
     plan,
     choices,

@@ -1,4 +1,5 @@
 import writeExcelFile from 'write-excel-file/universal-single-thread';
+import { pricesCsv } from '../application/exportPrices';
 import { imported } from './lists';
 
 const CLEAN = `Code,Name,Unit,Price
@@ -113,6 +114,50 @@ test('importing twice adds nothing, and a new price keeps its id', async () => {
   expect(again.book.prices.map(({ id }) => id)).toEqual(
     book.prices.map(({ id }) => id),
   );
+});
+
+describe('a code that comes with another name', () => {
+  const OTHER = 'Code,Name,Unit,Price\n008,Gutter,LF,9';
+
+  test("is asked about, and leaves the first supplier's price alone", async () => {
+    const first = await imported(CLEAN);
+    const { plan, book } = await imported(OTHER, { book: first.book });
+    expect(plan.reusedCodes).toEqual([
+      { code: '008', was: 'Base', name: 'Gutter' },
+    ]);
+    expect(book.prices).toEqual([
+      ...first.book.prices,
+      expect.objectContaining({ code: '008', amount: 9 }),
+    ]);
+
+    for (const [list, name, amount] of [
+      [CLEAN.replace('2.5', '2.75'), 'Base', 2.75],
+      [`${OTHER}.5`, 'Gutter', 9.5],
+    ] as const) {
+      expect((await imported(list, { book })).plan).toMatchObject({
+        added: [],
+        reusedCodes: [],
+        changed: [{ old: { name }, price: { name, amount } }],
+      });
+    }
+    expect(book.prices).toMatchObject(
+      (await imported(pricesCsv(book.prices))).prices,
+    );
+  });
+
+  test('keeps its id once it is said to be renamed, for one row only', async () => {
+    const { book } = await imported(CLEAN);
+    const next = await imported(`${OTHER}\n008,Fascia,LF,4`, {
+      book,
+      reusedCodes: 'renamed',
+    });
+    expect(next.book.known('008')).toMatchObject([
+      { id: book.known('008')[0].id, name: 'Gutter', amount: 9 },
+    ]);
+    expect(next.plan.skipped).toMatchObject([
+      { name: 'Fascia', reason: 'Repeated code' },
+    ]);
+  });
 });
 
 test('an unknown unit stays a label, and its mapping carries to the next list', async () => {

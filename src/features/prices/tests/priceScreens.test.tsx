@@ -54,6 +54,32 @@ test('an import waits for its answers, and changes nothing if it fails or is can
   expect(await ports.records.list('prices')).toMatchObject([{ amount: 0.7 }]);
 });
 
+test('another product with a known code waits for an answer, imported or typed', async () => {
+  const board = aPrice({ code: '1001' });
+  const ports = await deviceWith(board);
+  await renderApp({ ports, at: '/prices' });
+  ports.pickers.willPick(
+    outsideFile('paint.csv', 'Code,Name,Price\n1001,Primer,38'),
+  );
+  await press('Import prices');
+  await screen.findByText(/Code 1001 is “Board”, and now also “Primer”/);
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+  await press('Keep both', 'radio');
+  await screen.findByRole('button', { name: 'Import', disabled: false });
+  await press('Import');
+
+  await press('Primer');
+  await enter('Price', '39');
+  await screen.findByText('$39.00');
+  await press('Add price');
+  await enter('Code', '1001');
+  await enter('Name', 'Hinge');
+  await enter('Price', '4');
+  await press('Keep both');
+  await screen.findByText('3 prices');
+  expect(await ports.records.get('prices', board.id)).toEqual(board);
+});
+
 test.each(['/', '/prices'])(
   'a list that arrives on %s is imported, and a second takes its place',
   async at => {
