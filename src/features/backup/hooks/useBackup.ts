@@ -1,15 +1,19 @@
 import { useQuery } from '@tanstack/react-query';
-import { DEVICE_REGION } from '../../../shared/application/ports/DeviceRegion';
 import { FILE_STORE } from '../../../shared/application/ports/FileStore';
 import { SETTINGS_BOOK } from '../../../shared/application/SettingsBook';
 import { timestamp } from '../../../shared/domain/entities';
 import { CACHED } from '../../../shared/ui/cached';
-import { useServices, useSettings } from '../../../shared/ui/hooks/useServices';
+import {
+  useNotation,
+  useServices,
+  useSettings,
+} from '../../../shared/ui/hooks/useServices';
 import { sizeInWords } from '../domain/sizeInWords';
 import { useFileWork } from './useFileWork';
 
 export function useBackup() {
   const services = useServices();
+  const notation = useNotation();
   const { lastBackupAt } = useSettings();
   const { handOver, dialogs } = useFileWork();
   const space = useQuery({
@@ -23,12 +27,7 @@ export function useBackup() {
       : space.isError
         ? 'Unknown'
         : '…',
-    lastBackup: lastBackupAt
-      ? new Date(lastBackupAt).toLocaleDateString(
-          services.get(DEVICE_REGION).locale,
-          { day: 'numeric', month: 'short', year: 'numeric' },
-        )
-      : 'Never',
+    lastBackup: lastBackupAt ? notation.date(new Date(lastBackupAt)) : 'Never',
     async backUp() {
       if (
         await handOver(

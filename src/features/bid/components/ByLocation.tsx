@@ -25,8 +25,8 @@ export function ByLocation() {
     ))
   ) : (
     <Text tone="soft">
-      Give measurements a location, such as a phase, floor or room, and each
-      one's price shows here.
+      Name your rooms, or give measurements a location such as a phase or floor,
+      and each one's price shows here.
     </Text>
   );
 }

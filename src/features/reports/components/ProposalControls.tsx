@@ -50,6 +50,9 @@ export function ProposalControls({ view }: { view: ProposalView }) {
         value={wording.pricesBy}
         onChange={by => view.reword('pricesBy', by)}
       />
+      {view.lacksLocations && (
+        <Note message="For a price in each place, name your rooms or give measurements a location." />
+      )}
       <Fold
         title="Wording"
         summary="Client, site, dates, scope and terms"

@@ -2,6 +2,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { breathing } from '../../../shared/application/breathing';
 import { SHARER } from '../../../shared/application/ports/Sharer';
 import { updated } from '../../../shared/domain/job/changes';
+import {
+  baseLines,
+  bidByLocation,
+} from '../../../shared/domain/pricing/breakdown';
 import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import {
   useNotation,
@@ -55,6 +59,9 @@ export function useProposal() {
     atStartingPrice: lines.filter(
       line => isOffered(line) && line.item.isStartingPrice,
     ).length,
+    lacksLocations:
+      project.proposal.pricesBy === 'location' &&
+      !bidByLocation(baseLines(lines), project).some(place => place.location),
     exporting,
     verb: useService(SHARER).verb,
     send: () => exporting.start(EXPORTS.proposal),

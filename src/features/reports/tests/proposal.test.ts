@@ -74,6 +74,31 @@ test('for any items, each price is within a cent of its share and they add up to
   );
 });
 
+test('by location, a named room has a row of its own unless it has a location', () => {
+  const bid = new Estimate({ contingencyPct: 0, overheadPct: 0, profitPct: 0 });
+  const floor = bid.item('area', { unitCost: 2 });
+  bid.room(floor, 10, 10, { name: 'Kitchen' });
+  bid.room(floor, 5, 10, { name: 'Hall' });
+  bid.room(floor, 10, 20, { name: 'Bedroom', location: 'Upstairs' });
+  bid.room(floor, 2, 2);
+  bid.item('length', {
+    unitCost: 1,
+    follows: [{ itemId: floor.id, takes: 'perimeter' }],
+  });
+  const trim = bid.item('length', { unitCost: 1 });
+  bid.run(trim, 7, { name: 'KITCHEN' });
+  bid.run(trim, 3, { name: 'W1' });
+  bid.room(bid.item('area', { unitCost: 1, isBudget: true }), 10, 100, {
+    name: 'Floor area',
+  });
+  expect(clientPrices(snapshot(bid.job), 'location').rows).toEqual([
+    { name: 'Hall', price: 100 + 30 },
+    { name: 'Kitchen', price: 200 + 40 + 7 },
+    { name: 'Upstairs', price: 400 + 60 },
+    { name: 'Other work', price: 8 + 8 + 3 + 1000 },
+  ]);
+});
+
 test.each(WAYS)(
   'by %s it shows no cost, waste, percentage or note, and nothing as free',
   async pricesBy => {
@@ -178,4 +203,16 @@ test('it carries the letterhead, the wording, the drawings with their addenda, a
   ]) {
     expect(words).toContain(part);
   }
+});
+
+test.each([
+  ['de-DE', '8. Januar 2027'],
+  ['en-GB', '8 January 2027'],
+  ['es-MX', '8 de enero de 2027'],
+])('in %s it is dated %s, whatever the paper', async (locale, date) => {
+  const settings = { ...SETTINGS, paper: 'letter' } as const;
+  const [words] = await textOf(
+    proposal(snapshot(new Estimate().job, locale, settings)),
+  );
+  expect(words).toContain(`DATE | ${date} |`);
 });

@@ -1,13 +1,14 @@
-import { format } from 'date-fns/format';
 import { useMemo, useState } from 'react';
 import type { Sheet } from '../../../shared/domain/entities';
 import { useJob } from '../../../shared/ui/hooks/useJob';
+import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { Choice } from '../../../shared/ui/kit';
 import { useWholeComparison } from '../hooks/useComparison';
 import { ChangesView } from './ChangesView';
 
 /** A sheet's drawing beside any of those that it replaced. */
 export function HistoryView({ sheet }: { sheet: Sheet }) {
+  const notation = useNotation();
   const measurements = useJob(job => job.measurementsOn(sheet.id));
   const [after] = useState(sheet);
   const [before, setBefore] = useState(
@@ -21,7 +22,7 @@ export function HistoryView({ sheet }: { sheet: Sheet }) {
   const options = after.superseded.map(earlier => ({
     value: earlier,
     label: earlier.fileName,
-    detail: `Replaced on ${format(earlier.replacedAt, 'd MMM yyyy')}`,
+    detail: `Replaced on ${notation.date(new Date(earlier.replacedAt))}`,
   }));
   return (
     <ChangesView

@@ -7,7 +7,7 @@ import {
 } from '../units/units';
 import { roundTo } from './decimal';
 
-/** The one formatter: every screen and export writes its figures through it, in the device's locale. */
+/** The one formatter: every screen and export writes its figures and dates through it, in the device's locale. */
 export class Notation {
   private readonly formats = new Map<string, Intl.NumberFormat>();
   private readonly locale: string;
@@ -90,6 +90,15 @@ export class Notation {
     return system === 'imperial'
       ? `${this.number(rise, 0, 2)}:12`
       : `${this.number(degreesOf(rise), 0, 1)}°`;
+  }
+
+  /** January 9, 2027, or 9. Januar 2027: with the month in words, so that it reads one way only. */
+  date(day: Date): string {
+    return day.toLocaleDateString(this.locale, {
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    });
   }
 
   private write(

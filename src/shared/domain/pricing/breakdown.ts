@@ -1,4 +1,4 @@
-import { GENERAL_TRADE, type Trade } from '../entities';
+import { GENERAL_TRADE, type Measurement, type Trade } from '../entities';
 import { product, sum } from '../numbers/decimal';
 import type { Line } from '../quantities/Line';
 import {
@@ -79,16 +79,34 @@ interface LocationBid {
   readonly bid: BidBuild;
 }
 
+/** A named area is a room, and so a location of its own. Whatever has its name, in any case, and no other location, is in it. */
+function locatorFor(lines: readonly Line[]) {
+  const keyOf = (name: string) => name.trim().toLowerCase();
+  const places = new Map<string, string>();
+  for (const { source } of lines.filter(({ item }) => !item.isBudget)) {
+    for (const { measurement } of source.pieces) {
+      const { location, kind, name } = measurement;
+      const place = location || (kind === 'area' && name.trim());
+      if (place && (location || !places.has(keyOf(place)))) {
+        places.set(keyOf(place), place);
+      }
+    }
+  }
+  return ({ location, name }: Measurement) =>
+    location || (places.get(keyOf(name)) ?? null);
+}
+
 /** Each location takes its measured share of every item, so waste and whole packs are spread and the locations add up to the bid. */
 export function bidByLocation(
   lines: readonly Line[],
   markups: Markups,
 ): LocationBid[] {
+  const locationOf = locatorFor(lines);
   const places = new Map<string | null, { cost: number[]; taxed: number[] }>();
   for (const line of lines) {
     const sizes = new Map<string | null, number>();
     for (const { measurement, size, repeats } of line.result.pieces) {
-      const location = measurement.location || null;
+      const location = locationOf(measurement);
       if (size > 0 && line.extended !== null) {
         sizes.set(location, (sizes.get(location) ?? 0) + size * repeats);
       }

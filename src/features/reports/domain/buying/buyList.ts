@@ -1,4 +1,3 @@
-import { printedDate } from '../dates';
 import type { Estimate } from '../Estimate';
 import { facts, letterhead, paragraph, title } from '../print/blocks';
 import { gap, roomOn, type Block, type Flow } from '../print/flow';
@@ -25,7 +24,7 @@ function* blocksOf(estimate: Estimate, room: number): Generator<Block> {
   yield* title('Buy list', project.name, room);
   yield facts(
     [
-      ['Date', printedDate(today, settings)],
+      ['Date', notation.date(today)],
       ['Site', project.proposal.site],
     ],
     room,

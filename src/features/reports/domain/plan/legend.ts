@@ -2,7 +2,6 @@ import type { Kind } from '../../../../shared/domain/entities';
 import type { SheetPoint } from '../../../../shared/domain/geometry/points';
 import { cornersOf } from '../../../../shared/domain/markup/paths';
 import { fromBase } from '../../../../shared/domain/units/units';
-import { printedDate } from '../dates';
 import type { Estimate } from '../Estimate';
 import { LABEL, leading, SMALL } from '../print/blocks';
 import { clipped, textAt } from '../print/lettering';
@@ -105,7 +104,7 @@ export function legendOf(
   { sheet, items }: SheetTakeoff,
   estimate: Estimate,
 ): LegendEntry[] {
-  const { project, settings, today } = estimate;
+  const { project, settings, notation, today } = estimate;
   const caution = { size: 8, bold: true, colour: INKS.caution };
   return [
     wordsEntry(
@@ -113,7 +112,7 @@ export function legendOf(
         [sheet.name, { size: 12, bold: true }],
         [project.name, { size: 9 }],
         [settings.company.name, SMALL],
-        [`Takeoff of ${printedDate(today, settings)}`, SMALL],
+        [`Takeoff of ${notation.date(today)}`, SMALL],
         [
           items.length > 0
             ? 'Quantities as drawn, before waste'

@@ -79,10 +79,12 @@ function exactShares(
         price: priceOf(group.lines),
       }));
     case 'location':
-      return bidByLocation(priced, project).map(({ location, bid }, index) => ({
-        name: location ?? (index > 0 ? 'Other work' : 'The work described'),
-        price: bid.sellingPrice,
-      }));
+      return bidByLocation(baseLines(lines), project).map(
+        ({ location, bid }, index) => ({
+          name: location ?? (index > 0 ? 'Other work' : 'The work described'),
+          price: bid.sellingPrice,
+        }),
+      );
     case 'item':
       return linesByTrade(priced, trades).flatMap(group =>
         group.lines.map(line => ({

@@ -1,6 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
 import { baseLines } from '../../../../shared/domain/pricing/breakdown';
-import { printedDate } from '../dates';
 import type { Estimate } from '../Estimate';
 import {
   BODY,
@@ -20,7 +19,7 @@ import { alternatesTable, priceTable } from './priceTables';
 import { wordingOf } from './wording';
 
 /** Each plan file with its sheets, then each addendum with those that it revised. */
-function drawingsOf({ sheets, settings }: Estimate): string[] {
+function drawingsOf({ sheets, notation }: Estimate): string[] {
   const [originals, addenda] = [
     new Map<string, string[]>(),
     new Map<string, string[]>(),
@@ -35,7 +34,7 @@ function drawingsOf({ sheets, settings }: Estimate): string[] {
       const [list, source] = received
         ? [
             addenda,
-            `Addendum ${fileName}, received ${printedDate(parseISO(received), settings)}`,
+            `Addendum ${fileName}, received ${notation.date(parseISO(received))}`,
           ]
         : [originals, fileName];
       list.set(source, [...(list.get(source) ?? []), name]);
@@ -65,9 +64,9 @@ function signatures(parties: readonly string[], room: number): Block {
 }
 
 function* blocksOf(estimate: Estimate, room: number): Generator<Block> {
-  const { project, settings, today } = estimate;
+  const { project, settings, notation, today } = estimate;
   const wording = wordingOf(project.proposal, today);
-  const day = (text: string) => printedDate(parseISO(text), settings);
+  const day = (text: string) => notation.date(parseISO(text));
   const prose = (name: string, text: string) =>
     text ? together(...heading(name), ...paragraph(text, room)) : [];
   const bullets = (points: readonly string[]) =>

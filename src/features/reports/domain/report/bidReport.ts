@@ -1,6 +1,5 @@
 import { marginOf } from '../../../../shared/domain/pricing/breakdown';
 import { counted } from '../../../../shared/domain/words';
-import { printedDate } from '../dates';
 import type { Estimate } from '../Estimate';
 import {
   bullet,
@@ -37,7 +36,7 @@ function* blocksOf(
   yield facts(
     [
       ['Client', project.client],
-      ['Date', printedDate(estimate.today, settings)],
+      ['Date', notation.date(estimate.today)],
       ['Final total', money(bid.total)],
       ['Margin', notation.percent(marginOf(bid))],
     ],

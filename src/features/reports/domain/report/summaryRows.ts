@@ -88,7 +88,7 @@ export function makeupRows({
       );
 }
 
-/** None while no measurement has a location. */
+/** None while the job has no location or named room. */
 export function locationRows({
   lines,
   project,

@@ -6,7 +6,6 @@ import {
   costOfLines,
   linesByTrade,
 } from '../../../../shared/domain/pricing/breakdown';
-import { printedDate } from '../dates';
 import type { Estimate } from '../Estimate';
 import { figure, FORMATS, headingRow, type Heading, type Tab } from './cells';
 import { alternateLabel, itemColumn, SCOPES } from './itemsTab';
@@ -18,7 +17,7 @@ const money = (value: number, formula: string) =>
 
 /** Trades, markups and alternates. Every amount is a formula over the Items sheet. */
 export function summaryTab(estimate: Estimate): Tab {
-  const { project, lines, bid, settings } = estimate;
+  const { project, lines, bid, notation } = estimate;
   const { tax } = project;
   const headings: Heading[] = [
     ['Trade or markup', 40],
@@ -29,7 +28,7 @@ export function summaryTab(estimate: Estimate): Tab {
   const rows: Row[] = [
     [{ value: project.name, fontWeight: 'bold', fontSize: 16, height: 24 }],
     [
-      [project.client, printedDate(estimate.today, settings)]
+      [project.client, notation.date(estimate.today)]
         .filter(Boolean)
         .join(' · '),
     ],
