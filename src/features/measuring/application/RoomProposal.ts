@@ -19,6 +19,14 @@ interface Step {
   readonly unclosed?: SheetPoint;
 }
 
+/** A tap in a room, or a line drawn to close one. */
+export type RoomRequest =
+  { readonly tap: SheetPoint } | { readonly line: Segment };
+
+interface Turn {
+  readonly request?: RoomRequest;
+}
+
 type FindRoom = (
   tap: SheetPoint,
   lines: readonly Segment[],
@@ -44,11 +52,11 @@ export const liesIn = (
 export class RoomProposal extends Watched {
   problem: string | null = null;
 
+  waiting: readonly Turn[] = [];
+
   private steps: readonly Step[] = [];
 
   private queue = Promise.resolve();
-
-  private waiting: readonly object[] = [];
 
   private control = new AbortController();
 
@@ -66,7 +74,7 @@ export class RoomProposal extends Watched {
 
   /** Proposes the room around a point, or takes back one that is proposed already. */
   tap(tap: SheetPoint): void {
-    this.inTurn(async signal => {
+    this.inTurn({ request: { tap } }, async signal => {
       const { rooms, lines } = this.current;
       const others = rooms.filter(room => !liesIn(tap, room.outline.points));
       if (others.length < rooms.length) {
@@ -83,7 +91,7 @@ export class RoomProposal extends Watched {
 
   /** A line may cut a room that is proposed, so all are found again. */
   drawLine(line: Segment): void {
-    this.inTurn(async signal => {
+    this.inTurn({ request: { line } }, async signal => {
       const { unclosed, rooms: before } = this.current;
       const lines = [...this.current.lines, line];
       let step: Step = { rooms: [], lines };
@@ -124,7 +132,7 @@ export class RoomProposal extends Watched {
       }
     };
     if (this.isBusy) {
-      this.inTurn(async () => {
+      this.inTurn({}, async () => {
         handOver();
         return null;
       });
@@ -151,9 +159,12 @@ export class RoomProposal extends Watched {
     this.announce();
   }
 
-  private inTurn(next: (signal: AbortSignal) => Promise<Step | null>): void {
+  private inTurn(
+    turn: Turn,
+    next: (signal: AbortSignal) => Promise<Step | null>,
+  ): void {
     const { signal } = this.control;
-    this.waiting = [...this.waiting, next];
+    this.waiting = [...this.waiting, turn];
     this.problem = null;
     this.announce();
     this.queue = this.queue.then(async () => {
@@ -165,11 +176,21 @@ export class RoomProposal extends Watched {
       } catch (error) {
         this.problem = signal.aborted ? null : explainFailure(error);
       }
-      this.waiting = this.waiting.filter(other => other !== next);
+      this.waiting = this.waiting.filter(other => other !== turn);
       this.announce();
     });
   }
 }
+
+/** What to ask, in order, to come to the same proposal again. The rooms are then found at the scale of the day. */
+export const requestsFor = (
+  { lines, rooms }: Step,
+  waiting: readonly Turn[],
+): RoomRequest[] => [
+  ...lines.map(line => ({ line })),
+  ...rooms.map(({ tap }) => ({ tap })),
+  ...waiting.flatMap(({ request }) => request ?? []),
+];
 
 /** No floor is proposed twice: a room that takes in an earlier tap replaces that tap's room. */
 const withRoom = (rooms: readonly ProposedRoom[], room: ProposedRoom) => [

@@ -1,20 +1,18 @@
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useLayoutEffect } from 'react';
+import { pageOf } from '../application/KeptDrafts';
 import type { Face } from '../hooks/Face';
 import { TOOL_MODES } from '../hooks/modes';
 import { useNeedingScale } from '../hooks/modes/useNeedingScale';
 import { useIsBlocked } from '../hooks/useChips';
 import { useChoices } from '../hooks/useChoices';
 import { useOpenSheet } from '../hooks/useOpenSheet';
+import { useUnfinishedWork } from '../hooks/useUnfinishedWork';
 
 function RunningMode({ useFace }: { useFace(): Face }) {
   const { faces } = useOpenSheet();
   const face = useFace();
-  const last = useRef(face);
-  useLayoutEffect(() => {
-    last.current = face;
-    faces.setState(face, true);
-  });
-  useEffect(() => () => last.current.leave?.(), []);
+  useLayoutEffect(() => faces.setState(face, true));
+  useUnfinishedWork(face);
   return face.dialog;
 }
 
@@ -25,12 +23,13 @@ export function ModeHost() {
     mode: choices.mode,
   }));
   const isBlocked = useIsBlocked();
+  const page = pageOf(useOpenSheet().sheet);
   const { useFace } =
     TOOL_MODES[tool].modes.find(({ label }) => label === mode) ??
     TOOL_MODES[tool];
   return (
     <RunningMode
-      key={`${tool} ${mode} ${isBlocked}`}
+      key={`${tool} ${mode} ${isBlocked} ${page}`}
       useFace={isBlocked ? useNeedingScale : useFace}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { KeyPress } from '../../../shared/application/ports/KeysAndWheel';
+import type { SheetPoint } from '../../../shared/domain/geometry/points';
 import type { BoardView, Hands } from '../../../shared/ui/board';
 import type { Glyph } from '../../../shared/ui/kit';
 
@@ -15,7 +16,7 @@ export interface Action {
 }
 
 /** All that a mode of a tool shows and answers to. A mode is a hook that returns one; `modes/index.ts` lists them. */
-export interface Face {
+export interface Face<Draft = unknown> {
   /** The running value, or a few words where there is none. */
   readonly value: string;
   readonly hint: string;
@@ -37,6 +38,10 @@ export interface Face {
   cancel?(): void;
   /** While it is given, Backspace and Undo do this instead of undoing an edit. */
   takeBack?(): void;
+  /** Unfinished work, to keep in case the app is closed: plain JSON, and the same object until it changes. */
+  readonly draft?: Draft;
+  /** Takes a kept draft up again. Each of its points must go through `move`. */
+  resume?(draft: Draft, move: (point: SheetPoint) => SheetPoint): void;
   /** The mode, tool or sheet is being left. */
   leave?(): void;
   /** Hears keys before the viewer does. */

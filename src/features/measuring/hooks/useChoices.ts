@@ -8,20 +8,10 @@ import type {
 } from '../../../shared/domain/entities';
 import type { ScaleOffer } from '../../reading';
 import { NO_SELECTION, type Selection } from '../domain/selecting';
-
-export type Tool = 'select' | 'calibrate' | Kind;
+import type { Tool, ToolInHand } from '../domain/ToolInHand';
 
 /** What the user has picked in the viewer. It lasts from sheet to sheet, and none of it changes the bid. */
-interface Choices {
-  readonly tool: Tool;
-  /** The label of the tool's mode; null is its usual one. */
-  readonly mode: string | null;
-  /** Of the measuring tool in hand, or the last one. */
-  readonly kind: Kind;
-  readonly itemIds: Partial<Record<Kind, string>>;
-  readonly isJustMeasuring: boolean;
-  readonly isCuttingOut: boolean;
-  readonly location: string | null;
+interface Choices extends ToolInHand {
   readonly hiddenItemIds: ReadonlySet<string>;
   readonly selection: Selection;
   readonly clipboard: readonly Measurement[];

@@ -1,8 +1,9 @@
 import { ZOOM_STEP } from '../../../shared/ui/board';
 import { useKeys } from '../../../shared/ui/hooks/useKeys';
 import { ARROWS } from './arrowKeys';
+import type { Tool } from '../domain/ToolInHand';
 import { useChips } from './useChips';
-import { useChoices, type Tool } from './useChoices';
+import { useChoices } from './useChoices';
 import { useOpenSheet } from './useOpenSheet';
 import { useSheetCommands } from './useSheetCommands';
 import { useSnapSwitch } from './useSwitches';

@@ -9,7 +9,7 @@ import { useTarget } from '../useTarget';
 import { useToolState } from '../useToolState';
 
 /** Count: each tap drops a marker, and is saved as an edit of its own. */
-export function useCounting(): Face {
+export function useCounting(): Face<readonly SheetPoint[]> {
   const { sheet } = useOpenSheet();
   const { item, colour, isJustMeasuring, add } = useTarget('count');
   const takeTool = useChoices(choices => choices.takeTool);
@@ -42,6 +42,7 @@ export function useCounting(): Face {
       <Handles view={view} points={unsaved} colour={colour} isSolid />
     ),
     done: () => takeTool('select'),
-    cancel: unsaved.length > 0 ? () => setTally([]) : undefined,
+    resume: (kept, move) => setTally(kept.map(move)),
+    ...(unsaved.length > 0 && { draft: unsaved, cancel: () => setTally([]) }),
   };
 }

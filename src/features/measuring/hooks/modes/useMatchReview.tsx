@@ -21,13 +21,13 @@ import type { Face } from '../Face';
 import { useChoices } from '../useChoices';
 import { useOpenSheet, useReadings } from '../useOpenSheet';
 import { useTarget } from '../useTarget';
-import type { SymbolSearch } from './useSymbolSearch';
+import type { Found, SymbolSearch } from './useSymbolSearch';
 
 /** In screen pixels. */
 const TAP_REACH = 14;
 
 /** The face of Find matches once something is found; null until then. */
-export function useMatchReview(search: SymbolSearch): Face | null {
+export function useMatchReview(search: SymbolSearch): Face<Found> | null {
   const { sheet } = useOpenSheet();
   const { item, name, colour, isJustMeasuring, add } = useTarget('count');
   const { quantity } = useReadings();
@@ -43,7 +43,7 @@ export function useMatchReview(search: SymbolSearch): Face | null {
   if (!search.found) {
     return null;
   }
-  const { pattern, proposals, radius, skipped, sheetIds } = search.found;
+  const { proposals, radius, skipped, sheetIds } = search.found;
   const unsearched = sheets.filter(({ id }) => !sheetIds.includes(id));
   const doubtful = proposals
     .filter(({ verdict }) => verdict !== 'sure')
@@ -144,11 +144,12 @@ export function useMatchReview(search: SymbolSearch): Face | null {
         icon: Forward,
         run: () => (receiver ? setReceiver(null) : askWhereTo()),
       },
-      unsearched.length > 0 && {
-        label: 'Other sheets',
-        icon: Layers,
-        run: () => setAsking('sheets'),
-      },
+      !!search.goOn &&
+        unsearched.length > 0 && {
+          label: 'Other sheets',
+          icon: Layers,
+          run: () => setAsking('sheets'),
+        },
     ],
     dialog: (
       <>
@@ -163,10 +164,10 @@ export function useMatchReview(search: SymbolSearch): Face | null {
             }}
           />
         )}
-        {asking === 'sheets' && (
+        {asking === 'sheets' && search.goOn && (
           <SearchSheetsDialog
             sheets={unsearched}
-            onSearch={picked => search.goOn(picked, pattern)}
+            onSearch={search.goOn}
             onClose={() => setAsking(null)}
           />
         )}

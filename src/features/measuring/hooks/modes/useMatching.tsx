@@ -3,13 +3,17 @@ import { SampleBox } from '../../components/matches/MatchMarks';
 import { SearchProgress } from '../../components/matches/SearchProgress';
 import { Handles } from '../../components/marks/Handles';
 import type { Face } from '../Face';
+import { useOpenSheet } from '../useOpenSheet';
 import { useBoxing } from './useBoxing';
 import { useMatchReview } from './useMatchReview';
-import { useSymbolSearch } from './useSymbolSearch';
+import {
+  useSymbolSearch,
+  type Found,
+  type SymbolSearch,
+} from './useSymbolSearch';
 
-/** Find matches: the user boxes one symbol, and reviews the others that are found. */
-export function useMatching(): Face {
-  const search = useSymbolSearch();
+/** Boxing, searching or reviewing. */
+function useStage(search: SymbolSearch): Face<Found> {
   const { corner, box, hands, clear } = useBoxing(search.start);
   const review = useMatchReview(search);
 
@@ -52,4 +56,21 @@ export function useMatching(): Face {
       cancel: corner ? clear : undefined,
     }
   );
+}
+
+/** Find matches: the user boxes one symbol, and reviews the others that are found. */
+export function useMatching(): Face<Found> {
+  const { sheet } = useOpenSheet();
+  const search = useSymbolSearch();
+  return {
+    ...useStage(search),
+    draft: search.found ?? undefined,
+    resume: (kept, move) =>
+      search.resume({
+        ...kept,
+        proposals: kept.proposals.map(one =>
+          one.sheetId === sheet.id ? { ...one, centre: move(one.centre) } : one,
+        ),
+      }),
+  };
 }

@@ -6,7 +6,7 @@ import {
   useWatched,
 } from '../../../../shared/ui/hooks/useServices';
 import { BACKGROUND_WORK, RoomFinder } from '../../../reading';
-import { RoomProposal } from '../../application/RoomProposal';
+import { requestsFor, RoomProposal } from '../../application/RoomProposal';
 import { useOpenSheet } from '../useOpenSheet';
 
 /** The rooms proposed on the open sheet. A new drawing or scale starts afresh. */
@@ -47,13 +47,15 @@ export function useRoomProposal() {
           .catch(() => {}),
     };
   }, [drawing, services]);
-  return {
-    proposal,
-    lookAhead,
-    ...useWatched(proposal, ({ current, isBusy, problem }) => ({
-      ...current,
-      isBusy,
-      problem,
-    })),
-  };
+  const { current, waiting, ...state } = useWatched(proposal, now => ({
+    current: now.current,
+    waiting: now.waiting,
+    isBusy: now.isBusy,
+    problem: now.problem,
+  }));
+  const requests = useMemo(
+    () => requestsFor(current, waiting),
+    [current, waiting],
+  );
+  return { proposal, lookAhead, requests, ...current, ...state };
 }

@@ -11,7 +11,7 @@ import { INK } from '../../../../shared/ui/board';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import type { FoundRoom } from '../../../reading';
 import { addShapes } from '../../application/addShapes';
-import { liesIn } from '../../application/RoomProposal';
+import { liesIn, type RoomRequest } from '../../application/RoomProposal';
 import { AimMark } from '../../components/marks/AimMark';
 import { Handles } from '../../components/marks/Handles';
 import { RoomMarks } from '../../components/marks/RoomMarks';
@@ -38,11 +38,11 @@ function summaryOf(rooms: readonly FoundRoom[]): string {
 }
 
 /** Area by the room: a tap outlines one, and Done accepts all that are outlined. */
-export function useRooms(): Face {
+export function useRooms(): Face<readonly RoomRequest[]> {
   const { sheet, shapesIn } = useOpenSheet();
   const target = useTarget('area');
   const { quantity } = useReadings();
-  const { proposal, lookAhead, rooms, lines, isBusy, problem } =
+  const { proposal, lookAhead, requests, rooms, lines, isBusy, problem } =
     useRoomProposal();
   /** The ends placed so far of a line that closes a space; null while rooms are being tapped. */
   const [ends, setEnds, endsNow] = useToolState<SheetPoint[] | null>(null);
@@ -169,6 +169,13 @@ export function useRooms(): Face {
       setEnds(null);
       accept(false);
     },
+    draft: requests.length > 0 ? requests : undefined,
+    resume: (kept, move) =>
+      kept.forEach(request =>
+        'tap' in request
+          ? proposal.tap(move(request.tap))
+          : proposal.drawLine([move(request.line[0]), move(request.line[1])]),
+      ),
     leave: () => accept(true),
     ...((ends || isBusy || rooms.length + lines.length > 0) && {
       cancel: () => (endsNow() ? setEnds(null) : proposal.clear()),

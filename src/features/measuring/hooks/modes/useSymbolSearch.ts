@@ -14,8 +14,7 @@ import {
 import { useOpenSheet } from '../useOpenSheet';
 import { useToolState } from '../useToolState';
 
-interface Found {
-  readonly pattern: Pattern;
+export interface Found {
   /** Of a circle that takes in the symbol, in sheet pixels. */
   readonly radius: number;
   readonly proposals: readonly Proposal[];
@@ -34,6 +33,8 @@ export function useSymbolSearch() {
     label: string;
     fraction: number;
   } | null>(null);
+  /** Too large to keep with what was found, so a review that is taken up again has none. */
+  const [pattern, setPattern] = useState<Pattern | null>(null);
   const [wasEmpty, setEmpty] = useState(false);
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
@@ -76,6 +77,7 @@ export function useSymbolSearch() {
   return {
     found,
     foundNow,
+    resume: setFound,
     progress,
     wasEmpty,
     stop,
@@ -95,28 +97,31 @@ export function useSymbolSearch() {
         stopIfCancelled(signal);
         setEmpty(!result);
         if (result) {
-          const { pattern, matches } = result;
-          const radius = Math.hypot(pattern.box.width, pattern.box.height) / 2;
+          const { width, height } = result.pattern.box;
+          const radius = Math.hypot(width, height) / 2;
+          setPattern(result.pattern);
           gather(
-            { pattern, radius, proposals: [], skipped: 0, sheetIds: [] },
+            { radius, proposals: [], skipped: 0, sheetIds: [] },
             sheet.id,
-            matches,
+            result.matches,
           );
         }
       }),
-    goOn: (sheets: readonly Sheet[], pattern: Pattern) =>
-      run(async signal => {
-        for (const [i, other] of sheets.entries()) {
-          const label = `Searching ${other.name} (${i + 1} of ${sheets.length})`;
-          const options = reporting(label, signal, i, sheets.length);
-          const matches = await finder.findMore(other, pattern, options);
-          const now = foundNow();
-          stopIfCancelled(signal);
-          if (now) {
-            gather(now, other.id, matches);
+    goOn:
+      pattern &&
+      ((sheets: readonly Sheet[]) =>
+        run(async signal => {
+          for (const [i, other] of sheets.entries()) {
+            const label = `Searching ${other.name} (${i + 1} of ${sheets.length})`;
+            const options = reporting(label, signal, i, sheets.length);
+            const matches = await finder.findMore(other, pattern, options);
+            const now = foundNow();
+            stopIfCancelled(signal);
+            if (now) {
+              gather(now, other.id, matches);
+            }
           }
-        }
-      }),
+        })),
   };
 }
 

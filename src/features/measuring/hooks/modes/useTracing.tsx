@@ -56,7 +56,7 @@ function nextStep({ kind, figure }: Tracing, draft: Draft): string {
 }
 
 /** Length and Area: point by point, or as a rectangle or circle. */
-export function useTracing(tracing: Tracing): Face {
+export function useTracing(tracing: Tracing): Face<Draft> {
   const { kind, figure } = tracing;
   const { sheet } = useOpenSheet();
   const target = useTarget(kind);
@@ -181,7 +181,10 @@ export function useTracing(tracing: Tracing): Face {
       },
     ],
     done: () => send({ type: 'done' }),
+    resume: (kept, move) =>
+      setDraft({ ...kept, points: kept.points.map(move) }),
     ...(isDrawing && {
+      draft,
       cancel() {
         setLast(null);
         send({ type: 'cancel' });

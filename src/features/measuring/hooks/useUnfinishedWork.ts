@@ -1,0 +1,55 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useJob } from '../../../shared/ui/hooks/useJob';
+import { useService } from '../../../shared/ui/hooks/useServices';
+import { showToast } from '../../../shared/ui/kit';
+import { KEPT_DRAFTS, pageOf } from '../application/KeptDrafts';
+import { toolInHand } from '../domain/ToolInHand';
+import type { Face } from './Face';
+import { useChoices } from './useChoices';
+import { useOpenSheet } from './useOpenSheet';
+
+/** Sees that a mode's draft is never lost: it is kept as it grows, taken up again, and finished on leaving. */
+export function useUnfinishedWork(face: Face): void {
+  const { draft } = face;
+  const { sheet } = useOpenSheet();
+  const job = useJob(open => open);
+  const drafts = useService(KEPT_DRAFTS);
+  const inHand = useChoices(toolInHand);
+  const isKept = useRef(false);
+
+  const arrive = useEffectEvent(() => {
+    const left = drafts.leftOn(job, sheet.id);
+    if (
+      face.resume &&
+      left?.inHand.tool === inHand.tool &&
+      left.inHand.mode === inHand.mode
+    ) {
+      face.resume(left.draft, left.move);
+      showToast('This was left unfinished. Carry on, or cancel it.');
+    }
+  });
+  const keep = useEffectEvent((now: unknown, choices: typeof inHand) => {
+    if (now) {
+      drafts.keep(sheet, choices, now);
+    } else if (isKept.current) {
+      drafts.forget(sheet.id);
+    }
+    isKept.current = !!now;
+  });
+  const leave = useEffectEvent(() => {
+    const stored = job.sheet(sheet.id);
+    if (stored && pageOf(stored) === pageOf(sheet)) {
+      face.leave?.();
+      keep(undefined, inHand);
+    } else if (isKept.current) {
+      // Its points are those of a drawing that has been replaced or deleted.
+      drafts.putDown(sheet.id);
+    }
+  });
+
+  useEffect(() => {
+    arrive();
+    return () => leave();
+  }, []);
+  useEffect(() => keep(draft, inHand), [draft, inHand]);
+}
