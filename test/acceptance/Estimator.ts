@@ -2,7 +2,10 @@ export type Point = readonly [number, number];
 
 /** A user's hands and eyes. Jest gives them the native components, and Playwright a real browser. */
 export interface Estimator {
-  press(name: string | RegExp, role?: 'button' | 'tab'): Promise<void>;
+  press(
+    name: string | RegExp,
+    role?: 'button' | 'tab' | 'switch',
+  ): Promise<void>;
   pressTile(index: number): Promise<void>;
   type(label: string, text: string): Promise<void>;
   /** Types, then presses Enter. */

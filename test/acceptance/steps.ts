@@ -54,6 +54,8 @@ export function stepsFor(
 
   async function calibratedSheet() {
     await uncalibratedSheet();
+    // The checks' points are exact, and Snap would pull a resting pointer onto the drawing.
+    await user.press('Snap', 'switch');
     await user.press('Calibrate');
     await user.tap([450, 450], [650, 450]);
     await user.enter('Known distance', '10 ft');
