@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { runningValue } from './board';
 import { LIVING, openPlan, shownFigure } from './house';
-import { button, expect, press, test } from './support';
+import { button, expect, press, pressAt, test } from './support';
 
 const near = ({ x, y }: { x: number; y: number }) => ({
   x: expect.closeTo(x, -0.5),
@@ -83,6 +83,19 @@ test(
       .toMatchObject({ x: expect.closeTo(0, 1) });
     await board.tap([2350, 800]);
     await expect(runningValue(page)).toHaveText('1 EA');
+  },
+);
+
+test(
+  'a button answers the first tap after a flick',
+  { tag: '@phone' },
+  async ({ page }) => {
+    const board = await openPlan(page);
+    const tool = button(page, 'Area');
+    const { x, y } = (await tool.boundingBox())!;
+    await board.flick([1200, 800], -90);
+    await pressAt(page, x + 20, y + 20);
+    await expect(tool).toHaveAttribute('aria-pressed', 'true');
   },
 );
 

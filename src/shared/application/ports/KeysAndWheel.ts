@@ -23,7 +23,7 @@ export interface KeysAndWheel {
   /** The device is mainly worked with a mouse or trackpad. */
   readonly hasMouse: boolean;
   isHeld(key: 'Space' | 'Shift'): boolean;
-  /** Over the view with this `id`. */
+  /** Over the view with this `id`, which from then on does its own scrolling. */
   onWheel(viewId: string, listener: (turn: WheelTurn) => void): () => void;
 }
 

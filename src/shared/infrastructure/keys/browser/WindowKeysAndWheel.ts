@@ -75,8 +75,16 @@ export class WindowKeysAndWheel implements KeysAndWheel {
           : { at, slide: { x: 0, y: 0 }, magnify: 2 ** (y / pixelsToDouble) },
       );
     };
-    view.addEventListener('wheel', hear, { passive: false });
-    return () => view.removeEventListener('wheel', hear);
+    const listening = new AbortController();
+    const options = { passive: false, signal: listening.signal };
+    view.addEventListener('wheel', hear, options);
+    // Despite touch-action, Chromium starts an unseen scroll after a quick swipe, and spends the next tap on stopping it.
+    view.addEventListener(
+      'touchmove',
+      event => event.preventDefault(),
+      options,
+    );
+    return () => listening.abort();
   }
 
   private hear(event: KeyboardEvent): void {
