@@ -1,4 +1,6 @@
-import { useJob } from '../../../shared/ui/hooks/useJob';
+import { removeItems } from '../../../shared/domain/job/removals';
+import { counted } from '../../../shared/domain/words';
+import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { useRoutes } from '../../../shared/ui/routes';
 import type { Warning } from '../domain/bidCheck';
 import { useProjectEdit } from './useProjectEdit';
@@ -6,6 +8,7 @@ import { useWarnings } from './useWarnings';
 
 export function useBidCheck() {
   const routes = useRoutes();
+  const edit = useEdit();
   const change = useProjectEdit();
   const { projectId, dismissed, isEmpty } = useJob(job => ({
     projectId: job.project.id,
@@ -27,6 +30,16 @@ export function useBidCheck() {
           dismissedChecks: [...dismissedChecks, ...dismissKeys],
         }),
         'Overlap dismissed',
+      ),
+    removeUnused: (unused: readonly Warning[]) =>
+      edit(
+        'Remove unused items',
+        job =>
+          removeItems(
+            job,
+            unused.map(({ id }) => id),
+          ),
+        `Removed ${counted(unused.length, 'unused item')}`,
       ),
     restore: () => change('Restore overlaps', () => ({ dismissedChecks: [] })),
   };

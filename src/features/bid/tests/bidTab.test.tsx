@@ -3,6 +3,7 @@ import { Estimate } from '../../../../test/support/Estimate';
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
 import type { LineItem, Measurement } from '../../../shared/domain/entities';
 import { pricedByParts } from '../../../shared/domain/pricing/unitCost';
+import { kitJob, tally } from '../../kits/tests/kitJob';
 
 type Area = [
   squareFeet: number,
@@ -207,4 +208,30 @@ test("the proposal's preview counts unpriced items and starting prices", async (
   await press('Wording');
   await enter('Date', '2027-02-30');
   expectShown('Enter a date as YYYY-MM-DD.');
+});
+
+test('unused kit items are one warning, after the rest, and go in one undo step', async () => {
+  const { job, measure, edit } = kitJob('house-wiring');
+  measure('smoke', tally(2));
+  edit('smoke', { unitCost: null, costParts: null });
+  const { desk } = await renderApp({
+    jobs: [job.contents],
+    at: `/projects/${job.project.id}/bid`,
+  });
+  const warnings = await screen.findAllByTestId('bid-warning');
+  expect(warnings).toHaveLength(2);
+  expect(warnings[0]).toHaveTextContent('Smoke and CO alarm has no unit cost');
+
+  await press('Remove unused items');
+  expect(desk.job.items.map(item => item.name)).toEqual([
+    'Smoke and CO alarm',
+    '14/2 NM-B branch cable',
+  ]);
+  expect(desk.job.bid.total).toBe(job.bid.total);
+  await waitFor(() => desk.undo());
+  expect(desk.job.items).toEqual(job.items);
+
+  await press(/^6 kit items have zero quantity: Duplex outlet; GFCI outlet/);
+  await press('GFCI outlet has zero quantity');
+  await screen.findByText('Nothing measured yet.');
 });
