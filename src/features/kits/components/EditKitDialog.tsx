@@ -1,8 +1,11 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import type { OwnKit } from '../../../shared/domain/entities';
+import { useTradeOptions } from '../../../shared/ui/hooks/useServices';
 import {
   Button,
   Checkbox,
+  Choice,
   Dialog,
   Field,
   NUMBER_KEYBOARD,
@@ -16,10 +19,11 @@ export function EditKitDialog({
   kit: OwnKit;
   onClose(): void;
 }) {
-  const { kitName, rows, ticks, save, remove, close } = useKitEditor(
+  const { kitName, rows, ticks, save, remove, close, ...adding } = useKitEditor(
     kit,
     onClose,
   );
+  const trades = useTradeOptions();
   return (
     <Dialog
       title="Edit kit"
@@ -37,34 +41,55 @@ export function EditKitDialog({
         </>
       }
     >
-      <Field
-        label="Kit name"
-        maxLength={200}
-        hint="To add items or change conversions, do so in a project and save the kit again under this name."
-        {...kitName.field}
-      />
-      {rows.map(({ item, name, cost, waste }) => {
+      <Field label="Kit name" maxLength={200} {...kitName.field} />
+      {rows.map(({ item, isNew, name, cost, waste }) => {
+        const called = item.name || 'new item';
         const isKept = !ticks.unticked.has(item.id);
         return (
           <View key={item.id} className="gap-2 border-t border-line pt-2">
             <Checkbox
-              label={`Keep ${item.name}`}
+              label={`Keep ${called}`}
               value={isKept}
               onChange={isTicked => ticks.set(item.id, isTicked)}
             />
             {isKept && (
               <Field
-                label={`Name of ${item.name}`}
+                label={`Name of ${called}`}
+                placeholder="Item name"
+                autoFocus={isNew}
                 hideLabel
                 maxLength={200}
                 {...name.field}
               />
             )}
+            {isKept && isNew && (
+              <>
+                <Choice
+                  label="Quantity"
+                  options={adding.origins.map(({ label, fields }) => ({
+                    label,
+                    value: fields,
+                  }))}
+                  value={
+                    adding.origins.find(
+                      ({ fields }) => fields.follows === item.follows,
+                    )?.fields
+                  }
+                  onChange={fields => adding.changeItem(item.id, { ...fields })}
+                />
+                <Choice
+                  label="Trade"
+                  options={trades}
+                  value={item.tradeId}
+                  onChange={tradeId => adding.changeItem(item.id, { tradeId })}
+                />
+              </>
+            )}
             {isKept && !item.measureOnly && (
               <View className="flex-row gap-3">
                 <Field
                   label="Unit cost"
-                  aria-label={`Unit cost of ${item.name}`}
+                  aria-label={`Unit cost of ${called}`}
                   className="flex-[2]"
                   suffix={`${kit.currency} per ${item.unit}`}
                   {...NUMBER_KEYBOARD}
@@ -72,7 +97,7 @@ export function EditKitDialog({
                 />
                 <Field
                   label="Waste"
-                  aria-label={`Waste on ${item.name}`}
+                  aria-label={`Waste on ${called}`}
                   className="flex-1"
                   suffix="%"
                   {...NUMBER_KEYBOARD}
@@ -83,6 +108,7 @@ export function EditKitDialog({
           </View>
         );
       })}
+      <Button label="Add item" icon={Plus} onPress={adding.addItem} />
     </Dialog>
   );
 }

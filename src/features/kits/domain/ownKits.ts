@@ -18,7 +18,7 @@ import { counted } from '../../../shared/domain/words';
 import type { Kit, KitItem, KitQuestion } from './Kit';
 import { answerIn } from './questions';
 
-type OwnItem = OwnKit['items'][number];
+export type OwnItem = OwnKit['items'][number];
 
 /** What a kit keeps of an item: nothing that belongs to one project. */
 const templateOf = (item: OwnItem): Omit<KitItem, 'quantity'> => ({

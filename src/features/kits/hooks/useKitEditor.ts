@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { timestamp, type OwnKit } from '../../../shared/domain/entities';
 import {
   parsePercent,
@@ -8,16 +8,21 @@ import {
 import { pricedAt } from '../../../shared/domain/pricing/unitCost';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { askFirst, parseName, showToast } from '../../../shared/ui/kit';
+import { blankItem, originsIn } from '../domain/newKitItems';
+import type { OwnItem } from '../domain/ownKits';
 import { tickable, withoutUnticked } from '../domain/ticking';
 import { useOwnKits } from './useOwnKits';
 import { useTicks } from './useTicks';
 
-/** A draft of one of the user's kits: its name, and each item's name, price, waste and tick. */
+/** A draft of one of the user's kits: its name, each item's name, price, waste and tick, and new items. */
 export function useKitEditor(kit: OwnKit, onClose: () => void) {
   const notation = useNotation();
   const own = useOwnKits();
   const [texts, setTexts] = useState<Record<string, string>>({});
-  const choices = tickable(kit.items);
+  const [extras, setExtras] = useState<readonly OwnItem[]>([]);
+  const origins = useMemo(() => originsIn(kit), [kit]);
+  const drafted = [...kit.items, ...extras];
+  const choices = tickable(drafted);
   const ticks = useTicks(choices);
 
   /** `typed` is undefined until the text has changed, so that an untouched price keeps its parts. */
@@ -26,9 +31,10 @@ export function useKitEditor(kit: OwnKit, onClose: () => void) {
     const parsed = parse(value, notation.decimalMark);
     return {
       typed: parsed.ok && value !== stored ? parsed.value : undefined,
+      isWrong: !parsed.ok,
       field: {
         value,
-        problem: parsed.ok ? null : parsed.problem,
+        problem: parsed.ok || !(key in texts) ? null : parsed.problem,
         onChangeText: (text: string) =>
           setTexts(now => ({ ...now, [key]: text })),
       },
@@ -38,6 +44,7 @@ export function useKitEditor(kit: OwnKit, onClose: () => void) {
   const kitName = entry('name', kit.name, parseName);
   const rows = choices.map(item => ({
     item,
+    isNew: extras.includes(item),
     name: entry(`${item.id} name`, item.name, parseName),
     cost: entry(
       `${item.id} cost`,
@@ -55,17 +62,19 @@ export function useKitEditor(kit: OwnKit, onClose: () => void) {
     const wrong = rows.find(
       ({ item, name, cost, waste }) =>
         !ticks.unticked.has(item.id) &&
-        [name, cost, waste].some(({ field }) => field.problem),
+        [name, cost, waste].some(({ isWrong }) => isWrong),
     );
-    if (wrong || kitName.field.problem) {
+    if (wrong || kitName.isWrong) {
       showToast(
         wrong
-          ? `Check “${wrong.item.name}” first.`
+          ? wrong.name.field.value.trim()
+            ? `Check “${wrong.name.field.value}” first.`
+            : 'Give each item a name first.'
           : 'Give the kit a name first.',
       );
       return;
     }
-    const items = kit.items.map(item => {
+    const items = drafted.map(item => {
       const row = rows.find(each => each.item === item);
       return {
         ...item,
@@ -113,5 +122,19 @@ export function useKitEditor(kit: OwnKit, onClose: () => void) {
     }
   };
 
-  return { kitName, rows, ticks, save, remove, close };
+  return {
+    kitName,
+    rows,
+    ticks,
+    origins,
+    addItem: () =>
+      setExtras([...extras, blankItem({ ...kit, items: drafted }, origins[0])]),
+    changeItem: (id: string, fields: Partial<OwnItem>) =>
+      setExtras(now =>
+        now.map(item => (item.id === id ? { ...item, ...fields } : item)),
+      ),
+    save,
+    remove,
+    close,
+  };
 }

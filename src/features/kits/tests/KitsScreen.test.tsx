@@ -3,7 +3,9 @@ import { aProject, squareJob } from '../../../../test/support/builders';
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
 import { standInPorts } from '../../../../test/standins/standInPorts';
 import type { Project } from '../../../shared/domain/entities';
+import { Job } from '../../../shared/domain/job/Job';
 import { newOwnKit } from '../domain/ownKits';
+import { kitJob, run, typeInto } from './kitJob';
 
 function openPicker(fields?: Partial<Project>, ports = standInPorts()) {
   const project = aProject(fields);
@@ -88,4 +90,35 @@ test('an own kit is edited, used in another currency and deleted', async () => {
   await screen.findByText('Kit deleted');
   expect(await ports.records.list('kits')).toEqual([]);
   expect(desk.job.items).toHaveLength(1);
+});
+
+test('an own kit gains an item that follows its wall', async () => {
+  const ports = standInPorts();
+  const saved = kitJob('interior-partition').job;
+  await ports.records.put(
+    'kits',
+    newOwnKit(saved.project, 'My wall', saved.items),
+  );
+  const { desk } = await openPicker({}, ports);
+
+  await press('My wall');
+  await press('Edit kit');
+  await press('Add item');
+  await press('Save kit');
+  await screen.findByText('Give each item a name first.');
+  await enter('Name of new item', 'Sound batts');
+  await enter('Unit cost of new item', '1.5');
+  await press('Save kit');
+  await screen.findByRole('checkbox', { name: 'Sound batts' });
+  await enter('Wall height', '12');
+  await screen.findByRole('checkbox', { name: '2×4 studs, 12 ft' });
+  await press('Add kit');
+  await screen.findByText('Kit added');
+
+  const job = new Job(desk.job.contents);
+  typeInto(job, job.items[0], run(10));
+  expect(job.lines.at(-1)).toMatchObject({
+    item: { name: 'Sound batts', unit: 'SF' },
+    extended: 180,
+  });
 });
