@@ -91,7 +91,7 @@ describe('a typed room', () => {
 
   function priceFrom(kitId: string, source: LineItem) {
     const kit = kitCalled(kitId);
-    bid.apply(addKit(bid.job, kit, { [kit.items[0].id]: source }).changes);
+    bid.apply(addKit(bid.job, kit, { [kit.items[0].id]: [source] }).changes);
   }
   const unpriced = () =>
     bid.job.items

@@ -1,118 +1,125 @@
 import { isUnpriced, type Line } from '../../../shared/domain/quantities/Line';
 import { fromBase } from '../../../shared/domain/units/units';
-import { listed } from '../../../shared/domain/words';
+import { counted, listed } from '../../../shared/domain/words';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
-import { Button, Choice, Fold, Note } from '../../../shared/ui/kit';
+import { Choice, Fold, Note } from '../../../shared/ui/kit';
 import { isMeasuredByHand, type KitItem } from '../domain/Kit';
 import { costsOn, measuredLines } from '../domain/sources';
 import type { KitFormModel } from '../hooks/useKitForm';
 
-function SourceChoice({
-  form,
-  leader,
-  lines,
-  suggests,
-}: {
-  form: KitFormModel;
-  leader: KitItem;
-  lines: readonly Line[];
-  suggests?: boolean;
-}) {
+/** More unpriced items than this would push the kit itself out of view. */
+const FEW = 3;
+const MOST_LISTED = 30;
+
+/** Lets what is already measured stand in for the kit's leaders. It shows nothing in a new project. */
+export function KitSources({ form }: { form: KitFormModel }) {
+  const { sources } = form;
   const notation = useNotation();
-  const source = form.sources[leader.id];
-  const costs = useJob(job => (source ? costsOn(job, source) : []));
-  const sizeOf = ({ source: { total, unit } }: Line) =>
-    notation.quantity(fromBase(total, unit), unit);
-  // One item behind two leaders would reach their shared followers twice.
-  const taken = Object.values(form.sources).filter(other => other !== source);
-  const fitting = lines.filter(
-    ({ item }) =>
-      item.kind === leader.kind && !taken.some(other => other?.id === item.id),
+  const used = Object.values(sources).flat();
+  const byHand = form.kit.items
+    .filter(isMeasuredByHand)
+    .filter(
+      ({ id }) => id in sources || form.staying.some(item => item.id === id),
+    );
+  const lines = useJob(job =>
+    [
+      ...new Set([
+        ...measuredLines(job),
+        ...used.flatMap(({ id }) => job.line(id) ?? []),
+      ]),
+    ].filter(({ item }) => byHand.some(({ kind }) => kind === item.kind)),
   );
-  const unpriced =
-    suggests && !source
-      ? fitting.filter(({ item }) => isUnpriced(item)).at(-1)
-      : undefined;
-  return (
-    <>
+  const costs = useJob(job => [
+    ...new Set(used.flatMap(source => costsOn(job, source))),
+  ]);
+
+  const labelOf = ({ item, source: { total, unit } }: Line) =>
+    `${item.name} · ${notation.quantity(fromBase(total, unit), unit)}`;
+  const leaderOf = ({ item }: Line) =>
+    byHand.find(({ id }) => sources[id]?.some(each => each.id === item.id));
+  const unpriced = lines.filter(({ item }) => isUnpriced(item));
+  const reusable = (leader: KitItem) =>
+    lines.filter(({ item }) => !isUnpriced(item) && item.kind === leader.kind);
+
+  const lineChoice = (line: Line) => (
+    <Choice
+      key={line.item.id}
+      label={labelOf(line)}
+      options={[
+        { value: null, label: 'Not with this kit' },
+        ...byHand
+          .filter(({ kind }) => kind === line.item.kind)
+          .map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      value={leaderOf(line)?.id ?? null}
+      onChange={leaderId => form.setSource(line.item, leaderId)}
+    />
+  );
+  const sourceChoice = (leader: KitItem) => {
+    const chosen = reusable(leader).find(line => leaderOf(line) === leader);
+    return (
       <Choice
+        key={leader.id}
         label={`Measurements for ${leader.name}`}
         options={[
-          { value: null, label: 'Measure it next' },
-          ...fitting.map(line => ({
-            value: line.item.id,
-            label: `${line.item.name} · ${sizeOf(line)}`,
+          { value: undefined, label: 'Measure it next' },
+          ...reusable(leader).map(line => ({
+            value: line,
+            label: labelOf(line),
           })),
         ]}
-        value={source?.id ?? null}
-        onChange={id =>
-          form.setSource(
-            leader.id,
-            fitting.find(({ item }) => item.id === id)?.item,
-          )
-        }
+        value={chosen}
+        onChange={line => {
+          if (chosen) {
+            form.setSource(chosen.item, null);
+          }
+          if (line) {
+            form.setSource(line.item, leader.id);
+          }
+        }}
       />
-      {unpriced && (
-        <Note
-          message={`“${unpriced.item.name}” has ${sizeOf(unpriced)} measured and no price yet.`}
+    );
+  };
+
+  const leaders = byHand.filter(
+    leader =>
+      reusable(leader).length > 0 &&
+      !(sources[leader.id]?.length && sources[leader.id].every(isUnpriced)),
+  );
+  const main = leaders.find(
+    leader => leader === byHand[0] && unpriced.length === 0,
+  );
+  const others = leaders.filter(leader => leader !== main);
+  return (
+    <>
+      {unpriced.length > 0 && (
+        <Fold
+          title="Price what you have measured"
+          summary={`${counted(unpriced.length, 'item has', 'items have')} no price yet`}
+          startOpen={unpriced.length <= FEW || unpriced.some(leaderOf)}
         >
-          <Button
-            label="Price it with this kit"
-            onPress={() => form.setSource(leader.id, unpriced.item)}
-          />
-        </Note>
+          {unpriced
+            .filter((line, index) => index < MOST_LISTED || leaderOf(line))
+            .map(lineChoice)}
+        </Fold>
+      )}
+      {main && sourceChoice(main)}
+      {others.length > 0 && (
+        <Fold
+          title="Use other measurements"
+          startOpen={others.some(({ id }) =>
+            sources[id]?.some(source => !isUnpriced(source)),
+          )}
+        >
+          {others.map(sourceChoice)}
+        </Fold>
       )}
       {costs.length > 0 && (
         <Note
           warning
           message={`These measurements are already priced for ${listed(costs.map(({ name }) => `“${name}”`))}. Untick anything below that would be counted twice.`}
         />
-      )}
-    </>
-  );
-}
-
-/** Lets what is already measured stand in for the kit's leaders. It shows nothing in a new project. */
-export function KitSources({ form }: { form: KitFormModel }) {
-  const lines = useJob(job => [
-    ...new Set([
-      ...measuredLines(job),
-      ...Object.values(form.sources).flatMap(
-        source => (source && job.line(source.id)) ?? [],
-      ),
-    ]),
-  ]);
-  const byHand = form.kit.items
-    .filter(isMeasuredByHand)
-    .filter(
-      ({ id }) =>
-        id in form.sources || form.staying.some(item => item.id === id),
-    );
-  const leaders = byHand.filter(({ kind }) =>
-    lines.some(({ item }) => item.kind === kind),
-  );
-  const main = leaders.find(leader => leader === byHand[0]);
-  const others = leaders.filter(leader => leader !== main);
-  return (
-    <>
-      {main && (
-        <SourceChoice form={form} leader={main} lines={lines} suggests />
-      )}
-      {others.length > 0 && (
-        <Fold
-          title="Use other measurements"
-          startOpen={others.some(({ id }) => form.sources[id])}
-        >
-          {others.map(leader => (
-            <SourceChoice
-              key={leader.id}
-              form={form}
-              leader={leader}
-              lines={lines}
-            />
-          ))}
-        </Fold>
       )}
     </>
   );

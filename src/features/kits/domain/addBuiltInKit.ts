@@ -33,7 +33,7 @@ export function addBuiltInKit(
     Object.fromEntries(
       Object.entries(sources).map(([key, sourceId]) => [
         `${kitId}.${key}`,
-        job.items.find(({ kitItemId }) => kitItemId === sourceId),
+        job.items.filter(({ kitItemId }) => kitItemId === sourceId),
       ]),
     ),
   );

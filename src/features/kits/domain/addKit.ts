@@ -8,15 +8,14 @@ import {
 } from '../../../shared/domain/entities';
 import {
   added,
-  removed,
   updated,
   type ChangeSet,
 } from '../../../shared/domain/job/changes';
 import { isUnnamed } from '../../../shared/domain/job/itemNames';
-import { followersOf } from '../../../shared/domain/job/followers';
 import type { JobView } from '../../../shared/domain/job/Job';
-import { floorsServed, isRoomPart } from '../../../shared/domain/job/roomParts';
 import { isUnpriced } from '../../../shared/domain/quantities/Line';
+import { isSameName } from '../../../shared/domain/words';
+import { givingWay, isUntouchedPart } from './givingWay';
 import {
   headsOf,
   isCopyOf,
@@ -24,13 +23,13 @@ import {
   type Kit,
   type KitItem,
 } from './Kit';
+import { isNamedFor } from './namesakes';
 
 /** The project's items whose measurements stand in for a kit's leaders, by the leader's id. */
-export type Sources = Readonly<Record<string, LineItem | undefined>>;
+export type Sources = Readonly<Record<string, readonly LineItem[]>>;
 
 export interface Addition {
   readonly changes: ChangeSet;
-  readonly items: readonly LineItem[];
   /** What the user measures next, unless the kit already has its quantities. */
   readonly toMeasure: LineItem | undefined;
 }
@@ -38,65 +37,54 @@ export interface Addition {
 export const isInJob = (job: JobView, kit: Kit): boolean =>
   job.items.some(item => kit.items.some(({ id }) => isCopyOf(item, id)));
 
-/** The kit now prices it, so it is no longer "unpriced", and it takes the kit's name and trade if it had none. */
-const carrying = (source: LineItem, leader: KitItem, name: string) =>
-  updated('lineItems', source, {
-    name: isUnnamed(source) ? name : source.name,
-    measureOnly: true,
-    wastePct: 0,
-    tradeId:
-      source.tradeId === GENERAL_TRADE.id ? leader.tradeId : source.tradeId,
-  });
+/** Whether one row can be both. "Bedrooms" cannot be the carpet too, or the bid would no longer say what is laid. */
+const canBecome = (source: LineItem, line: KitItem) =>
+  isUnpriced(source) &&
+  source.steps.length + source.follows.length === 0 &&
+  (line.measureOnly ||
+    source.kind === 'count' ||
+    isUnnamed(source) ||
+    isNamedFor(source, line));
 
-/** A typed room's baseboard, walls or ceiling that the user has put no work into. */
-const isUntouchedPart = (job: JobView, item: LineItem) =>
-  isRoomPart(item) &&
-  isUnpriced(item) &&
-  !item.notes &&
-  !item.alternate &&
-  item.steps.every(({ type }) => type === 'height') &&
-  job.measurementsOf(item.id).length === 0 &&
-  followersOf(job, item).length === 0;
-
-/** Such a part lets go of the floors where the kit does its job, or it would ask to be priced a second time. */
-function givingWay(
-  job: JobView,
-  part: LineItem,
-  arriving: readonly LineItem[],
-): ChangeSet {
-  const items = new Map(
-    [...job.items, ...arriving].map(item => [item.id, item]),
-  );
-  const served = new Set(
-    arriving.flatMap(item => floorsServed(item, part.kitItemId)),
-  );
-  // A finish or a ceiling stands for the floor whose area it takes. A Set's loop also visits what is added.
-  served.forEach(id =>
-    items
-      .get(id)
-      ?.follows.filter(({ takes }) => takes === 'measured')
-      .forEach(({ itemId }) => served.add(itemId)),
-  );
-  const follows = part.follows.filter(({ itemId }) => !served.has(itemId));
-  if (follows.length === part.follows.length) {
-    return [];
-  }
-  return [
-    follows.length > 0
-      ? updated('lineItems', part, { follows })
-      : removed('lineItems', part),
-  ];
+/** What stands for a kit's line in the project: the sources that become it, and a copy unless they leave it nothing to do. */
+function placeOf(line: KitItem, sources: readonly LineItem[] = []) {
+  const followed = sources.filter(source => !canBecome(source, line));
+  const isNeeded =
+    sources.length === 0 ||
+    (followed.length > 0 && (!line.measureOnly || line.steps.length > 0));
+  return {
+    adopted: sources.filter(source => canBecome(source, line)),
+    followed,
+    copyIds: isNeeded ? [newId()] : [],
+  };
 }
 
 /** Two items of one name could not be told apart when choosing what to measure. */
-function unusedName(job: JobView, name: string): string {
+function freeNames(job: JobView): (name: string) => string {
   const taken = new Set(job.items.map(item => item.name));
-  let unused = name;
-  for (let copy = 2; taken.has(unused); copy++) {
-    unused = `${name} ${copy}`;
-  }
-  return unused;
+  return name => {
+    let free = name;
+    for (let copy = 2; taken.has(free); copy++) {
+      free = `${name} ${copy}`;
+    }
+    taken.add(free);
+    return free;
+  };
 }
+
+const ownTrade = (source: LineItem, line: KitItem) =>
+  source.tradeId === GENERAL_TRADE.id ? line.tradeId : source.tradeId;
+
+/** A follower of base-bid work stays in the base bid, or that work would be left out of the total. */
+const sharedAlternate = ([first, ...rest]: readonly LineItem[]) =>
+  first &&
+  rest.every(
+    ({ alternate }) =>
+      alternate?.id === first.alternate?.id &&
+      alternate?.role === first.alternate?.role,
+  )
+    ? first.alternate
+    : null;
 
 /** Copies a kit, already answered, priced and ticked, into the project. */
 export function addKit(
@@ -104,72 +92,107 @@ export function addKit(
   kit: Kit,
   sources: Sources = {},
 ): Addition {
-  const isReplaced = (item: KitItem) =>
-    sources[item.id] && item.measureOnly && item.steps.length === 0;
-  const copied = kit.items.filter(item => !isReplaced(item));
-  const ids = Object.fromEntries(copied.map(({ id }) => [id, newId()]));
-  const relinked = ({ itemId, takes }: Follow): Follow => {
-    const source = itemId in ids ? undefined : sources[itemId];
-    // The leader it replaces had no conversion, so the source's own must not reach the followers.
-    return source
-      ? { itemId: source.id, takes: takes === 'converted' ? 'measured' : takes }
-      : { itemId: ids[itemId], takes };
+  const freeName = freeNames(job);
+  const places = Object.fromEntries(
+    kit.items.map(line => [line.id, placeOf(line, sources[line.id])]),
+  );
+  const relinked = ({ itemId: lineId, takes }: Follow): Follow[] => {
+    const { adopted, followed, copyIds } = places[lineId];
+    return [
+      ...[...adopted.map(({ id }) => id), ...copyIds].map(itemId => ({
+        itemId,
+        takes,
+      })),
+      // The line that they replace had no conversion, so their own must not reach its followers.
+      ...(copyIds.length > 0 ? [] : followed).map(({ id }) => ({
+        itemId: id,
+        takes: takes === 'converted' ? 'measured' : takes,
+      })),
+    ];
   };
 
-  const copies = copied.map((template, index) => {
-    const { quantity, ...fields } = template;
-    const source = sources[template.id];
-    const item = newLineItem(job, template, {
-      ...fields,
-      id: ids[template.id],
-      name: isMeasuredByHand(template)
-        ? unusedName(job, template.name)
-        : template.name,
-      sortOrder: job.nextItemOrder + index,
-      follows: source
-        ? [{ itemId: source.id, takes: 'measured' }]
-        : template.follows.map(relinked),
-      alternate: sources[headsOf(kit, template)[0].id]?.alternate ?? null,
-    });
-    return { template, item, quantity };
-  });
+  const changes: ChangeSet[number][] = [];
+  const copies: LineItem[] = [];
+  let toMeasure: LineItem | undefined;
+  for (const line of kit.items) {
+    const { quantity, ...fields } = line;
+    const { adopted, followed, copyIds } = places[line.id];
+    for (const source of adopted) {
+      const isNameLost =
+        !line.measureOnly &&
+        !isUnnamed(source) &&
+        !isSameName(source.name, line.name);
+      changes.push(
+        updated('lineItems', source, {
+          ...fields,
+          id: source.id,
+          name: isUnnamed(source) ? freeName(line.name) : source.name,
+          tradeId: line.measureOnly ? ownTrade(source, line) : line.tradeId,
+          notes: [
+            source.notes,
+            isNameLost && `Priced as “${line.name}”.`,
+            line.notes,
+          ]
+            .filter(Boolean)
+            .join('\n'),
+        }),
+      );
+    }
+    for (const source of followed.filter(isUnpriced)) {
+      // The kit now prices it, so it is no longer "unpriced".
+      changes.push(
+        updated('lineItems', source, {
+          measureOnly: true,
+          wastePct: 0,
+          tradeId: ownTrade(source, line),
+        }),
+      );
+    }
+    for (const id of copyIds) {
+      const copy = newLineItem(job, line, {
+        ...fields,
+        id,
+        name: isMeasuredByHand(line) ? freeName(line.name) : line.name,
+        sortOrder: job.nextItemOrder + copies.length,
+        follows: [
+          ...followed.map(source => ({
+            itemId: source.id,
+            takes: 'measured' as const,
+          })),
+          ...line.follows.flatMap(relinked),
+        ],
+        alternate: sharedAlternate(
+          headsOf(kit, line).flatMap(head => sources[head.id] ?? []),
+        ),
+      });
+      copies.push(copy);
+      changes.push(added('lineItems', copy));
+      if (quantity !== null) {
+        const typed = {
+          type: 'amount',
+          amount: { value: quantity, unit: 'EA' },
+        } as const;
+        changes.push(
+          added('measurements', newMeasurement(copy, { sheetId: null, typed })),
+        );
+      } else if (copy.follows.length === 0) {
+        toMeasure ??= copy;
+      }
+    }
+  }
 
-  const items = copies.map(({ item }) => item);
-  const sourceIds = Object.values(sources).map(source => source?.id);
-
+  const used = kit.items.flatMap(line => sources[line.id] ?? []);
   return {
-    items,
-    toMeasure: kit.items.some(({ id }) => sources[id])
-      ? undefined
-      : copies.find(({ template }) => isMeasuredByHand(template))?.item,
+    toMeasure: used.length > 0 ? undefined : toMeasure,
     changes: [
-      ...kit.items.flatMap((leader, index) => {
-        const source = sources[leader.id];
-        const name = index === 0 ? kit.name : `${kit.name}: ${leader.name}`;
-        return source && isUnpriced(source)
-          ? [carrying(source, leader, unusedName(job, name))]
-          : [];
-      }),
+      ...changes,
       ...job.items
         .filter(
-          item => isUntouchedPart(job, item) && !sourceIds.includes(item.id),
+          item =>
+            isUntouchedPart(job, item) &&
+            !used.some(({ id }) => id === item.id),
         )
-        .flatMap(part => givingWay(job, part, items)),
-      ...items.map(item => added('lineItems', item)),
-      ...copies.flatMap(({ item, quantity }) =>
-        quantity === null
-          ? []
-          : added(
-              'measurements',
-              newMeasurement(item, {
-                sheetId: null,
-                typed: {
-                  type: 'amount',
-                  amount: { value: quantity, unit: 'EA' },
-                },
-              }),
-            ),
-      ),
+        .flatMap(part => givingWay(job, part, copies)),
     ],
   };
 }

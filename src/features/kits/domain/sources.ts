@@ -1,9 +1,11 @@
 import type { LineItem } from '../../../shared/domain/entities';
+import { isUnnamed } from '../../../shared/domain/job/itemNames';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { followsItem } from '../../../shared/domain/job/soundness';
 import { isUnpriced, type Line } from '../../../shared/domain/quantities/Line';
 import type { Sources } from './addKit';
 import { headsOf, isCopyOf, isMeasuredByHand, type Kit } from './Kit';
+import { isNamedFor, namesakeOf } from './namesakes';
 
 /** The project's items with measurements of their own, which a kit can use in place of its leaders. */
 export const measuredLines = (job: JobView): Line[] =>
@@ -11,19 +13,54 @@ export const measuredLines = (job: JobView): Line[] =>
     ({ item }) => !item.isBudget && job.measurementsOf(item.id).length > 0,
   );
 
-/** What a kit is taken to be for: the item asked about or, while nothing has a price, the only measured one that fits. */
+/** One item behind two leaders would reach their shared followers twice, so it leaves any other. */
+export function withSource(
+  sources: Sources,
+  item: LineItem,
+  leaderId: string | null,
+): Sources {
+  const rest = Object.fromEntries(
+    Object.entries(sources).map(([id, items]) => [
+      id,
+      items.filter(other => other.id !== item.id),
+    ]),
+  );
+  return leaderId === null
+    ? rest
+    : { ...rest, [leaderId]: [...(rest[leaderId] ?? []), item] };
+}
+
+/**
+ * What a kit is taken to be for: the item asked about, each unpriced one that is named for one of its lines
+ * and, while nothing has a price, the only measured one that fits.
+ */
 export function firstSources(
   job: JobView,
   kit: Kit,
   asked: LineItem | undefined,
 ): Sources {
-  const leaders = kit.items.filter(isMeasuredByHand);
-  const fitting = job.items.every(isUnpriced)
-    ? measuredLines(job).filter(({ item }) => item.kind === leaders.at(0)?.kind)
+  const byHand = kit.items.filter(isMeasuredByHand);
+  const unpriced = measuredLines(job)
+    .map(({ item }) => item)
+    .filter(isUnpriced);
+  const [only, ...more] = job.items.every(isUnpriced)
+    ? unpriced.filter(({ kind }) => kind === byHand.at(0)?.kind)
     : [];
-  const source = asked ?? (fitting.length === 1 ? fitting[0].item : undefined);
-  const leader = leaders.find(({ kind }) => kind === source?.kind);
-  return leader ? { [leader.id]: source } : {};
+  // A length or an area may be named for its place, but a count's name says what it is.
+  const isPlain =
+    only && more.length === 0 && (only.kind !== 'count' || isUnnamed(only));
+  const meant = asked ?? (isPlain ? only : undefined);
+  return [...unpriced, ...(asked ? [asked] : [])].reduce<Sources>(
+    (sources, item) => {
+      const leaders = byHand.filter(({ kind }) => kind === item.kind);
+      const leader =
+        item === meant
+          ? (leaders.find(line => isNamedFor(item, line)) ?? leaders.at(0))
+          : namesakeOf(item, kit, leaders);
+      return leader ? withSource(sources, item, leader.id) : sources;
+    },
+    {},
+  );
 }
 
 /** The costs that an item's measurements already carry, also where it has them from a leader. */
@@ -48,15 +85,10 @@ export function doubledItems(
 ): string[] {
   return kit.items
     .filter(item =>
-      headsOf(kit, item).some(({ id }) => {
-        const source = sources[id];
-        return (
-          source &&
-          costsOn(job, source).some(
-            cost => cost.name === item.name || isCopyOf(cost, item.id),
-          )
-        );
-      }),
+      headsOf(kit, item)
+        .flatMap(({ id }) => sources[id] ?? [])
+        .flatMap(source => costsOn(job, source))
+        .some(cost => cost.name === item.name || isCopyOf(cost, item.id)),
     )
     .map(({ id }) => id);
 }

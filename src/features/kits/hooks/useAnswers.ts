@@ -17,7 +17,8 @@ function answerInSources(
 ): Answer | undefined {
   const isShared = asksHeight(question) || question.step === 'pitch';
   return Object.values(isShared ? sources : {})
-    .map(source => source && answerIn(source, question))
+    .flat()
+    .map(source => answerIn(source, question))
     .find(answer => answer !== undefined);
 }
 
@@ -37,7 +38,8 @@ export function useAnswers(kit: Kit, sources: Sources) {
   const ownHeight = useJob(
     job =>
       Object.values(sources)
-        .flatMap(source => (source && job.line(source.id)?.source.pieces) ?? [])
+        .flat()
+        .flatMap(({ id }) => job.line(id)?.source.pieces ?? [])
         .find(piece => piece.overrides.height)?.overrides.height,
   );
   const [texts, setTexts] = useState<Record<string, string>>({});

@@ -16,7 +16,7 @@ import { addKit, isInJob, type Addition } from '../domain/addKit';
 import type { Kit } from '../domain/Kit';
 import { pricedFor } from '../domain/kitPrices';
 import { answered } from '../domain/questions';
-import { doubledItems, firstSources } from '../domain/sources';
+import { doubledItems, firstSources, withSource } from '../domain/sources';
 import { tickable, withoutUnticked } from '../domain/ticking';
 import { useAnswers } from './useAnswers';
 import { useTicks } from './useTicks';
@@ -94,8 +94,8 @@ export function useKitForm(
     ticks,
     questions,
     sources,
-    setSource: (leaderId: string, source: LineItem | undefined) =>
-      setSources(now => ({ ...now, [leaderId]: source })),
+    setSource: (item: LineItem, leaderId: string | null) =>
+      setSources(now => withSource(now, item, leaderId)),
     exchange: {
       from: listed.currency,
       to: project.currency,

@@ -7,9 +7,17 @@ import { addKit, isInJob } from '../domain/addKit';
 import { builtInKits } from '../domain/builtInKits';
 import { pricedFor } from '../domain/kitPrices';
 import { kitFromOwn, newOwnKit } from '../domain/ownKits';
-import { doubledItems } from '../domain/sources';
+import { doubledItems, firstSources, withSource } from '../domain/sources';
 import { tickable, withoutUnticked } from '../domain/ticking';
-import { emptyJob, kitCalled, kitJob, room, run, typeInto } from './kitJob';
+import {
+  emptyJob,
+  kitCalled,
+  kitJob,
+  room,
+  run,
+  tally,
+  typeInto,
+} from './kitJob';
 
 describe('unticking', () => {
   test('a leader stays at no cost while its followers need it', () => {
@@ -78,7 +86,7 @@ describe('what is already measured', () => {
     afresh.measure(key, room(12, 14));
     const { job, area } = withArea();
     const addition = addKit(job, kitCalled(kitId), {
-      [`${kitId}.${key}`]: area,
+      [`${kitId}.${key}`]: [area],
     });
     job.apply(addition.changes);
     expect(job.bid.total).toBe(afresh.job.bid.total);
@@ -87,21 +95,89 @@ describe('what is already measured', () => {
   });
 
   test.each([
-    ['Area 1', 'Carpet and pad'],
-    ['Bedrooms', 'Bedrooms'],
-  ])('as “%s” is then called “%s”', (name, after) => {
+    ['Area 1', ['Broadloom carpet', '7/16 in carpet pad']],
+    ['Carpet', ['Carpet', '7/16 in carpet pad']],
+    ['Bedrooms', ['Bedrooms', 'Broadloom carpet']],
+  ])('as “%s” gives a takeoff that starts %j', (name, names) => {
     const { job, area } = withArea({ name });
     job.apply(
-      addKit(job, kitCalled('carpet'), { 'carpet.carpet': area }).changes,
+      addKit(job, kitCalled('carpet'), { 'carpet.carpet': [area] }).changes,
     );
-    expect(job.item(area.id)?.name).toBe(after);
+    expect(job.items.slice(0, 2).map(item => item.name)).toEqual(names);
+  });
+
+  function withCounts(counts: Record<string, number>) {
+    const job = emptyJob();
+    Object.entries(counts).forEach(([name, count], sortOrder) => {
+      const item = anItem(job.project, {
+        name,
+        kind: 'count',
+        unit: 'EA',
+        sortOrder,
+      });
+      job.apply([added('lineItems', item)]);
+      typeInto(job, item, tally(count));
+    });
+    return job;
+  }
+
+  test('as several counts is priced by the line that fits each, under the user’s names', () => {
+    const job = withCounts({
+      'Ceiling light': 6,
+      Switches: 4,
+      'Duplex outlet': 12,
+      Dimmer: 1,
+      'Count 1': 2,
+    });
+    const kit = kitCalled('house-wiring');
+    const [dimmer, unnamed] = job.items.slice(3);
+    const sources = withSource(
+      withSource(
+        firstSources(job, kit, undefined),
+        dimmer,
+        'house-wiring.switch',
+      ),
+      unnamed,
+      'house-wiring.smoke',
+    );
+    job.apply(addKit(job, kit, sources).changes);
+    expect(
+      job.lines.map(({ item, measured }) => [
+        item.name,
+        measured,
+        item.unitCost,
+      ]),
+    ).toEqual([
+      ['Ceiling light', 6, 143],
+      ['Switches', 4, 25.9],
+      ['Duplex outlet', 12, 25.7],
+      ['Dimmer', 1, 25.9],
+      ['Smoke and CO alarm', 2, 106],
+      ['GFCI outlet', 0, 48],
+      ['6 in recessed LED light', 0, 87],
+      ['Device box and plate', 17, 20.9],
+      ['14/2 NM-B branch cable', 500, 1.72],
+    ]);
+    expect(job.item(dimmer.id)).toMatchObject({
+      tradeId: 'electrical',
+      notes: 'Priced as “Single-pole switch”.',
+    });
+  });
+
+  test('is not given to a line on a doubtful name', () => {
+    const job = withCounts({ Doors: 9, Windows: 7, Lights: 3 });
+    const first = (kitId: string) =>
+      firstSources(job, kitCalled(kitId), undefined);
+    expect(first('windows')).toEqual({ 'windows.window': [job.items[1]] });
+    expect(first('house-wiring')).toEqual({});
   });
 
   test('keeps its own price, and takes the kit into its alternate', () => {
     const alternate = { id: 'porch', role: 'add' } as const;
     const { job, area } = withArea({ unitCost: 2, alternate });
     job.apply(
-      addKit(job, kitCalled('paint-room'), { 'paint-room.room': area }).changes,
+      addKit(job, kitCalled('paint-room'), { 'paint-room.room': [area] })
+        .changes,
     );
     expect(job.item(area.id)).toEqual(area);
     expect(job.items.map(item => item.alternate)).toEqual(
@@ -113,7 +189,7 @@ describe('what is already measured', () => {
     const wall = kitJob('interior-partition');
     const doubled = (kitId: string) =>
       doubledItems(wall.job, kitCalled(kitId), {
-        [`${kitId}.wall`]: wall.item('wall'),
+        [`${kitId}.wall`]: [wall.item('wall')],
       });
     expect(doubled('drywall-wall')).toEqual(
       ['board', 'tape', 'compound', 'finish'].map(key => `drywall-wall.${key}`),
@@ -122,7 +198,7 @@ describe('what is already measured', () => {
     const floor = kitJob('vinyl-plank');
     expect(
       doubledItems(floor.job, kitCalled('carpet'), {
-        'carpet.carpet': floor.item('plank'),
+        'carpet.carpet': [floor.item('plank')],
       }),
     ).toEqual(['carpet.base']);
   });
