@@ -2,10 +2,14 @@ import {
   distance,
   type SheetPoint,
 } from '../../../shared/domain/geometry/points';
-import { edgesOf, type Shape } from '../../../shared/domain/geometry/shape';
+import {
+  edgeLength,
+  edgesOf,
+  type Shape,
+} from '../../../shared/domain/geometry/shape';
 import { middleOf } from '../../../shared/domain/markup/labels';
 import { closest } from './nearest';
-import { insertPoint, type Vertex } from './pointEdits';
+import { splitEdge, type Vertex } from './pointEdits';
 import {
   hitTest,
   holds,
@@ -26,13 +30,13 @@ export type Grip =
   | { readonly type: 'parts'; readonly selection: Selection }
   | { readonly type: 'box' };
 
-/** The middles of a selected shape's straight edges, where a drag pulls out a new point. */
+/** The middles of a selected shape's edges, where a drag pulls out a new point. */
 export const middleHandles = (
   shape: Shape,
   zoom: number,
 ): { edge: number; at: SheetPoint }[] =>
   edgesOf(shape).flatMap((line, edge) =>
-    !line.bend && distance(line.from, line.to) * zoom >= ROOM_FOR_HANDLE
+    edgeLength(line) * zoom >= ROOM_FOR_HANDLE
       ? { edge, at: middleOf(line) }
       : [],
   );
@@ -81,10 +85,7 @@ export function gripAt(
       REACH[device] / zoom,
     );
     if (middle) {
-      return holding({
-        measurement: insertPoint(measurement, middle.edge, middle.at),
-        index: middle.edge + 1,
-      });
+      return holding(splitEdge(measurement, middle.edge));
     }
   }
 

@@ -5,6 +5,7 @@ import {
   type SheetPoint,
 } from '../../../shared/domain/geometry/points';
 import { edgesOf, type Shape } from '../../../shared/domain/geometry/shape';
+import { middleOf } from '../../../shared/domain/markup/labels';
 import { centreOfCircle, circle } from './figures';
 import { closest, distanceToEdge, pointAlong, shareAlong } from './nearest';
 
@@ -80,6 +81,31 @@ export function insertPoint(
   };
 }
 
+/** Adds a point in the middle of an edge, and changes no length or area. An arc becomes two, which takes a second point. */
+export function splitEdge(measurement: Measurement, edge: number): Vertex {
+  const edges = edgesOf(measurement);
+  const halved = (shape: Measurement, index: number) =>
+    insertPoint(shape, index, middleOf(edges[index]));
+  if (!edges[edge].bend) {
+    return { measurement: halved(measurement, edge), index: edge + 1 };
+  }
+  const { arcs, points } = measurement;
+  const middle = arcs.includes(edge) ? edge : (edge + 1) % points.length;
+  const [first, second] =
+    middle === 0 ? [0, points.length - 1] : [middle - 1, middle];
+  const split = [second, first].reduce(halved, {
+    ...measurement,
+    arcs: arcs.filter(other => other !== middle),
+  });
+  return {
+    measurement: {
+      ...split,
+      arcs: [...split.arcs, first + 1, second + 2].sort((a, b) => a - b),
+    },
+    index: edge === first ? first + 1 : second + 2,
+  };
+}
+
 /** An arc that loses one of its three points goes straight. The edge that closes the gap has no wall only if neither had. */
 export function deletePoint(
   measurement: Measurement,
@@ -146,9 +172,6 @@ export const looseEndsFor = (
         measurement.id !== end.measurement.id ||
         (index !== end.index && measurement.points.length > 2),
     );
-
-export const isStraightEdge = (shape: Shape, edge: number): boolean =>
-  !edgesOf(shape)[edge].bend;
 
 /** One run through both, with a new edge between the two ends unless they are the same point. */
 export function joined(one: Vertex, other: Vertex): Shape {

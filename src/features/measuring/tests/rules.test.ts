@@ -10,7 +10,12 @@ import {
   distance,
   type SheetPoint,
 } from '../../../shared/domain/geometry/points';
-import { shapeArea, shapeLength } from '../../../shared/domain/geometry/shape';
+import {
+  edgeLength,
+  edgesOf,
+  shapeArea,
+  shapeLength,
+} from '../../../shared/domain/geometry/shape';
 import { Job } from '../../../shared/domain/job/Job';
 import {
   copyParts,
@@ -28,6 +33,7 @@ import {
   insertPoint,
   joined,
   movePoint,
+  splitEdge,
 } from '../domain/pointEdits';
 import { partsOf } from '../domain/selecting';
 import { snap } from '../domain/snap';
@@ -195,6 +201,25 @@ describe('editing points', () => {
         },
       ),
     );
+  });
+
+  test.each([
+    ['an outline', { ...room, openEdges: [1, 3] }],
+    ['a run', { ...room, closed: false }],
+    ['a circle', { ...room, ...circle([0, 0], [90, 0]) }],
+    ['an arc through the first point', { ...room, arcs: [0, 2] }],
+  ])('any edge of %s splits in its middle, and keeps its curve', (_, shape) => {
+    edgesOf(shape).forEach(({ from, to }, edge) => {
+      const { measurement: split, index } = splitEdge(shape, edge);
+      const [before, after] = edgesOf(split).slice(index - 1);
+      expect([before.from, after.to]).toEqual([from, to]);
+      expect(edgeLength(before)).toBeCloseTo(edgeLength(after), 6);
+      expect(shapeArea(split)).toBeCloseTo(shapeArea(shape), 6);
+      expect(shapeLength(split, split.openEdges)).toBeCloseTo(
+        shapeLength(shape, shape.openEdges),
+        6,
+      );
+    });
   });
 
   test('a doorway follows its wall at the same width, and goes with it', () => {

@@ -11,13 +11,10 @@ import { ringsOf, spansAt } from './rings';
 
 export function middleOf(edge: Edge): SheetPoint {
   const { from, to, bend } = edge;
-  const along = bend ? pointsAlong(edge, 1) : [];
-  return (
-    along[Math.floor((along.length - 1) / 2)] ?? [
-      (from[0] + to[0]) / 2,
-      (from[1] + to[1]) / 2,
-    ]
-  );
+  // Chords of a little over half its sweep cut a bend in two.
+  return bend
+    ? pointsAlong(edge, (Math.abs(bend.sweep) / Math.PI) * 100)[0]
+    : [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
 }
 
 /** The middle of a run's longest edge. */

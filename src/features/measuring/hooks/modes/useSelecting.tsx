@@ -26,11 +26,7 @@ import { MoveToItemDialog } from '../../components/items/MoveToItemDialog';
 import { SelectionMarks } from '../../components/marks/SelectionMarks';
 import { REACH } from '../../domain/grips';
 import { closest } from '../../domain/nearest';
-import {
-  isLooseEnd,
-  isStraightEdge,
-  looseEndsFor,
-} from '../../domain/pointEdits';
+import { isLooseEnd, looseEndsFor } from '../../domain/pointEdits';
 import { hitTest, partOf } from '../../domain/selecting';
 import { boxAbout } from '../../domain/ShapeIndex';
 import { nudgeFor } from '../arrowKeys';
@@ -160,8 +156,7 @@ export function useSelecting(): Face {
           run: edits.toggleWall,
         },
       !!only &&
-        edge !== null &&
-        isStraightEdge(only, edge) && {
+        edge !== null && {
           label: 'Add point',
           icon: Plus,
           run: edits.addPoint,

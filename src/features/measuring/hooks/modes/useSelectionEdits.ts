@@ -1,8 +1,6 @@
 import type { LineItem } from '../../../../shared/domain/entities';
 import type { SheetPoint } from '../../../../shared/domain/geometry/points';
-import { edgesOf } from '../../../../shared/domain/geometry/shape';
 import type { ChangeSet } from '../../../../shared/domain/job/changes';
-import { middleOf } from '../../../../shared/domain/markup/labels';
 import { counted } from '../../../../shared/domain/words';
 import { useEdit, useJob } from '../../../../shared/ui/hooks/useJob';
 import { ask } from '../../../../shared/ui/kit';
@@ -19,8 +17,8 @@ import {
 import { connectRuns, reshape, toggleWall } from '../../application/editPoints';
 import {
   deletePoint,
-  insertPoint,
   movePoint,
+  splitEdge,
   type Vertex,
 } from '../../domain/pointEdits';
 import {
@@ -125,16 +123,11 @@ export function useSelectionEdits(
       );
     },
     addPoint() {
-      if (
-        only &&
-        edge !== null &&
-        edit('Add point', () =>
-          reshape(job, insertPoint(only, edge, middleOf(edgesOf(only)[edge]))),
-        )
-      ) {
+      const split = only && edge !== null && splitEdge(only, edge);
+      if (split && edit('Add point', () => reshape(job, split.measurement))) {
         send({
           type: 'tap',
-          hit: { parts, point: edge + 1, edge: null },
+          hit: { parts, point: split.index, edge: null },
           isAdding: false,
         });
       }
