@@ -64,7 +64,9 @@ export const recordStoreContract: Contract<RecordStore> = {
     expect(await store.list('projects')).toEqual(projects);
   },
 
-  async "lists in id order, all records or one project's"(store) {
+  async "lists in id order, all records, one project's or the first few"(
+    store,
+  ) {
     const [first, second] = [squareJob(), squareJob()];
     await seedJobs(store, second, first);
     expect(await store.list('sheets')).toEqual([
@@ -74,6 +76,7 @@ export const recordStoreContract: Contract<RecordStore> = {
     expect(await store.list('sheets', second.project.id)).toEqual(
       second.sheets,
     );
+    expect(await store.list('sheets', undefined, 1)).toEqual(first.sheets);
   },
 
   async 'puts over a parent and keeps its children'(store) {

@@ -33,11 +33,17 @@ export class MemoryRecords extends Disk implements RecordStore {
     return copyOf<Records[C] | null>(this.readable(collection).get(id) ?? null);
   }
 
-  async list<C extends Collection>(collection: C, projectId?: string) {
+  async list<C extends Collection>(
+    collection: C,
+    projectId?: string,
+    most?: number,
+  ) {
     const rows = [...this.readable(collection).values()].filter(
       row => projectId === undefined || row.projectId === projectId,
     );
-    return copyOf<Records[C][]>(rows).sort((a, b) => (a.id < b.id ? -1 : 1));
+    return copyOf<Records[C][]>(rows)
+      .sort((a, b) => (a.id < b.id ? -1 : 1))
+      .slice(0, most);
   }
 
   put<C extends Collection>(collection: C, record: Records[C]) {

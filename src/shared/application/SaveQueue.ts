@@ -116,9 +116,10 @@ export class SaveQueue extends Watched {
   list<C extends Collection>(
     collection: C,
     projectId?: string,
+    most?: number,
   ): Promise<Records[C][]> {
     return this.inTurn(async () => {
-      const stored = await this.store.list(collection, projectId);
+      const stored = await this.store.list(collection, projectId, most);
       const unsaved = this.unsaved(collection);
       const belongs = (record: object) =>
         projectId === undefined ||

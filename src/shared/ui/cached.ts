@@ -2,6 +2,12 @@
 export const CACHED = {
   /** Whenever Start comes into view, and after a project is renamed, copied, restored or deleted. */
   recentWork: ['recentWork'],
+  /** Never: each edit has its own time. */
+  sheetSketch: (sheetId: string, editedAt: string) => [
+    'sheetSketch',
+    sheetId,
+    editedAt,
+  ],
   /** After an own kit is saved or deleted, and after a restore. */
   ownKits: ['ownKits'],
   /** Set together with each saved change to the price book. Out of date after a restore. */

@@ -2,9 +2,12 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { View } from 'react-native';
 import { StoredPicture } from '../../../shared/ui/job/StoredPicture';
 import { Card, Icon, Tappable, Text } from '../../../shared/ui/kit';
+import { onDemand } from '../../../shared/ui/onDemand';
 import { useIsWide } from '../../../shared/ui/theme';
 import type { LastWork } from '../application/recentWork';
 import { useLastEdited } from '../hooks/useRecentWork';
+
+const SheetSketch = onDemand(() => import('./SheetSketch'), null);
 
 export function ContinueCard({
   last: { project, place, sheet },
@@ -30,11 +33,14 @@ export function ContinueCard({
         onPress={onPress}
       >
         {sheet && (
-          <StoredPicture
-            path={sheet.thumbnailUri}
-            fit="cover"
-            className={`border-b border-line ${isWide ? 'h-60' : 'h-36'}`}
-          />
+          <View className="border-b border-line">
+            <StoredPicture
+              path={sheet.thumbnailUri}
+              fit="cover"
+              className={isWide ? 'h-60' : 'h-36'}
+            />
+            <SheetSketch sheet={sheet} editedAt={project.updatedAt} />
+          </View>
         )}
         <View className="flex-row items-center gap-3 p-4">
           <View className="flex-1 gap-0.5">

@@ -4,6 +4,7 @@ import { outsideFile } from '../../../../test/standins/MemoryFiles';
 import { standInPorts } from '../../../../test/standins/standInPorts';
 import { anItem, squareJob } from '../../../../test/support/builders';
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
+import { removed } from '../../../shared/domain/job/changes';
 
 const PLAN = readFileSync('test/fixtures/saved-ways/plain.pdf');
 
@@ -173,4 +174,29 @@ test.each([
   await waitFor(() =>
     expect(screen.getAllByTestId('sheet-tile')).toHaveLength(3 - projects),
   );
+});
+
+test("Continue shows its sheet's measurements, as they are after each edit", async () => {
+  const job = squareJob();
+  const [{ id, projectId }] = job.sheets;
+  const viewer = await withPlan(job, `/projects/${projectId}/sheets/${id}`);
+  await screen.findByTestId('board');
+  const { desk } = await viewer.restart();
+  const sketched = () =>
+    screen.queryAllByTestId('sketched-item', { includeHiddenElements: true });
+  await waitFor(() =>
+    expect(sketched().map(({ props }) => props.d)).toEqual([
+      'M0 0L100 0L100 100L0 100Z',
+    ]),
+  );
+
+  await press('Continue');
+  await screen.findByTestId('board');
+  act(() =>
+    desk.edit('Delete', [removed('measurements', job.measurements[0])]),
+  );
+  await press('Back');
+  await press('Back');
+  await screen.findByRole('button', { name: 'Continue' });
+  await waitFor(() => expect(sketched()).toHaveLength(0));
 });

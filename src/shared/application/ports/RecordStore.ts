@@ -56,10 +56,11 @@ export interface RecordStore {
     collection: C,
     id: string,
   ): Promise<Records[C] | null>;
-  /** In id order. `projectId` narrows one of the `PROJECT_PARTS`. */
+  /** In id order. `projectId` narrows one of the `PROJECT_PARTS`, and `most` cuts the list short. */
   list<C extends Collection>(
     collection: C,
     projectId?: string,
+    most?: number,
   ): Promise<Records[C][]>;
   put<C extends Collection>(collection: C, record: Records[C]): Promise<void>;
   remove(collection: Collection, id: string): Promise<void>;

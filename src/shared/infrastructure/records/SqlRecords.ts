@@ -68,7 +68,11 @@ class SqlRecords implements RecordStore {
     return (record as Records[C] | undefined) ?? null;
   }
 
-  async list<C extends Collection>(collection: C, projectId?: string) {
+  async list<C extends Collection>(
+    collection: C,
+    projectId?: string,
+    most = -1,
+  ) {
     const table: Table = TABLES[collection];
     const rows = await this.db
       .select()
@@ -79,6 +83,7 @@ class SqlRecords implements RecordStore {
           : table.projectId && eq(table.projectId, projectId),
       )
       .orderBy(table.id)
+      .limit(most)
       .values();
     return recordsFrom(table, rows) as Records[C][];
   }

@@ -38,8 +38,8 @@ export async function openBrowserRecords(folder: string): Promise<RecordStore> {
 
   return {
     get: (collection, id) => store.get(collection, id).catch(rethrow),
-    list: (collection, projectId) =>
-      store.list(collection, projectId).catch(rethrow),
+    list: (collection, projectId, most) =>
+      store.list(collection, projectId, most).catch(rethrow),
     put: (collection, record) => batch([toPut(collection, record)]),
     remove: (collection, id) => batch([toRemove(collection, id)]),
     batch,
