@@ -1,6 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 import type { Sheet } from '../../../shared/domain/entities';
-import { touches } from '../../../shared/ui/kit';
+import { ToastSpot, touches } from '../../../shared/ui/kit';
 import type { Routes } from '../../../shared/ui/routes';
 import { useIsWide } from '../../../shared/ui/theme';
 import { useArrival } from '../hooks/useArrival';
@@ -62,6 +62,7 @@ export function SheetTable({
               </View>
               <ViewControls isRow={layout === 'upright'} />
             </View>
+            <ToastSpot at="plan" />
           </View>
           {layout === 'sideways' && <SideDock />}
         </View>

@@ -15,7 +15,7 @@ import {
   useCamera,
   ZoomButtons,
 } from '../../../shared/ui/board';
-import { Card } from '../../../shared/ui/kit';
+import { Card, ToastSpot } from '../../../shared/ui/kit';
 import { followedBy } from '../domain/alignment';
 
 /** Trade colours would be lost among the red and blue of the changes. */
@@ -33,6 +33,7 @@ export function RevisionBoard({
       <Card className="absolute bottom-3 right-3">
         <ZoomButtons camera={camera} />
       </Card>
+      <ToastSpot at="plan" />
     </View>
   );
 }

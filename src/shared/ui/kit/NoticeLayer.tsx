@@ -1,9 +1,19 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { DialogFrame } from './DialogFrame';
-import { useNotices, type Question } from './notices';
+import {
+  hideToast,
+  useListed,
+  useNotices,
+  type Question,
+  type Toast,
+} from './notices';
 import { Text } from './Text';
 import { ToastBar } from './ToastBar';
+
+const SHOWN_MS = 5000;
 
 function QuestionDialog({
   question: { title, message, answers, settle },
@@ -36,27 +46,32 @@ function QuestionDialog({
   );
 }
 
-/** Shows the toast and any question, while this is the top layer. */
-export function NoticeLayer({ isRoot }: { isRoot?: boolean }) {
-  const id = useId();
-  const { toast, questions, layers } = useNotices();
-
+/** Announces the toast and ends it, wherever it shows meanwhile. */
+function useToastLife(toast: Toast | null): void {
   useEffect(() => {
-    if (!isRoot) {
-      useNotices.setState(now => ({ layers: [...now.layers, id] }));
-      return () =>
-        useNotices.setState(now => ({
-          layers: now.layers.filter(other => other !== id),
-        }));
+    if (toast) {
+      AccessibilityInfo.announceForAccessibility(toast.message);
+      const timer = toast.isFailure
+        ? undefined
+        : setTimeout(hideToast, SHOWN_MS);
+      return () => clearTimeout(timer);
     }
-  }, [id, isRoot]);
+  }, [toast]);
+}
 
-  if (layers.at(-1) !== (isRoot ? undefined : id)) {
+/** Shows any question while this is the top layer, and in a dialog the toast too. */
+export function NoticeLayer({ isRoot }: { isRoot?: boolean }) {
+  const id = useListed('layers', !isRoot);
+  const { toast, questions, layers } = useNotices();
+  const { top } = useSafeAreaInsets();
+  useToastLife(isRoot ? toast : null);
+
+  if (layers.at(-1) !== id) {
     return null;
   }
   return (
     <>
-      {toast && <ToastBar toast={toast} />}
+      {toast && !isRoot && <ToastBar toast={toast} top={top} />}
       {questions.length > 0 && <QuestionDialog question={questions[0]} />}
     </>
   );

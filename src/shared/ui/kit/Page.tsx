@@ -7,6 +7,7 @@ import { useIsNarrow, useIsShort, useIsWide } from '../theme';
 import { IconButton } from './Button';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { ToastSpot } from './ToastBar';
 
 const WIDTHS = {
   form: 'max-w-3xl',
@@ -51,6 +52,7 @@ export function Page({
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {children}
+        <ToastSpot at="foot" />
       </KeyboardAvoidingView>
     </View>
   );
@@ -141,13 +143,16 @@ export function ActionBar({
   children,
 }: PropsWithChildren<{ width?: PageWidth }>) {
   return (
-    <View className="border-t border-line bg-card">
-      <Column
-        width={width}
-        className="flex-row items-center justify-end gap-3 py-3"
-      >
-        {children}
-      </Column>
-    </View>
+    <>
+      <ToastSpot at="bar" />
+      <View className="border-t border-line bg-card">
+        <Column
+          width={width}
+          className="flex-row items-center justify-end gap-3 py-3"
+        >
+          {children}
+        </Column>
+      </View>
+    </>
   );
 }

@@ -1,35 +1,23 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { use } from 'react';
+import { View } from 'react-native';
+import { InViewContext } from '../hooks/useServices';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
-import { hideToast, type Toast } from './notices';
+import { hideToast, useListed, useNotices, type Toast } from './notices';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { touches } from './touches';
 
-const SHOWN_MS = 5000;
-
-/** Sits under the header, clear of the tools and the keyboard, and lets taps through to the plan. */
-export function ToastBar({ toast }: { toast: Toast }) {
+/** With `top` it floats there, and lets taps through. Without, it takes room of its own. */
+export function ToastBar({ toast, top }: { toast: Toast; top?: number }) {
   const { message, action, isFailure } = toast;
-  const { top } = useSafeAreaInsets();
-  // Only a desktop's header has an empty middle that is wide enough.
-  const fitsInHeader =
-    useWindowDimensions().width >= 1400 && message.length < 50;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = toast.isFailure ? undefined : setTimeout(hideToast, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   return (
     <View
-      className="absolute inset-x-4 items-center"
-      style={[touches.childrenOnly, { top: top + (fitsInHeader ? 8 : 68) }]}
+      testID="toast"
+      className={`items-center px-4 py-2 ${top === undefined ? '' : 'absolute inset-x-0'}`}
+      style={[touches.childrenOnly, { top }]}
     >
       <View
         role={isFailure ? 'alert' : 'status'}
@@ -67,5 +55,24 @@ export function ToastBar({ toast }: { toast: Toast }) {
         )}
       </View>
     </View>
+  );
+}
+
+/**
+ * Where a screen shows the toast. At the `foot` of a page, or above its `bar`, it shortens what scrolls
+ * and so covers nothing. A `plan` would jump if it were shortened, so there it floats.
+ */
+export function ToastSpot({ at }: { at: 'foot' | 'bar' | 'plan' }) {
+  const isInView = use(InViewContext);
+  const id = useListed('spots', isInView && at !== 'foot');
+  const toast = useNotices(
+    now =>
+      isInView &&
+      now.layers.length === 0 &&
+      now.spots.at(0) === id &&
+      now.toast,
+  );
+  return (
+    toast && <ToastBar toast={toast} top={at === 'plan' ? 0 : undefined} />
   );
 }

@@ -14,6 +14,7 @@ export { ActionBar, Column, Page, ScrollBody, TopBar } from './Page';
 export { Blank, Failed, Note, Progress, Waiting } from './States';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
+export { ToastSpot } from './ToastBar';
 export { Checkbox, onSpace, Switch, Tick } from './Toggles';
 export { touches } from './touches';
 export { finishTyping } from './typing';

@@ -1,3 +1,4 @@
+import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 import { Cancelled, explainFailure } from '../../domain/errors';
 import { afterClosing } from './afterClosing';
@@ -27,13 +28,34 @@ interface Notices {
   questions: readonly Question[];
   /** The open dialogs, lowest first. Notices show in the top one, since iOS presents a modal only from there. */
   layers: readonly string[];
+  /** Where the screen in view would rather have its toast than at its foot. */
+  spots: readonly string[];
 }
 
 export const useNotices = create<Notices>(() => ({
   toast: null,
   questions: [],
   layers: [],
+  spots: [],
 }));
+
+/** Enters a component in one of the lists for as long as it is mounted and `isListed`. Gives its id there. */
+export function useListed(
+  list: 'layers' | 'spots',
+  isListed: boolean,
+): string | undefined {
+  const id = useId();
+  useEffect(() => {
+    if (isListed) {
+      useNotices.setState(now => ({ [list]: [...now[list], id] }));
+      return () =>
+        useNotices.setState(now => ({
+          [list]: now[list].filter(other => other !== id),
+        }));
+    }
+  }, [id, isListed, list]);
+  return isListed ? id : undefined;
+}
 
 export function showToast(message: string, action?: Toast['action']): void {
   useNotices.setState({ toast: { message, action } });
