@@ -17,7 +17,7 @@ import {
 import { measurementsAfter, type Target } from '../application/addShapes';
 import { itemFor } from '../domain/activeItem';
 import { useChoices } from './useChoices';
-import { useOpenSheet } from './useOpenSheet';
+import { useLooks, useOpenSheet } from './useOpenSheet';
 
 export const JUST_MEASURE = 'Just measure';
 
@@ -36,12 +36,14 @@ export function useActiveItem(kind: Kind) {
         (isJustMeasuring ? JUST_MEASURE : freshItemName(job, kind)),
     };
   });
-  const { color } = useTrade(item?.tradeId ?? GENERAL_TRADE.id);
+  const general = useTrade(GENERAL_TRADE.id);
+  const look = useLooks().get(item?.id ?? '');
   return {
     item,
     name,
+    look,
     isJustMeasuring,
-    colour: isJustMeasuring ? INK.text : color,
+    colour: isJustMeasuring ? INK.text : (look?.colour ?? general.color),
   };
 }
 

@@ -14,6 +14,8 @@ import {
   UNSCALED,
 } from '../../../../test/support/builders';
 import { enter, press } from '../../../../test/support/renderApp';
+import { Refusal } from '../../../shared/domain/errors';
+import { showFailure } from '../../../shared/ui/kit';
 import { openViewer } from './openViewer';
 
 test('with no item, a tool makes one, and keeps showing the value after Done', async () => {
@@ -196,4 +198,26 @@ test('a sheet whose plan file is gone keeps its shapes, and offers a replacement
   ).toBeOnTheScreen();
   await tapSheet([50, 50]);
   expect(runningValue()).toHaveTextContent('25.00 SF');
+});
+
+test('the item list gives a cost beside the quantity that it is for', async () => {
+  await openViewer(project => ({
+    lineItems: [anItem(project, { kind: 'count', wastePct: 10, unitCost: 2 })],
+  }));
+  await press('Count');
+  await tapSheet([100, 100], [200, 100], [300, 100]);
+  await press(/^Active item/);
+  expect(await screen.findByText('3 → 4 EA · $8.00')).toBeOnTheScreen();
+});
+
+test('a toast floats over a plan, and takes room of its own on any other screen', async () => {
+  await openViewer();
+  // A failure stays for as long as the test takes.
+  act(() => showFailure(new Refusal('No room.')));
+  expect(screen.getByTestId('toast')).toHaveStyle({ top: 0 });
+  await press('Back');
+  await screen.findByRole('tab', { name: 'Takeoff' });
+  expect(
+    screen.getByTestId('toast', { includeHiddenElements: true }),
+  ).not.toHaveStyle({ top: 0 });
 });

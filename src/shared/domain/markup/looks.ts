@@ -1,4 +1,5 @@
 import { GENERAL_TRADE, type LineItem, type Trade } from '../entities';
+import { shadeOf } from './colours';
 
 export const MARKER_SHAPES = [
   'circle',
@@ -12,6 +13,14 @@ export const MARKER_SHAPES = [
 ] as const;
 export type MarkerShape = (typeof MARKER_SHAPES)[number];
 
+/** A hatch is lost on a hatched plan, so a trade's items differ in shade too. The first has the trade's own colour. */
+const SHADES = [
+  { turn: 0, white: 0, tint: 0.2 },
+  { turn: 12, white: -0.45, tint: 0.45 },
+  { turn: -25, white: 0.18, tint: 0.5 },
+  { turn: 22, white: 0.1, tint: 0.45 },
+  { turn: -18, white: -0.55, tint: 0.22 },
+];
 const HATCHES = [[], [135], [45], [45, 135], [0], [90], [0, 90]];
 const DASHES = [
   [],
@@ -25,12 +34,14 @@ const DASHES = [
 /** How an item's shapes are drawn, on screen and on the marked-up plan. */
 export interface ItemLook {
   readonly colour: string;
+  /** The opacity of an area's fill. */
+  readonly tint: number;
   /** The angles of an area's hatch lines, in degrees. None is a plain tint. */
   readonly hatch: readonly number[];
   /** A run's dashes and gaps, in line widths, for butt caps. None is solid. */
   readonly dash: readonly number[];
   readonly marker: MarkerShape;
-  /** Another item of its trade and kind has this colour too, so its labels carry its name. */
+  /** Another item of its trade and kind has a shade of this colour, so its labels carry its name. */
   readonly sharesColour: boolean;
 }
 
@@ -54,35 +65,21 @@ export function looksOf(
   const others = items.filter(item => !isDrawn(item)).map(takePlace);
 
   return new Map(
-    [...drawn, ...others].map(({ item, place }) => [
-      item.id,
-      {
-        colour: (trades.find(({ id }) => id === item.tradeId) ?? GENERAL_TRADE)
-          .color,
+    [...drawn, ...others].map(({ item, place }) => {
+      const { color } =
+        trades.find(({ id }) => id === item.tradeId) ?? GENERAL_TRADE;
+      const { turn, white, tint } = SHADES[place % SHADES.length];
+      const look = {
+        colour: shadeOf(color, turn, white),
+        tint,
         hatch:
           item.kind === 'area' ? HATCHES[place % HATCHES.length] : HATCHES[0],
         dash:
           item.kind === 'length' ? DASHES[place % DASHES.length] : DASHES[0],
         marker: MARKER_SHAPES[place % MARKER_SHAPES.length],
         sharesColour: place > 0 || (drawnInFamily.get(familyOf(item)) ?? 0) > 1,
-      },
-    ]),
+      };
+      return [item.id, look];
+    }),
   );
-}
-
-const luminance = (channels: readonly number[]) =>
-  channels.reduce(
-    (sum, value, i) =>
-      sum +
-      [0.2126, 0.7152, 0.0722][i] * ((value / 255 + 0.055) / 1.055) ** 2.4,
-    0,
-  );
-
-/** A trade's colour, darkened until white text on it has a contrast of 4.5. */
-export function labelColour(colour: string): string {
-  let channels = [1, 3, 5].map(at => parseInt(colour.slice(at, at + 2), 16));
-  while (1.05 / (luminance(channels) + 0.05) < 4.5) {
-    channels = channels.map(value => Math.floor(value * 0.95));
-  }
-  return `#${channels.map(value => value.toString(16).padStart(2, '0')).join('')}`;
 }

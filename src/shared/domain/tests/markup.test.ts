@@ -14,7 +14,7 @@ const outline = (...points: SheetPoint[]) => ({
 });
 const HOLE = outline([20, 10], [80, 10], [80, 90], [20, 90]);
 
-test('six items of one trade and kind each look different, in its colour', () => {
+test('six items of one trade and kind each look different, in shades of its colour', () => {
   const project = aProject();
   for (const [kind, feature] of [
     ['area', 'hatch'],
@@ -26,11 +26,30 @@ test('six items of one trade and kind each look different, in its colour', () =>
     );
     const looks = [...looksOf(items, BUILT_IN_TRADES).values()];
     expect(new Set(looks.map(look => String(look[feature]))).size).toBe(6);
-    expect(
-      looks.every(look => look.colour === '#059669' && look.sharesColour),
-    ).toBe(true);
+    expect(looks[0].colour).toBe('#059669');
+    expect(new Set(looks.map(look => look.colour)).size).toBe(5);
+    expect(looks.every(look => look.sharesColour)).toBe(true);
   }
 });
+
+test.each(BUILT_IN_TRADES)(
+  'three areas of $name differ by their tints alone',
+  trade => {
+    const items = [0, 1, 2].map(() =>
+      anItem(aProject(), { tradeId: trade.id }),
+    );
+    const inks = [...looksOf(items, [trade]).values()].map(({ colour, tint }) =>
+      [1, 3, 5].map(
+        at => tint * (255 - parseInt(colour.slice(at, at + 2), 16)),
+      ),
+    );
+    inks.forEach((ink, i) =>
+      expect(
+        Math.hypot(...ink.map((part, j) => part - inks[(i + 1) % 3][j])),
+      ).toBeGreaterThan(40),
+    );
+  },
+);
 
 test('an arc is drawn as an arc', () => {
   expect(

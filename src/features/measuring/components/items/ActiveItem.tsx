@@ -19,6 +19,7 @@ import { ItemList } from './ItemList';
 import { NO_ITEMS } from './ItemPanel';
 import { JustMeasureRow } from './JustMeasureRow';
 import { NewItemDialog } from './NewItemDialog';
+import { Swatch } from './Swatch';
 
 function ItemPicker({ onClose }: { onClose(): void }) {
   const picking = useItemPicking(useOpenSheet().sheet.id);
@@ -78,7 +79,8 @@ function ItemPicker({ onClose }: { onClose(): void }) {
 export function ActiveItem({ isCompact }: { isCompact?: boolean }) {
   const kind = useChoices(choices => choices.kind);
   const isMeasuring = useChoices(choices => choices.tool === kind);
-  const { item, colour, isJustMeasuring, ...active } = useActiveItem(kind);
+  const { item, look, colour, isJustMeasuring, ...active } =
+    useActiveItem(kind);
   // "Length 1" means something only once the tool that would make it is in hand.
   const isChosen = !!item || isJustMeasuring || isMeasuring;
   const name = isChosen ? active.name : 'No item chosen';
@@ -91,7 +93,11 @@ export function ActiveItem({ isCompact }: { isCompact?: boolean }) {
         className={`h-11 flex-row items-center gap-2 rounded-xl border border-line px-3 ${isCompact ? 'max-w-56' : ''}`}
         onPress={() => setOpen(true)}
       >
-        {isChosen && <Dot colour={colour} />}
+        {look ? (
+          <Swatch kind={kind} look={look} />
+        ) : (
+          isChosen && <Dot colour={colour} />
+        )}
         <Text weight="semibold" numberOfLines={1} className="shrink grow">
           {name}
         </Text>

@@ -10,7 +10,7 @@ import type { ItemLook } from '../../../../shared/domain/markup/looks';
 import { isUnpriced } from '../../../../shared/domain/quantities/Line';
 import { measuredText } from '../../../../shared/domain/quantities/working';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
-import { useNotation } from '../../../../shared/ui/hooks/useServices';
+import { useNotation, useTrade } from '../../../../shared/ui/hooks/useServices';
 import {
   Dot,
   Icon,
@@ -31,11 +31,17 @@ function Figures({ itemId }: { itemId: string }) {
     if (!line) {
       return '';
     }
-    const cost =
-      line.extended === null
-        ? isUnpriced(line.item) && 'Unpriced'
-        : notation.money(line.extended, job.project.currency);
-    return [measuredText(line, notation), cost].filter(Boolean).join(' · ');
+    const { item, quantity, extended } = line;
+    const measured = measuredText(line, notation);
+    if (extended === null) {
+      return isUnpriced(item) ? `${measured} · Unpriced` : measured;
+    }
+    // The cost is that of the quantity with waste and in whole packs, so that one stands beside it.
+    const bought = notation.quantity(quantity, item.unit);
+    const priced = `${bought} · ${notation.money(extended, job.project.currency)}`;
+    return bought === measured
+      ? priced
+      : `${notation.number(line.measured, item.kind === 'count' ? 0 : 2, 2)} → ${priced}`;
   });
 }
 
@@ -57,6 +63,9 @@ export const ItemRow = memo(
     const onlyFollows =
       useJob(job => job.measurementsOf(item.id).length === 0) &&
       item.follows.length > 0;
+    const trade = useTrade(item.tradeId);
+    // They leave less width, and a name may be cut short where a price may not.
+    const hasButtons = !!onEdit && isActive;
     const pick = () => onPick(item);
     return (
       <View
@@ -74,7 +83,7 @@ export const ItemRow = memo(
         >
           <View className="w-5 items-center">
             {onlyFollows ? (
-              <Dot colour={look.colour} />
+              <Dot colour={trade.color} />
             ) : (
               <Swatch kind={item.kind} look={look} />
             )}
@@ -83,7 +92,7 @@ export const ItemRow = memo(
             <Text
               weight="semibold"
               tone={isShown ? 'ink' : 'on-quiet'}
-              numberOfLines={2}
+              numberOfLines={hasButtons ? 1 : 2}
             >
               {item.name}
             </Text>
@@ -91,13 +100,13 @@ export const ItemRow = memo(
               variant="caption"
               tone={isActive ? 'on-selected' : 'soft'}
               figures
-              numberOfLines={1}
+              numberOfLines={hasButtons ? 2 : 1}
             >
               <Figures itemId={item.id} />
             </Text>
           </View>
         </Tappable>
-        {onEdit && isActive && (
+        {hasButtons && (
           <>
             <IconButton
               label="Edit item"

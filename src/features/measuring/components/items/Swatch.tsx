@@ -8,20 +8,19 @@ import {
   shapePath,
 } from '../../../../shared/domain/markup/paths';
 import { rectangle } from '../../domain/figures';
-import { TINT } from '../marks/ItemShapes';
 
 const PATCH = rectangle([3, 3], [17, 17]);
 
-/** An item's look in small, as the key to the plan. */
+/** An item's look in small, as the key to the plan. It is on paper, where a dark shade shows in dark mode too. */
 export function Swatch({
   kind,
-  look: { colour, hatch, dash, marker },
+  look: { colour, tint, hatch, dash, marker },
 }: {
   kind: Kind;
   look: ItemLook;
 }) {
   return (
-    <View aria-hidden>
+    <View aria-hidden className="rounded bg-white">
       <Svg width={20} height={20}>
         {kind === 'count' && (
           <Path d={markerPath(marker, [10, 10], 6)} fill={colour} />
@@ -41,7 +40,7 @@ export function Swatch({
             <Path
               d={shapePath(PATCH)}
               fill={colour}
-              fillOpacity={TINT}
+              fillOpacity={tint}
               stroke={colour}
               strokeWidth={2}
             />

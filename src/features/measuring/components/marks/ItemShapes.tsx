@@ -21,7 +21,6 @@ import { cutOutsAmong } from '../../domain/sizes';
 /** In screen pixels, at full weight. */
 const LINE_WIDTH = { area: 2, length: 3.5, count: 1.25 };
 const MARKER_RADIUS = 6.5;
-export const TINT = 0.2;
 
 const Runs = memo(({ patch }: { patch: Patch }) => (
   <Path d={patch.measurements.map(shapePath).join('')} />
@@ -108,7 +107,7 @@ interface Props {
 export const ItemShapes = memo(
   ({
     patches,
-    look: { colour, dash, marker },
+    look: { colour, tint, dash, marker },
     unit,
     isCrowded,
     isMerged,
@@ -120,7 +119,7 @@ export const ItemShapes = memo(
         return (
           <G
             fill={colour}
-            fillOpacity={TINT}
+            fillOpacity={tint}
             stroke={colour}
             strokeWidth={width}
           >

@@ -1,10 +1,10 @@
 import type { Measurement } from '../../../../shared/domain/entities';
+import { labelColour } from '../../../../shared/domain/markup/colours';
 import {
   areaAnchor,
   placeLabels,
   runAnchor,
 } from '../../../../shared/domain/markup/labels';
-import { labelColour } from '../../../../shared/domain/markup/looks';
 import {
   isIncomplete,
   sizeOf,

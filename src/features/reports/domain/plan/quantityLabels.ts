@@ -8,7 +8,7 @@ import {
   placeLabels,
   runAnchor,
 } from '../../../../shared/domain/markup/labels';
-import { labelColour } from '../../../../shared/domain/markup/looks';
+import { labelColour } from '../../../../shared/domain/markup/colours';
 import { cornersOf, shapePath } from '../../../../shared/domain/markup/paths';
 import type { Notation } from '../../../../shared/domain/numbers/Notation';
 import type { Piece } from '../../../../shared/domain/quantities/Line';

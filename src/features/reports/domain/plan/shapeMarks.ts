@@ -26,7 +26,7 @@ interface DrawnShape {
 export function shapeMarks(
   kind: Kind,
   shapes: readonly DrawnShape[],
-  { colour, hatch, dash, marker }: ItemLook,
+  { colour, tint, hatch, dash, marker }: ItemLook,
   scale = 1,
   transform?: Transform,
 ): PathMark[] {
@@ -66,7 +66,7 @@ export function shapeMarks(
     hatching.push(hatchPath(rings, hatch, PENS.hatchGap / scale));
   }
   return [
-    ...windings.map(areas => path(areas, { fill: colour, fillOpacity: 0.2 })),
+    ...windings.map(areas => path(areas, { fill: colour, fillOpacity: tint })),
     path(hatching, pen(PENS.hatch)),
     path(outlines, pen(PENS.outline)),
   ];
