@@ -16,8 +16,8 @@ export type MarkerShape = (typeof MARKER_SHAPES)[number];
 /** A hatch is lost on a hatched plan, so a trade's items differ in shade too. The first has the trade's own colour. */
 const SHADES = [
   { turn: 0, white: 0, tint: 0.2 },
-  { turn: 12, white: -0.45, tint: 0.45 },
-  { turn: -25, white: 0.18, tint: 0.5 },
+  { turn: 12, white: -0.5, tint: 0.48 },
+  { turn: -25, white: 0.05, tint: 0.45 },
   { turn: 22, white: 0.1, tint: 0.45 },
   { turn: -18, white: -0.55, tint: 0.22 },
 ];
