@@ -1,13 +1,7 @@
-import {
-  concatTransformationMatrix,
-  PDFDocument,
-  rgb,
-  type PDFPage,
-} from '@cantoo/pdf-lib';
+import { PDFDocument, rgb, type PDFPage } from '@cantoo/pdf-lib';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { PlanDocument } from '../../src/shared/application/ports/PlanRenderer';
-import type { Transform } from '../../src/shared/domain/geometry/points';
 import truth from '../fixtures/saved-ways/truth.json';
 
 export const savedWayPath = (name: string): string =>
@@ -32,33 +26,6 @@ export async function shiftedPlan(
     height: 120,
     color: rgb(0, 0, 0),
   });
-  return pdf.save();
-}
-
-/** `plain.pdf`, moved on its page by a transform of sheet pixels, which run down at 2 to the point. */
-export async function skewedPlan([
-  a,
-  b,
-  c,
-  d,
-  e,
-  f,
-]: Transform): Promise<Uint8Array> {
-  const pdf = await PDFDocument.create();
-  const [plan] = await pdf.embedPdf(savedWay('plain.pdf'));
-  const { width, height } = plan;
-  const page = pdf.addPage([width, height]);
-  page.pushOperators(
-    concatTransformationMatrix(
-      a,
-      -b,
-      -c,
-      d,
-      c * height + e / 2,
-      (1 - d) * height - f / 2,
-    ),
-  );
-  page.drawPage(plan);
   return pdf.save();
 }
 

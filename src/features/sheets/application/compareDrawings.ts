@@ -9,8 +9,6 @@ export interface Comparison {
   readonly uri: string;
   /** In the new drawing's pixels. */
   readonly box: Box;
-  /** From 0 to 1. */
-  readonly agreement: number;
 }
 
 /** A box of the new drawing over the old, in two colours. It is made from grey pixels, since not every phone can blend pictures. */
@@ -24,10 +22,9 @@ export async function compareDrawings(
   if (!overlay) {
     return null;
   }
-  const { bmp, agreement } = await inSlices(inTwoColours(overlay), signal);
+  const bmp = await inSlices(inTwoColours(overlay), signal);
   return {
     uri: `data:image/bmp;base64,${fromByteArray(bmp)}`,
     box: overlay.box,
-    agreement,
   };
 }

@@ -1,151 +1,143 @@
 import type { PlanShelf } from '../../../shared/application/PlanShelf';
+import type {
+  Drawing,
+  Measurement,
+  Sheet,
+} from '../../../shared/domain/entities';
+import { stopIfCancelled } from '../../../shared/domain/errors';
 import {
-  boxAround,
   distance,
   transformPoint,
   type Segment,
   type SheetPoint,
   type Transform,
 } from '../../../shared/domain/geometry/points';
-import {
-  alignByPoints,
-  enlargementOf,
-  inverseOf,
-  moveEnds,
-  pageOnPage,
-} from '../domain/alignment';
-import { bestHold, bestSlide } from '../domain/overlay';
-import { inSlices } from './inSlices';
-import { MOST_PIXELS, readPair, type DrawingPair } from './readPair';
+import { WHOLE_PAGE } from '../../../shared/domain/page';
+import { alignByPoints, pageOnPage } from '../domain/alignment';
+import { busyPlaces, spreadOut, tiesByWords } from '../domain/landmarks';
+import { Fitter } from './Fitter';
 
-const PATCH_SIDE = 80;
-const REACH = 10;
-const FINEST_STEP = 0.25;
+/** Two taps on each drawing, where a screen pixel was `coarseness` pixels of the new one. */
+export interface Taps {
+  readonly from: Segment;
+  readonly to: Segment;
+  readonly coarseness: number;
+}
+
+export interface Revision {
+  readonly before: Drawing & Pick<Sheet, 'scaleChecked'>;
+  readonly after: Drawing;
+  readonly measurements: readonly Pick<Measurement, 'points'>[];
+  readonly taps?: Taps;
+}
+
+export interface Fit {
+  /** From the old drawing's pixel space into the new one's. */
+  readonly toNew: Transform;
+  /** The lines were seen to meet under `toNew`. Without that, nothing says that the scale fits the new page. */
+  readonly isLinedUp: boolean;
+}
+
 /* Of a tap, in screen pixels. */
 const USUAL_MISS = 3;
-const WORST_MISS = 12;
-/** Each round's pixel, in screen pixels, and how many of them a point may move. */
-const FITTING = [
-  { size: 3, reach: 4 },
-  { size: 1.7, reach: 3 },
-  { size: 0.9, reach: 2 },
-];
+const WORST_MISS = 16;
+/** A plan can move while the rest of its sheet stays, and then the measurements must go with the plan. */
+const MEASURED_WEIGHT = 3;
+const OVERVIEW_SIDE = 600;
+/** The share of landmarks that must meet, and of measured places that may be adrift. The user's two points are evidence too. */
+const PROOF = {
+  alone: { met: 0.55, adrift: 0 },
+  withTaps: { met: 0.25, adrift: 0.3 },
+};
 
 /**
- * The transform from two taps on each drawing, where a screen pixel was `coarseness` pixels of the new one.
- * The lines around the taps correct their misses, in ever finer steps. Where they do not match, the taps stand.
+ * Lays the old drawing on the new. A first guess comes from the user's taps, or else from the words that both
+ * pages print and from their sizes. It counts only once the lines themselves meet, seen close up.
  */
 export async function lineUp(
   shelf: PlanShelf,
-  { before, after }: Omit<DrawingPair, 'toNew'>,
-  from: Segment,
-  to: Segment,
-  coarseness: number,
-): Promise<Transform> {
-  const likelyScales = [enlargementOf(pageOnPage(before, after)), 1, 0.5, 2];
-  const tapped = (miss: number) =>
-    alignByPoints(from, to, likelyScales, miss * coarseness);
-  // Patches that overlapped would say the same thing twice, and nothing of turn or scale.
-  const firstStep = Math.min(1.5 * coarseness, distance(...to) / PATCH_SIDE);
-
-  const refined = async (toNew: Transform, fromStep: number) => {
-    let doubt = Infinity;
-    for (let step = fromStep; step >= FINEST_STEP; step /= 1.6) {
-      const pair = { before, after, toNew };
-      // A patch starts with few pixels, which forgives a wrong turn, and gains them as the fit improves.
-      const side = PATCH_SIDE * step * Math.min(3, Math.sqrt(firstStep / step));
-      const [a, b] = await Promise.all(
-        from.map(point => matchNear(shelf, pair, point, side, step)),
-      );
-      if (a && b) {
-        toNew = alignByPoints([a[0], b[0]], [a[1], b[1]], likelyScales, step);
-        doubt = step;
+  revision: Revision,
+  signal?: AbortSignal,
+): Promise<Fit> {
+  const { before, after, measurements, taps } = revision;
+  const fitter = new Fitter(shelf, before, after, signal);
+  const tapped = ({ from, to, coarseness }: Taps, miss: number) =>
+    alignByPoints(from, to, fitter.likelyScales, miss * coarseness);
+  const proof = taps ? PROOF.withTaps : PROOF.alone;
+  let doubtful: Transform | undefined;
+  try {
+    const measured = spreadOut(measurements.flatMap(({ points }) => points));
+    const chosen = [...measured, ...(taps?.from ?? [])];
+    const { landmarks, words } = await survey(shelf, revision, chosen, signal);
+    const guesses = taps
+      ? [tapped(taps, WORST_MISS), tapped(taps, 0)]
+      : [fitter.byWords(words), pageOnPage(before, after)];
+    // With nothing measured yet, a scale has to hold wherever there is plan.
+    const vital =
+      chosen.length === 0 && before.scaleChecked
+        ? landmarks.map(({ from }) => from)
+        : measured;
+    for (const guess of guesses) {
+      const fit = guess && (await fitter.exactly(guess, landmarks, proof.met));
+      if (fit && (!taps || meetsTaps(fit.toNew, taps))) {
+        const { toNew, met } = fit;
+        let adrift = 0;
+        for (const place of vital) {
+          const isMet = met.some(({ from }) => from === place);
+          adrift += Number(!isMet && (await fitter.isAdrift(toNew, place)));
+        }
+        if (adrift <= proof.adrift * vital.length) {
+          return { toNew, isLinedUp: true };
+        }
+        doubtful ??= toNew;
       }
     }
-    return doubt < firstStep / 3 ? toNew : null;
-  };
-  const fitted = () =>
-    fitBetween(shelf, { before, after, toNew: tapped(0) }, from, coarseness);
-
-  // Most revisions have only shifted, so that is tried before any turn or odd scale.
-  const shifted = tapped(WORST_MISS);
-  const mayBeShifted = likelyScales.includes(Math.abs(shifted[0] + shifted[1]));
-
-  try {
-    return (
-      (mayBeShifted ? await refined(shifted, firstStep) : null) ??
-      (await refined(await fitted(), firstStep / 2)) ??
-      (await refined(tapped(0), firstStep)) ??
-      tapped(USUAL_MISS)
-    );
   } catch {
     // With the old plan file gone there is nothing to match.
-    return tapped(USUAL_MISS);
+    stopIfCancelled(signal);
   }
-}
-
-/** Corrects a turn and scale by all the lines between two points, since a patch at each matches only once those are nearly right. */
-async function fitBetween(
-  shelf: PlanShelf,
-  pair: DrawingPair,
-  from: Segment,
-  coarseness: number,
-): Promise<Transform> {
-  let { toNew } = pair;
-  for (const { size, reach } of FITTING) {
-    const ends = moveEnds(toNew, from);
-    const margin = distance(...ends) / 4;
-    const box = boxAround(
-      ends.flatMap(([x, y]): SheetPoint[] => [
-        [Math.max(0, x - margin), Math.max(0, y - margin)],
-        [
-          Math.min(pair.after.widthPx, x + margin),
-          Math.min(pair.after.heightPx, y + margin),
-        ],
-      ]),
-    );
-    const pixels = Math.min(
-      MOST_PIXELS,
-      (box.width * box.height) / (size * coarseness) ** 2,
-    );
-    const overlay = await readPair(shelf, { ...pair, toNew }, box, pixels);
-    if (overlay) {
-      const held = moveEnds(inverseOf(overlay.toPage), ends);
-      const best = await inSlices(bestHold(overlay, held, reach));
-      toNew = alignByPoints(from, moveEnds(overlay.toPage, best), [], 0);
-    }
-  }
-  return toNew;
-}
-
-/** A point near `onOld`, and where the new drawing has it. */
-async function matchNear(
-  shelf: PlanShelf,
-  pair: DrawingPair,
-  onOld: SheetPoint,
-  side: number,
-  step: number,
-): Promise<Segment | null> {
-  const [x, y] = transformPoint(pair.toNew, onOld);
-  const around = {
-    x: x - side / 2,
-    y: y - side / 2,
-    width: side,
-    height: side,
+  return {
+    toNew:
+      doubtful ?? (taps ? tapped(taps, USUAL_MISS) : pageOnPage(before, after)),
+    isLinedUp: false,
   };
-  const onPage = (middle: number, page: number) =>
-    Math.min(page, middle + side / 2) - Math.max(0, middle - side / 2);
-  const pixels =
-    (onPage(x, pair.after.widthPx) * onPage(y, pair.after.heightPx)) /
-    step ** 2;
-  const overlay = await readPair(shelf, pair, around, pixels);
-  const slide = overlay && bestSlide(overlay, REACH);
-  if (!slide) {
-    return null;
-  }
-  const [was, is] = slide.map(([across, down]): SheetPoint => [
-    overlay.box.x + across * step,
-    overlay.box.y + down * step,
+}
+
+const meetsTaps = (toNew: Transform, { from, to, coarseness }: Taps) =>
+  from.every(
+    (tap, i) =>
+      distance(transformPoint(toNew, tap), to[i]) < WORST_MISS * coarseness,
+  );
+
+async function survey(
+  shelf: PlanShelf,
+  { before, after }: Revision,
+  chosen: readonly SheetPoint[],
+  signal?: AbortSignal,
+) {
+  const wordingOf = async (page: Drawing) => ({
+    ...page,
+    runs: await shelf.use(page, plan => plan.readText(page.pageIndex)),
+  });
+  const zoom = OVERVIEW_SIDE / Math.max(before.widthPx, before.heightPx);
+  const [oldWording, newWording, overview] = await Promise.all([
+    wordingOf(before),
+    wordingOf(after),
+    shelf.use(before, plan =>
+      plan.readPixels(before.pageIndex, {
+        region: WHOLE_PAGE,
+        width: Math.ceil(before.widthPx * zoom),
+        height: Math.ceil(before.heightPx * zoom),
+        signal,
+      }),
+    ),
   ]);
-  return [transformPoint(inverseOf(pair.toNew), was), is];
+  const landmarks = [
+    ...chosen.map(from => ({ from, weight: MEASURED_WEIGHT })),
+    ...busyPlaces(overview, oldWording, chosen).map(from => ({
+      from,
+      weight: 1,
+    })),
+  ];
+  return { landmarks, words: tiesByWords(oldWording, newWording, landmarks) };
 }

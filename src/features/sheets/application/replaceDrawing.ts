@@ -7,7 +7,6 @@ import { Refusal } from '../../../shared/domain/errors';
 import {
   transformPoint,
   type SheetPoint,
-  type Transform,
 } from '../../../shared/domain/geometry/points';
 import {
   removed,
@@ -16,15 +15,12 @@ import {
 } from '../../../shared/domain/job/changes';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { enlargementOf, followedBy, moveEnds } from '../domain/alignment';
+import type { Fit } from './lineUp';
 
 /** A page that is about to go under a sheet's measurements. */
-export interface Replacement {
+export interface Replacement extends Fit {
   readonly sheetId: string;
   readonly drawing: Drawing;
-  /** From the sheet's present pixel space into the new page's. */
-  readonly toNew: Transform;
-  /** The two drawings were seen to agree under `toNew`. Without that, nothing says that the scale fits the new page. */
-  readonly isLinedUp: boolean;
   /** The sheet that the page came in as, which goes. */
   readonly importedAs?: string;
   /** The present plan file is gone, so there is nothing to keep for comparing. */

@@ -1,6 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Measurement, Sheet } from '../../../shared/domain/entities';
+import type {
+  Drawing,
+  Measurement,
+  Sheet,
+} from '../../../shared/domain/entities';
 import type { Transform } from '../../../shared/domain/geometry/points';
 import {
   BoardLayer,
@@ -13,7 +17,7 @@ import { Dot, Note, Text } from '../../../shared/ui/kit';
 import type { Comparison } from '../application/compareDrawings';
 import type { DrawingPair } from '../application/readPair';
 import { CHANGE_COLOURS } from '../domain/twoColours';
-import { useComparison, type WholeComparison } from '../hooks/useComparison';
+import { useComparison } from '../hooks/useComparison';
 import { OUTLINE_COLOUR, Outlines, RevisionBoard } from './RevisionBoard';
 import { RevisionLayout } from './RevisionLayout';
 
@@ -25,8 +29,10 @@ const LEGEND = [
 ];
 
 interface Props extends PropsWithChildren, Pick<Sheet, 'turn'> {
-  pair: DrawingPair;
-  comparison: WholeComparison;
+  drawing: Drawing;
+  /** Null while the two are being lined up. */
+  pair: DrawingPair | null;
+  isApart?: boolean;
   measurements: readonly Measurement[];
   movedBy?: Transform;
   actions?: ReactNode;
@@ -34,20 +40,21 @@ interface Props extends PropsWithChildren, Pick<Sheet, 'turn'> {
 
 /** Old and new in two colours, under the sheet's measurements. */
 export function ChangesView({
+  drawing,
   pair,
-  comparison: { picture, hasFailed, isLinedUp },
+  isApart = false,
   turn,
   measurements,
   movedBy,
   actions,
   children,
 }: Props) {
-  const { after } = pair;
+  const picture = useComparison(pair);
   const board = (
-    <RevisionBoard key={after.pageIndex} drawing={after} turn={turn}>
+    <RevisionBoard key={drawing.pageIndex} drawing={drawing} turn={turn}>
       {(view, isLoupe) => (
         <>
-          {picture && !isLoupe && (
+          {pair && picture && !isLoupe && (
             <Changes pair={pair} whole={picture} view={view} />
           )}
           <Outlines view={view} measurements={measurements} movedBy={movedBy} />
@@ -55,13 +62,13 @@ export function ChangesView({
       )}
     </RevisionBoard>
   );
-  const isApart = !!picture && !isLinedUp;
+  const hasFailed = picture === null;
   const verdict = hasFailed
     ? "The two drawings can't be compared. Check that the measurements sit on their walls."
     : !picture
       ? 'Comparing the two drawings, to show what the revision has changed.'
       : isApart
-        ? 'The drawings do not line up. The plan has moved, or this is another sheet.'
+        ? 'The drawings do not line up. If this is the right sheet, press Line up and mark two points.'
         : 'The drawings line up. Check any measurement near red or blue.';
   return (
     <RevisionLayout board={board} actions={actions}>
@@ -88,7 +95,7 @@ function Changes({
   whole: Comparison;
   view: BoardView;
 }) {
-  const { picture: close } = useComparison(pair, boxInView(view));
+  const close = useComparison(pair, boxInView(view));
   return (
     <BoardLayer view={view}>
       <OnSheet view={view}>

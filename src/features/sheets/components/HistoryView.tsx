@@ -3,7 +3,6 @@ import type { Sheet } from '../../../shared/domain/entities';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { Choice } from '../../../shared/ui/kit';
-import { useWholeComparison } from '../hooks/useComparison';
 import { ChangesView } from './ChangesView';
 
 /** A sheet's drawing beside any of those that it replaced. */
@@ -18,7 +17,6 @@ export function HistoryView({ sheet }: { sheet: Sheet }) {
     () => ({ before, after, toNew: before.toSheet }),
     [after, before],
   );
-  const comparison = useWholeComparison(pair);
   const options = after.superseded.map(earlier => ({
     value: earlier,
     label: earlier.fileName,
@@ -26,8 +24,8 @@ export function HistoryView({ sheet }: { sheet: Sheet }) {
   }));
   return (
     <ChangesView
+      drawing={after}
       pair={pair}
-      comparison={comparison}
       turn={sheet.turn}
       measurements={measurements}
     >

@@ -22,8 +22,10 @@ export function ReplacementView({
   sheet: Sheet;
   proposal: Proposal;
 }) {
-  const { pair, comparison, measurements, liningUp, page, turnTo, accept } =
-    useReplacement(sheet, proposal);
+  const { pair, measurements, liningUp, page, turnTo, accept } = useReplacement(
+    sheet,
+    proposal,
+  );
   const count = proposal.pages.length;
   if (liningUp.step) {
     return (
@@ -34,7 +36,7 @@ export function ReplacementView({
       />
     );
   }
-  const isApart = !!comparison.picture && !comparison.isLinedUp;
+  const isApart = !!pair && !pair.isLinedUp && !proposal.isLost;
   const actions = (
     <>
       <Button
@@ -47,7 +49,7 @@ export function ReplacementView({
       <Button
         label="Replace drawing"
         look={isApart ? 'outline' : 'primary'}
-        busy={comparison.isComparing}
+        busy={!pair}
         className="grow"
         onPress={accept}
       />
@@ -55,11 +57,12 @@ export function ReplacementView({
   );
   return (
     <ChangesView
+      drawing={proposal.pages[page]}
       pair={pair}
-      comparison={comparison}
+      isApart={isApart}
       turn={sheet.turn}
       measurements={measurements}
-      movedBy={pair.toNew}
+      movedBy={pair?.toNew}
       actions={actions}
     >
       {count > 1 && (

@@ -28,7 +28,7 @@ export function AddendumOffer() {
   if (!addendum) {
     return null;
   }
-  const { sheet, revised, more } = addendum;
+  const { sheet, revised, more, isDoubtful, replaceAll } = addendum;
   const others = more > 0 ? ` ${counted(more, 'more sheet')} to go.` : '';
   return (
     <ActionBar width="table">
@@ -38,7 +38,10 @@ export function AddendumOffer() {
             {sheet.name} is already in this project.
           </Text>
           <Text tone="soft" numberOfLines={3}>
-            Is the one from {revised.fileName} its revision?{others}
+            {isDoubtful
+              ? `The one from ${revised.fileName} did not line up by itself.`
+              : `Is the one from ${revised.fileName} its revision?`}
+            {others}
           </Text>
         </View>
         <View className="max-w-full grow flex-row flex-wrap gap-2">
@@ -49,12 +52,21 @@ export function AddendumOffer() {
           />
           <Button
             label="Replace drawing"
-            look="primary"
+            look={replaceAll ? 'outline' : 'primary'}
             className="grow"
             onPress={addendum.replace}
           />
+          {replaceAll && (
+            <Button
+              label="Replace all that line up"
+              look="primary"
+              className="grow"
+              onPress={replaceAll}
+            />
+          )}
         </View>
       </View>
+      {addendum.dialogs}
     </ActionBar>
   );
 }

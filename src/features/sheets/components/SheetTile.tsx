@@ -37,6 +37,7 @@ function badgesOf(sheet: Sheet, isMeasured: boolean): BadgeProps[] {
     isReference
       ? { label: 'Reference' }
       : !isMeasured && { label: 'Not measured' },
+    sheet.superseded.length > 0 && { label: 'Revised' },
     sheet.repeats > 1 && {
       label: `Repeats × ${sheet.repeats}`,
       look: 'selected',

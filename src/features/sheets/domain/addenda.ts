@@ -11,7 +11,7 @@ export interface Addendum {
 const pageOf = ({ sourceFile, pageIndex }: Sheet) =>
   `${sourceFile} ${pageIndex}`;
 
-/** Sheets not yet worked on that share a name, or else a number, with one page of an earlier file. */
+/** Sheets not yet worked on that share a name, or else a number, with one page of an earlier file. Of two revisions, the second waits for the first. */
 export function findAddenda(job: JobView): Addendum[] {
   if (new Set(job.sheets.map(sheet => sheet.sourceFile)).size < 2) {
     return [];
@@ -49,13 +49,21 @@ export function findAddenda(job: JobView): Addendum[] {
     !sheet.nameIsTyped &&
     sheet.superseded.length === 0 &&
     job.measurementsOn(sheet.id).length === 0;
-  return read.filter(isUntouched).flatMap(revised => {
-    const sheet = keysOf(revised)
-      .flatMap(key => namesakes.get(key) ?? [])
-      .find(
-        ({ id, sourceFile }) =>
-          id < revised.id && sourceFile !== revised.sourceFile,
-      );
-    return sheet ? [{ sheet, revised }] : [];
-  });
+  const taken = new Set<Sheet>();
+  return read
+    .filter(isUntouched)
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .flatMap(revised => {
+      const sheet = keysOf(revised)
+        .flatMap(key => namesakes.get(key) ?? [])
+        .find(
+          ({ id, sourceFile }) =>
+            id < revised.id && sourceFile !== revised.sourceFile,
+        );
+      if (!sheet || taken.has(sheet)) {
+        return [];
+      }
+      taken.add(sheet).add(revised);
+      return [{ sheet, revised }];
+    });
 }

@@ -3,8 +3,10 @@ import {
   distance,
   transformPoint,
   type Segment,
+  type SheetPoint,
   type Transform,
 } from '../../../shared/domain/geometry/points';
+import { sumOf } from './sumOf';
 
 type PageSize = Pick<Drawing, 'widthPx' | 'heightPx'>;
 
@@ -52,32 +54,72 @@ export function pageOnPage(from: PageSize, to: PageSize): Transform {
   return [scale, 0, 0, scale, 0, 0];
 }
 
-const bearing = ([a, b]: Segment) => Math.atan2(b[1] - a[1], b[0] - a[0]);
-const middle = ([a, b]: Segment) => [(a[0] + b[0]) / 2, (a[1] + b[1]) / 2];
+const middleOf = (points: readonly SheetPoint[]): SheetPoint => [
+  sumOf(points, ([x]) => x) / points.length,
+  sumOf(points, ([, y]) => y) / points.length,
+];
 
 /**
- * The transform that takes two points to two others. A tap is never exact, so where a square turn and
- * one of `likelyScales` fit within `slack` pixels, they win: a sheet that only shifted keeps its exact scale.
+ * The transform that best takes points to their partners, by least squares. No point is exact, so where a square
+ * turn and one of `likelyScales` fit within `slack` pixels, they win: a sheet that only shifted keeps its exact scale.
  */
 export function alignByPoints(
-  from: Segment,
-  to: Segment,
-  likelyScales: readonly number[],
-  slack: number,
+  from: readonly SheetPoint[],
+  to: readonly SheetPoint[],
+  likelyScales: readonly number[] = [],
+  slack = 0,
 ): Transform {
-  const [before, after] = [distance(...from), distance(...to)];
+  const [[x, y], [toX, toY]] = [middleOf(from), middleOf(to)];
+  let [along, across, spread, radius] = [0, 0, 0, 0];
+  from.forEach((point, i) => {
+    const [u, v] = [point[0] - x, point[1] - y];
+    const [toU, toV] = [to[i][0] - toX, to[i][1] - toY];
+    along += u * toU + v * toV;
+    across += u * toV - v * toU;
+    spread += u * u + v * v;
+    radius = Math.max(radius, Math.hypot(u, v));
+  });
+  const length = Math.hypot(along, across);
   const scale =
     likelyScales.find(
-      likely => Math.abs(before * likely - after) <= 2 * slack,
-    ) ?? after / before;
-  const turn = bearing(to) - bearing(from);
-  const [cos, sin] = [Math.cos(turn), Math.sin(turn)];
+      likely => Math.abs(likely - length / spread) * radius <= slack,
+    ) ?? length / spread;
+  const [cos, sin] = [along / length, across / length];
   const isSquare =
     Math.min(Math.abs(cos), Math.abs(sin)) <=
-    Math.min(0.1, (2 * slack) / after);
+    Math.min(0.1, slack / (radius * scale));
   const [a, b] = [cos, sin].map(
     part => scale * (isSquare ? Math.round(part) : part),
   );
-  const [[x, y], [toX, toY]] = [middle(from), middle(to)];
   return [a, b, -b, a, toX - a * x + b * y, toY - b * x - a * y];
+}
+
+/** A place on the old drawing, where the new one seems to have it, and how much that matters. */
+export interface Tie {
+  readonly from: SheetPoint;
+  readonly to: SheetPoint;
+  readonly weight: number;
+}
+
+export const weightOf = (ties: readonly Pick<Tie, 'weight'>[]): number =>
+  sumOf(ties, ({ weight }) => weight);
+
+/** The weightiest set of ties that one transform meets within `tolerance` pixels. Any two agree, so it takes three. */
+export function tiesThatAgree(ties: readonly Tie[], tolerance: number): Tie[] {
+  let best: Tie[] = [];
+  ties.forEach((first, i) => {
+    for (const second of ties.slice(i + 1)) {
+      const toNew = alignByPoints(
+        [first.from, second.from],
+        [first.to, second.to],
+      );
+      const met = ties.filter(
+        ({ from, to }) => distance(transformPoint(toNew, from), to) < tolerance,
+      );
+      if (met.length > 2 && weightOf(met) > weightOf(best)) {
+        best = met;
+      }
+    }
+  });
+  return best;
 }

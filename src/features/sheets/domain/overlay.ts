@@ -1,11 +1,9 @@
-import {
-  transformPoint,
-  type Segment,
-  type SheetPoint,
-  type Transform,
+import type {
+  SheetPoint,
+  Transform,
 } from '../../../shared/domain/geometry/points';
 import type { GreyImage } from '../../../shared/domain/page';
-import { alignByPoints } from './alignment';
+import { sumOf } from './sumOf';
 
 /** One place on two drawings. */
 export interface Overlay {
@@ -15,106 +13,122 @@ export interface Overlay {
   readonly toBefore: Transform;
 }
 
-const EDGE_CONTRAST = 40;
+/** In pixels of an overlay: the side of the square that is looked for, and how far each way. */
+export interface Search {
+  readonly side: number;
+  readonly reach: number;
+}
+
+const UNMOVED: Transform = [1, 0, 0, 1, 0, 0];
+const EDGE_CONTRAST = 12;
 const FEWEST_EDGES = 30;
-const MOST_EDGES = 600;
+const MOST_EDGES = 400;
+/** Lines that all run one way fit anywhere along themselves. This is 0 for those, and 1 for lines every way. */
+const LEAST_CROSSING = 0.15;
+const LEAST_LIKENESS = 0.55;
 
-/** Only the pixels beside the edge of a line say where a drawing is. These are the old one's, by their place in the new. */
-function edgesOf({ before, after, toBefore }: Overlay, reach: number) {
-  const oldAt = (x: number, y: number) => {
-    const [across, down] = transformPoint(toBefore, [x + 0.5, y + 0.5]);
-    return across >= 0 && across < before.width
-      ? before.pixels[Math.floor(down) * before.width + Math.floor(across)]
-      : NaN;
+/** A square of a picture, softened so that a line drawn a little heavier or to one side still covers itself. */
+function squareOf(
+  { width, height, pixels }: GreyImage,
+  [a, b, c, d, e, f]: Transform,
+  middle: SheetPoint,
+  side: number,
+): Float32Array {
+  const [left, top] = middle.map(at => Math.floor(at - side / 2) + 0.5);
+  const greys = new Float32Array(side * side);
+  for (let y = top, at = 0; y < top + side; y++) {
+    for (let x = left; x < left + side; x++) {
+      const across = Math.min(width - 1, Math.max(0, a * x + c * y + e));
+      const down = Math.min(height - 1, Math.max(0, b * x + d * y + f));
+      greys[at++] = pixels[(down | 0) * width + (across | 0)] ?? 255;
+    }
+  }
+  for (const next of [1, side, 1, side]) {
+    for (let at = 0; at < greys.length - next; at++) {
+      greys[at] = (greys[at] + greys[at + next]) / 2;
+    }
+  }
+  return greys;
+}
+
+/** Only the pixels at the edges of lines say where a drawing is. Gives none where they could not fix a place. */
+function edgesIn(greys: Float32Array, { side, reach }: Search): number[] {
+  const stride = side + 2 * reach;
+  const edges: number[] = [];
+  let [xx, xy, yy] = [0, 0, 0];
+  for (let y = reach; y < reach + side - 2; y++) {
+    for (let x = reach; x < reach + side - 2; x++) {
+      const at = y * stride + x;
+      const across = greys[at + 1] - greys[at - 1];
+      const down = greys[at + stride] - greys[at - stride];
+      const ridge = greys[at + 1] + greys[at + stride] - 2 * greys[at];
+      if (Math.abs(across) + Math.abs(down) + Math.abs(ridge) > EDGE_CONTRAST) {
+        edges.push(at);
+        xx += across * across;
+        xy += across * down;
+        yy += down * down;
+      }
+    }
+  }
+  const crossing = (4 * (xx * yy - xy * xy)) / (xx + yy) ** 2;
+  return edges.length < FEWEST_EDGES || crossing < LEAST_CROSSING
+    ? []
+    : // Steps of the golden ratio never fall in with a line's own rhythm.
+      edges.filter((_, i) => (i * 0.618034) % 1 < MOST_EDGES / edges.length);
+}
+
+/** How far the old picture's lines around a point have slid on the new, to a fraction of a pixel. */
+export function slideAt(
+  { before, after, toBefore }: Overlay,
+  middle: SheetPoint,
+  search: Search,
+): SheetPoint | 'blank' | 'gone' {
+  const { side, reach } = search;
+  const stride = side + 2 * reach;
+  const was = squareOf(before, toBefore, middle, stride);
+  const edges = edgesIn(was, search);
+  if (edges.length === 0) {
+    return 'blank';
+  }
+  const is = squareOf(after, UNMOVED, middle, stride);
+  const mean = sumOf(edges, at => was[at]) / edges.length;
+  const sought = edges.map(at => was[at] - mean);
+  const soughtSpread = sumOf(sought, grey => grey * grey);
+
+  /** A correlation, so that a faint scan is like its original. */
+  const likeness = (x: number, y: number) => {
+    const shift = y * stride + x;
+    let [sum, squares, products] = [0, 0, 0];
+    for (let i = 0; i < edges.length; i++) {
+      const grey = is[edges[i] + shift];
+      sum += grey;
+      squares += grey * grey;
+      products += grey * sought[i];
+    }
+    const spread = squares - (sum * sum) / edges.length;
+    return products / Math.sqrt(soughtSpread * (spread + 1));
   };
-  const edges: { at: number; grey: number }[] = [];
-  for (let y = reach; y < after.height - reach; y++) {
-    for (let x = reach + (y % 3); x < after.width - reach; x += 3) {
-      const contrast =
-        Math.abs(oldAt(x + 1, y) - oldAt(x - 1, y)) +
-        Math.abs(oldAt(x, y + 1) - oldAt(x, y - 1));
-      if (contrast > EDGE_CONTRAST) {
-        edges.push({ at: y * after.width + x, grey: oldAt(x, y) });
-      }
-    }
-  }
-  return edges.filter((_, i) => (i * MOST_EDGES) % edges.length < MOST_EDGES);
-}
 
-/**
- * Holds the old picture by two points, and moves each up to `reach` pixels, which turns and enlarges it,
- * to where it lies best on the new. It yields between slices of the search.
- */
-export function* bestHold(
-  overlay: Overlay,
-  held: Segment,
-  reach: number,
-): Generator<void, Segment> {
-  const { width, pixels } = overlay.after;
-  const samples = edgesOf(overlay, reach).map(({ at, grey }) => ({
-    x: (at % width) + 0.5,
-    y: Math.floor(at / width) + 0.5,
-    grey,
-  }));
-  const shifts = Array.from({ length: 2 * reach + 1 }, (_, i) => i - reach);
-  const [firsts, seconds] = held.map(([x, y]) =>
-    shifts.flatMap(across =>
-      shifts.map((down): SheetPoint => [x + across, y + down]),
-    ),
-  );
-  let best = { ends: held, misfit: Infinity };
-  for (const first of firsts) {
-    for (const second of seconds) {
-      const [a, b, c, d, e, f] = alignByPoints(held, [first, second], [], 0);
-      let misfit = 0;
-      for (let i = 0; i < samples.length && misfit < best.misfit; i++) {
-        const { x, y, grey } = samples[i];
-        const at =
-          Math.floor(b * x + d * y + f) * width + Math.floor(a * x + c * y + e);
-        misfit += Math.abs((pixels[at] ?? 255) - grey);
-      }
-      if (misfit < best.misfit) {
-        best = { ends: [first, second], misfit };
-      }
-    }
-    yield;
-  }
-  return best.ends;
-}
-
-/**
- * Slides the old picture up to `reach` pixels each way to lie on the new, and gives the middle of its lines
- * before and after the slide. Null when no place stands out.
- */
-export function bestSlide(overlay: Overlay, reach: number): Segment | null {
-  const { after } = overlay;
-  const samples = edgesOf(overlay, reach);
-  if (samples.length < FEWEST_EDGES) {
-    return null;
-  }
-  const tries: { shift: SheetPoint; misfit: number }[] = [];
+  let best = { x: 0, y: 0, score: -Infinity };
   for (let y = -reach; y <= reach; y++) {
     for (let x = -reach; x <= reach; x++) {
-      // Along a lone line every shift fits alike, and then the shortest should win.
-      let misfit = Math.hypot(x, y) * samples.length * 0.3;
-      for (const { at, grey } of samples) {
-        misfit += Math.abs(after.pixels[at + y * after.width + x] - grey);
+      // In tiles or hatch many slides fit alike, and then the shortest should win.
+      const score = likeness(x, y) - 0.002 * Math.hypot(x, y);
+      if (score > best.score) {
+        best = { x, y, score };
       }
-      tries.push({ shift: [x, y], misfit });
     }
   }
-  tries.sort((a, b) => a.misfit - b.misfit);
-  const [{ shift, misfit }] = tries;
-  const mean = (part: (at: number) => number) =>
-    samples.reduce((sum, { at }) => sum + part(at), 0) / samples.length;
-  const [x, y] = [mean(at => at % after.width), mean(at => at / after.width)];
-  const standsOut =
-    misfit < 0.75 * tries[tries.length >> 1].misfit &&
-    Math.hypot(...shift) < reach;
-  return standsOut
-    ? [
-        [x, y],
-        [x + shift[0], y + shift[1]],
-      ]
-    : null;
+  const { x, y, score } = best;
+  if (score < LEAST_LIKENESS || Math.max(Math.abs(x), Math.abs(y)) === reach) {
+    return 'gone';
+  }
+  const crest = (less: number, more: number) =>
+    (more - less) /
+    (2 *
+      Math.max(1e-6, Math.abs(more - less), 2 * likeness(x, y) - less - more));
+  return [
+    x + crest(likeness(x - 1, y), likeness(x + 1, y)),
+    y + crest(likeness(x, y - 1), likeness(x, y + 1)),
+  ];
 }

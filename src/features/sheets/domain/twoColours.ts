@@ -33,15 +33,12 @@ const PALETTE = Array.from({ length: LEVELS * LEVELS }, (_, index) => {
   }, 0);
 });
 
-/**
- * Lays two drawings over each other as a BMP, yielding between slices of rows.
- * `agreement` is the share of the sparser drawing's ink that the other has too.
- */
+/** Lays two drawings over each other as a BMP, yielding between slices of rows. */
 export function* inTwoColours({
   before,
   after,
   toBefore: [a, b, c, d, e, f],
-}: Overlay): Generator<void, { bmp: Uint8Array; agreement: number }> {
+}: Overlay): Generator<void, Uint8Array> {
   const { width, height, pixels } = after;
   const { width: oldWidth, height: oldHeight, pixels: oldPixels } = before;
   const header = bmpHeader(width, height, PALETTE);
@@ -49,7 +46,6 @@ export function* inTwoColours({
   const bmp = new Uint8Array(header.length + stride * height);
   bmp.set(header);
   const [oldInkOf, newInkOf] = [before, after].map(inkLevels);
-  let [oldInk, newInk, shared] = [0, 0, 0];
 
   for (let row = 0; row < height; row++) {
     let x = a * 0.5 + c * (row + 0.5) + e;
@@ -64,17 +60,13 @@ export function* inTwoColours({
       const was = isOnOld
         ? oldInkOf[oldPixels[(y | 0) * oldWidth + (x | 0)]]
         : 0;
-      const is = newInkOf[pixels[from]];
-      bmp[to++] = was * LEVELS + is;
-      oldInk += was;
-      newInk += is;
-      shared += was < is ? was : is;
+      bmp[to++] = was * LEVELS + newInkOf[pixels[from]];
     }
     if (row % ROWS_A_SLICE === 0) {
       yield;
     }
   }
-  return { bmp, agreement: shared / Math.max(1, Math.min(oldInk, newInk)) };
+  return bmp;
 }
 
 /** Each grey's distance from the paper, which in a photo is not white and in a blueprint is dark. */

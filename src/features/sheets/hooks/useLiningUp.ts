@@ -3,12 +3,10 @@ import { PLAN_SHELF } from '../../../shared/application/PlanShelf';
 import {
   distance,
   type SheetPoint,
-  type Transform,
 } from '../../../shared/domain/geometry/points';
 import type { Pointer } from '../../../shared/ui/board';
 import { useService } from '../../../shared/ui/hooks/useServices';
-import { lineUp } from '../application/lineUp';
-import type { DrawingPair } from '../application/readPair';
+import { lineUp, type Fit, type Revision } from '../application/lineUp';
 
 /** Of the page's longer side. Over less, a small miss would swing the far side of the sheet. */
 const SHORTEST_SPAN = 0.05;
@@ -23,10 +21,7 @@ const PROMPTS = [
 export type LiningUp = NonNullable<ReturnType<typeof useLiningUp>['step']>;
 
 /** Two points on the old drawing, then the same two on the new. `step` is null unless that is under way. */
-export function useLiningUp(
-  { before, after }: DrawingPair,
-  onAligned: (toNew: Transform) => void,
-) {
+export function useLiningUp(revision: Revision, onAligned: (fit: Fit) => void) {
   const shelf = useService(PLAN_SHELF);
   const [taps, setTaps] = useState<readonly Pointer[] | null>(null);
   const [isTooClose, setTooClose] = useState(false);
@@ -39,7 +34,7 @@ export function useLiningUp(
     return { begin, step: null };
   }
   const isOnOld = taps.length < 2;
-  const drawing = isOnOld ? before : after;
+  const drawing = isOnOld ? revision.before : revision.after;
   const pins: SheetPoint[] = taps.slice(isOnOld ? 0 : 2).map(({ at }) => at);
 
   const isMatching = taps.length === PROMPTS.length;
@@ -51,7 +46,10 @@ export function useLiningUp(
       ...all.map(({ zoom }, i) => (i < 2 ? enlargement : 1) / zoom),
     );
     onAligned(
-      await lineUp(shelf, { before, after }, [a, b], [c, d], coarseness),
+      await lineUp(shelf, {
+        ...revision,
+        taps: { from: [a, b], to: [c, d], coarseness },
+      }),
     );
     goTo(null);
   };

@@ -1,22 +1,22 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { PLAN_SHELF } from '../../../shared/application/PlanShelf';
 import type { Sheet } from '../../../shared/domain/entities';
-import type { Transform } from '../../../shared/domain/geometry/points';
 import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { useService } from '../../../shared/ui/hooks/useServices';
 import { askFirst } from '../../../shared/ui/kit';
 import { useGoBack } from '../../../shared/ui/routes';
-import type { DrawingPair } from '../application/readPair';
+import { lineUp, type Fit } from '../application/lineUp';
 import { replaceDrawing } from '../application/replaceDrawing';
 import { REVISIONS, type Proposal } from '../application/Revisions';
 import { SHEET_FINISHER } from '../application/SheetFinisher';
-import { pageOnPage } from '../domain/alignment';
-import { useWholeComparison } from './useComparison';
 import { useLiningUp } from './useLiningUp';
+import { useOutcome } from './useOutcome';
 
 /** A proposed replacement, from the choice of page to the edit. Leaving without it changes nothing. */
 export function useReplacement(sheet: Sheet, proposal: Proposal) {
   const edit = useEdit();
   const goBack = useGoBack();
+  const shelf = useService(PLAN_SHELF);
   const revisions = useService(REVISIONS);
   const finisher = useService(SHEET_FINISHER);
   const now = {
@@ -25,16 +25,25 @@ export function useReplacement(sheet: Sheet, proposal: Proposal) {
   };
   // As they were on arrival, so that the screen holds still while it slides away after the edit.
   const [{ before, measurements }] = useState(now);
-  const [{ page, aligned }, choose] = useState<{
-    page: number;
-    aligned?: Transform;
-  }>({ page: proposal.likeliest });
-  const pair = useMemo<DrawingPair>(() => {
-    const after = proposal.pages[page];
-    return { before, after, toNew: aligned ?? pageOnPage(before, after) };
-  }, [aligned, before, page, proposal]);
-  const comparison = useWholeComparison(pair);
-  const liningUp = useLiningUp(pair, toNew => choose({ page, aligned: toNew }));
+  const [{ page, byHand }, choose] = useState<{ page: number; byHand?: Fit }>({
+    page: proposal.likeliest,
+  });
+  const revision = useMemo(
+    () => ({ before, after: proposal.pages[page], measurements }),
+    [before, measurements, page, proposal],
+  );
+  const byItself = useOutcome(
+    revision,
+    useCallback(signal => lineUp(shelf, revision, signal), [shelf, revision]),
+  );
+  const fit = byHand ?? byItself;
+  const pair = useMemo(
+    () => (fit ? { ...revision, ...fit } : null),
+    [fit, revision],
+  );
+  const liningUp = useLiningUp(revision, made =>
+    choose({ page, byHand: made }),
+  );
 
   useEffect(
     () => () => revisions.settle(proposal, 'declined'),
@@ -43,16 +52,17 @@ export function useReplacement(sheet: Sheet, proposal: Proposal) {
 
   return {
     pair,
-    comparison,
     measurements,
     liningUp,
     page,
     turnTo: (next: number) => choose({ page: next }),
     async accept() {
-      const { isLinedUp, picture } = comparison;
+      if (!fit) {
+        return;
+      }
       const isAgreed =
-        !picture ||
-        isLinedUp ||
+        fit.isLinedUp ||
+        proposal.isLost ||
         measurements.length === 0 ||
         (await askFirst({
           title: 'Replace without lining up?',
@@ -60,12 +70,7 @@ export function useReplacement(sheet: Sheet, proposal: Proposal) {
             'The measurements keep their quantities, but may not sit on their walls. Check the scale again before you measure more.',
           action: 'Replace anyway',
         }));
-      const replacement = {
-        ...proposal,
-        drawing: pair.after,
-        toNew: pair.toNew,
-        isLinedUp,
-      };
+      const replacement = { ...proposal, ...fit, drawing: revision.after };
       // A second press would move the measurements twice.
       const isOpen = revisions.proposalFor(sheet.id) === proposal;
       if (

@@ -5,17 +5,25 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import truth from '../../../../test/fixtures/saved-ways/truth.json';
 import { outsideFile } from '../../../../test/standins/MemoryFiles';
 import {
+  anItem,
   aProject,
+  drawn,
   sheetS,
   squareJob,
   type SeedJob,
 } from '../../../../test/support/builders';
 import { layOutBoard } from '../../../../test/support/board';
 import { standInPorts } from '../../../../test/standins/standInPorts';
-import { savedWay } from '../../../../test/support/planFiles';
+import {
+  pdfOf,
+  savedWay,
+  shiftedPlan,
+} from '../../../../test/support/planFiles';
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
+import { projectFolder } from '../../../shared/application/ports/FileStore';
 
 const openSheets = (job: SeedJob) =>
   renderApp({ jobs: [job], at: `/projects/${job.project.id}/sheets` });
@@ -144,4 +152,64 @@ test('Replace drawing brings a missing plan back for all of its sheets', async (
   await waitFor(() =>
     expect(desk.job.sheets.filter(sheet => sheet.thumbnailUri)).toHaveLength(2),
   );
+});
+
+test('the sheets of an addendum that line up are replaced in one undo step, and the rest wait', async () => {
+  const project = aProject();
+  const ports = standInPorts();
+  const plans = [
+    ...Array(3).fill(savedWay('plain.pdf')),
+    await shiftedPlan(40, 25),
+    await (await pdfOf(1)).save(),
+    await shiftedPlan(4, 0),
+    await shiftedPlan(10, 10),
+  ];
+  const sheets = plans.map((_, i) =>
+    sheetS(project, {
+      name: `A-${1 + (i % 3)} Plan`,
+      nameIsTyped: false,
+      searchText: '',
+      sortOrder: i,
+      sourceFile: `${projectFolder(project.id)}/${i}.pdf`,
+      fileName: `${i}.pdf`,
+      widthPx: 2448,
+      heightPx: 1584,
+    }),
+  );
+  for (const [i, { sourceFile }] of sheets.entries()) {
+    await ports.files.write(sourceFile, plans[i]);
+  }
+  const room = truth.rooms[0].polygon.map(
+    ([x, y]) => [x * 2448, y * 1584] as const,
+  );
+  const item = anItem(project);
+  const measurements = sheets.slice(0, 3).map(on => drawn(item, on, room));
+  const { desk } = await renderApp({
+    ports,
+    jobs: [{ project, sheets, lineItems: [item], measurements }],
+    at: `/projects/${project.id}/sheets`,
+  });
+  const lefts = () =>
+    sheets
+      .slice(0, 3)
+      .map(({ id }) => desk.job.measurementsOn(id)[0].points[0][0]);
+  const movedBy = (...shifts: number[]) =>
+    shifts.map(shift => expect.closeTo(room[0][0] + shift, 0));
+
+  await press('Replace all that line up');
+  await screen.findByText('Replaced 2 drawings', {}, { timeout: 150_000 });
+  expect(lefts()).toEqual(movedBy(80, 0, 8));
+  expect(desk.job.sheets.map(({ fileName }) => fileName).join()).toBe(
+    '3.pdf,1.pdf,5.pdf,4.pdf,6.pdf',
+  );
+  expect(
+    screen.getByText(
+      'The one from 4.pdf did not line up by itself. 1 more sheet to go.',
+    ),
+  ).toBeOnTheScreen();
+
+  await act(async () => fireEvent.press(screen.getAllByLabelText('Undo')[0]));
+  expect(lefts()).toEqual(movedBy(0, 0, 0));
+  expect(desk.job.sheets).toHaveLength(7);
+  expect(desk.lastStep).toBeUndefined();
 });
