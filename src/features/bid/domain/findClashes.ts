@@ -6,7 +6,10 @@ import {
   type SheetPoint,
 } from '../../../shared/domain/geometry/points';
 import { flatten } from '../../../shared/domain/geometry/shape';
-import { metresPerPx } from '../../../shared/domain/quantities/measure';
+import {
+  cutOutsAmong,
+  metresPerPx,
+} from '../../../shared/domain/quantities/measure';
 import type { Clash } from './Clash';
 import { sharedArea } from './sharedArea';
 
@@ -56,13 +59,8 @@ export function* findClashes(
   sheet: SheetScale,
   layers: ReadonlyMap<string, string>,
 ): Generator<void, Clash[]> {
-  const holes = new Map<string, Measurement[]>();
+  const holes = cutOutsAmong(drawn);
   const holesIn = (id: string) => holes.get(id) ?? [];
-  for (const hole of drawn) {
-    if (hole.cutsOutOf) {
-      holes.set(hole.cutsOutOf, [...holesIn(hole.cutsOutOf), hole]);
-    }
-  }
 
   const found = new Map<string, Clash>();
   const note = (kind: Clash['kind'], a: Spot, b: Spot, size: number) => {

@@ -2,6 +2,7 @@ import type { Sheet, SheetScale } from '../../../shared/domain/entities';
 import type { Segment } from '../../../shared/domain/geometry/points';
 import { updated, type ChangeSet } from '../../../shared/domain/job/changes';
 import type { Amount } from '../../../shared/domain/units/units';
+import type { ScaleOffer } from '../../reading';
 import { scaleFrom } from '../domain/calibrating';
 
 export const calibrate = (
@@ -21,6 +22,18 @@ export const confirmScale = (sheet: Sheet, span: Segment): ChangeSet => [
   updated('sheets', sheet, {
     calibrationPoints: sheet.calibrationPoints ?? span,
     scaleChecked: true,
+  }),
+];
+
+/** The scale that the sheet gives of itself. */
+export const acceptScale = (
+  sheet: Sheet,
+  { scale, isChecked, dimension }: ScaleOffer,
+): ChangeSet => [
+  updated('sheets', sheet, {
+    ...scale,
+    calibrationPoints: isChecked && dimension ? dimension.line : null,
+    scaleChecked: isChecked,
   }),
 ];
 

@@ -3,23 +3,10 @@ import type {
   Measurement,
   SheetScale,
 } from '../../../shared/domain/entities';
-import { sizeOf } from '../../../shared/domain/quantities/measure';
-
-/** By the id of the area that they are cut out of. */
-export function cutOutsAmong(
-  measurements: readonly Measurement[],
-): ReadonlyMap<string, readonly Measurement[]> {
-  const cutOuts = new Map<string, Measurement[]>();
-  for (const hole of measurements) {
-    if (hole.cutsOutOf) {
-      cutOuts.set(hole.cutsOutOf, [
-        ...(cutOuts.get(hole.cutsOutOf) ?? []),
-        hole,
-      ]);
-    }
-  }
-  return cutOuts;
-}
+import {
+  cutOutsAmong,
+  sizeOf,
+} from '../../../shared/domain/quantities/measure';
 
 /** What some shapes of one sheet measure as drawn, for each kind among them. A cut-out on its own gives its own size. */
 export function sizesOf(

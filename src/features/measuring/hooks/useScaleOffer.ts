@@ -4,7 +4,7 @@ import { CACHED } from '../../../shared/ui/cached';
 import { useEdit, useJob } from '../../../shared/ui/hooks/useJob';
 import { useService } from '../../../shared/ui/hooks/useServices';
 import { SCALE_READER, type ScaleOffer } from '../../reading';
-import { acceptScale } from '../application/acceptScale';
+import { acceptScale } from '../application/setScale';
 import { reasonFor } from '../domain/scaleReasons';
 import { useChoices } from './useChoices';
 import { useOpenSheet } from './useOpenSheet';

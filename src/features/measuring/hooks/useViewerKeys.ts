@@ -1,7 +1,7 @@
 import { ZOOM_STEP } from '../../../shared/ui/board';
 import { useKeys } from '../../../shared/ui/hooks/useKeys';
-import { ARROWS } from './arrowKeys';
 import type { Tool } from '../domain/ToolInHand';
+import { ARROWS } from './arrowKeys';
 import { useChips } from './useChips';
 import { useChoices } from './useChoices';
 import { useOpenSheet } from './useOpenSheet';

@@ -150,3 +150,19 @@ export function storedValueOf(
     fromBase(sizeOf(measurement, sheet), plainUnit(measurement.kind, system)),
   );
 }
+
+/** By the id of the area that they are cut out of. */
+export function cutOutsAmong(
+  measurements: readonly Measurement[],
+): ReadonlyMap<string, readonly Measurement[]> {
+  const cutOuts = new Map<string, Measurement[]>();
+  for (const hole of measurements) {
+    if (hole.cutsOutOf) {
+      cutOuts.set(hole.cutsOutOf, [
+        ...(cutOuts.get(hole.cutsOutOf) ?? []),
+        hole,
+      ]);
+    }
+  }
+  return cutOuts;
+}

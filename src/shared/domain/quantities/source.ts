@@ -2,7 +2,7 @@ import type { Follow, LineItem, Measurement, Sheet } from '../entities';
 import { plainUnit, unitOf, type UnitSystem } from '../units/units';
 import { less } from './convert';
 import { resized, stageOf, type Line, type Piece, type Stage } from './Line';
-import { doorwaysOf, perimeterOf, sizeOf } from './measure';
+import { cutOutsAmong, doorwaysOf, perimeterOf, sizeOf } from './measure';
 
 /** What the pipeline needs to know around an item. */
 export interface Surroundings {
@@ -14,15 +14,7 @@ export interface Surroundings {
 
 function ownPieces(item: LineItem, around: Surroundings): Piece[] {
   const measurements = around.measurementsOf(item.id);
-  const cutOuts = new Map<string, Measurement[]>();
-  for (const hole of measurements) {
-    if (hole.cutsOutOf) {
-      cutOuts.set(hole.cutsOutOf, [
-        ...(cutOuts.get(hole.cutsOutOf) ?? []),
-        hole,
-      ]);
-    }
-  }
+  const cutOuts = cutOutsAmong(measurements);
   return measurements
     .filter(measurement => !measurement.cutsOutOf)
     .map(measurement => {

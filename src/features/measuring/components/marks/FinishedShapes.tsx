@@ -2,7 +2,10 @@ import { memo, useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { hatchPath, shapePath } from '../../../../shared/domain/markup/paths';
 import { ringsOf } from '../../../../shared/domain/markup/rings';
-import { isIncomplete } from '../../../../shared/domain/quantities/measure';
+import {
+  cutOutsAmong,
+  isIncomplete,
+} from '../../../../shared/domain/quantities/measure';
 import {
   BoardLayer,
   boxInView,
@@ -13,7 +16,6 @@ import {
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import { patchesByItem } from '../../domain/patches';
 import type { Indexed } from '../../domain/ShapeIndex';
-import { cutOutsAmong } from '../../domain/sizes';
 import { useChoices } from '../../hooks/useChoices';
 import { useLooks, useOpenSheet } from '../../hooks/useOpenSheet';
 import { Handles } from './Handles';

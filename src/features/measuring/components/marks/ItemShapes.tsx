@@ -13,10 +13,10 @@ import {
   markerPath,
   shapePath,
 } from '../../../../shared/domain/markup/paths';
+import { cutOutsAmong } from '../../../../shared/domain/quantities/measure';
 import { INK } from '../../../../shared/ui/board';
 import type { Patch } from '../../domain/patches';
 import { backwards } from '../../domain/pointEdits';
-import { cutOutsAmong } from '../../domain/sizes';
 
 /** In screen pixels, at full weight. */
 const LINE_WIDTH = { area: 2, length: 3.5, count: 1.25 };

@@ -2,6 +2,7 @@ import type { Measurement, Sheet } from '../../../../shared/domain/entities';
 import { looksOf, type ItemLook } from '../../../../shared/domain/markup/looks';
 import { linesByTrade } from '../../../../shared/domain/pricing/breakdown';
 import type { Line, Piece } from '../../../../shared/domain/quantities/Line';
+import { cutOutsAmong } from '../../../../shared/domain/quantities/measure';
 import type { Estimate } from '../Estimate';
 
 /** What one item has drawn on one sheet. */
@@ -20,19 +21,6 @@ export interface SheetTakeoff {
   readonly cutOuts: ReadonlyMap<string, readonly Measurement[]>;
 }
 
-function cutOutsOf(drawn: readonly Measurement[] = []) {
-  const cutOuts = new Map<string, Measurement[]>();
-  for (const hole of drawn) {
-    if (hole.cutsOutOf) {
-      cutOuts.set(hole.cutsOutOf, [
-        ...(cutOuts.get(hole.cutsOutOf) ?? []),
-        hole,
-      ]);
-    }
-  }
-  return cutOuts;
-}
-
 /** The sheets that have something drawn on them, or every sheet while none has. */
 export function sheetTakeoffs({
   sheets,
@@ -47,7 +35,7 @@ export function sheetTakeoffs({
   const takeoffs = new Map<string | null, SheetTakeoff>(
     sheets.map(sheet => [
       sheet.id,
-      { sheet, items: [], cutOuts: cutOutsOf(drawn.get(sheet.id)) },
+      { sheet, items: [], cutOuts: cutOutsAmong(drawn.get(sheet.id) ?? []) },
     ]),
   );
   for (const group of linesByTrade(lines, trades)) {
