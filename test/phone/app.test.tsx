@@ -172,6 +172,20 @@ onEachPhone(() => {
     await screen.findAllByText(/\$1,270\.50/);
   });
 
+  test('a shape in progress is there again after the system ends the app', async () => {
+    await importPlan(PLAN);
+    await openFirstSheet();
+    await calibrateSheet([450, 450], [650, 450], `10'`);
+    await tapSheet([500, 350], [900, 350]);
+    // Unmounting would finish the shape, so storage is put back as a kill leaves it.
+    const left = [...device.values];
+    await press('Cancel');
+    await relaunch(() => left.forEach(entry => device.values.set(...entry)));
+    await press('Continue');
+    await screen.findByRole('button', { name: 'Take back' });
+    await reads('20.00 LF');
+  });
+
   test("the system's Back closes a dialog, and on Android asks before it loses typing", async () => {
     const back = () =>
       act(async () => {

@@ -40,6 +40,8 @@ export interface Face<Draft = unknown> {
   takeBack?(): void;
   /** Unfinished work, to keep in case the app is closed: plain JSON, and the same object until it changes. */
   readonly draft?: Draft;
+  /** The draft cannot be finished as it stands, so leaving keeps it. */
+  readonly isStuck?: boolean;
   /** Takes a kept draft up again. Each of its points must go through `move`. */
   resume?(draft: Draft, move: (point: SheetPoint) => SheetPoint): void;
   /** The mode, tool or sheet is being left. */

@@ -38,11 +38,14 @@ export function useUnfinishedWork(face: Face): void {
   });
   const leave = useEffectEvent(() => {
     const stored = job.sheet(sheet.id);
-    if (stored && pageOf(stored) === pageOf(sheet)) {
+    // Points on a drawing that has been replaced or deleted must not be saved as they are.
+    const isInPlace = !!stored && pageOf(stored) === pageOf(sheet);
+    if (isInPlace) {
       face.leave?.();
+    }
+    if (isInPlace && !face.isStuck) {
       keep(undefined, inHand);
     } else if (isKept.current) {
-      // Its points are those of a drawing that has been replaced or deleted.
       drafts.putDown(sheet.id);
     }
   });

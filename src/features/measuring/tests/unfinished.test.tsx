@@ -66,6 +66,16 @@ test('a shape that was finished just before a kill is not offered again', async 
   expect(quantities(app)).toEqual([12.5, 0]);
 });
 
+test('an outline that crosses itself waits for its tool, when it cannot be added on leaving', async () => {
+  const app = await startOutline();
+  await tapSheet([200, 50]);
+  await press('Select');
+  expect(quantities(app)).toEqual([0, 0]);
+  await press('Area');
+  await press('Take back');
+  await reads('12.50 SF');
+});
+
 test('a cancelled shape does not come back', async () => {
   const app = await startOutline();
   await press('Cancel');

@@ -16,7 +16,7 @@ import { useJob } from '../../../../shared/ui/hooks/useJob';
 import { showToast } from '../../../../shared/ui/kit';
 import { addCutOut, addShapes } from '../../application/addShapes';
 import { DraftMarks } from '../../components/marks/DraftMarks';
-import { CROSSES_ITSELF, crossingOf } from '../../domain/crossing';
+import { crossingOf } from '../../domain/crossing';
 import {
   closesAt,
   isInArc,
@@ -191,10 +191,13 @@ export function useTracing(tracing: Tracing): Face<Draft> {
       },
       takeBack: () => send({ type: 'takeBack' }),
     }),
+    isStuck: isCrossed,
     leave() {
       send({ type: 'done' }, true);
       if (isCrossed) {
-        showToast(`Nothing was added. ${CROSSES_ITSELF}`);
+        showToast(
+          'Not added, as the outline crosses itself. Choose Area to finish it.',
+        );
       }
     },
   };
