@@ -75,7 +75,7 @@ function surround(
 export async function layOver(
   page: PDFPage,
   printed: Overlay,
-  { sheet, frame, size, cleared }: SheetMarkup,
+  { sheet, frame, size, faded }: SheetMarkup,
 ): Promise<void> {
   const { context } = page.doc;
   const form = await printed.asForm();
@@ -92,7 +92,8 @@ export async function layOver(
       pushGraphicsState(),
       concatTransformationMatrix(...toPage),
       setFillingGrayscaleColor(1),
-      ...cleared.flatMap(box => [outline(box), fill()]),
+      state(context.obj({ ca: 0.3 })),
+      ...faded.flatMap(box => [outline(box), fill()]),
       state(context.obj({ ca: 0.5 })),
       outline(whole),
       fill(),

@@ -3,11 +3,6 @@ import {
   transformPoint,
   type Box,
 } from '../../../../shared/domain/geometry/points';
-import {
-  areaAnchor,
-  placeLabels,
-  runAnchor,
-} from '../../../../shared/domain/markup/labels';
 import { labelColour } from '../../../../shared/domain/markup/colours';
 import { cornersOf, shapePath } from '../../../../shared/domain/markup/paths';
 import type { Notation } from '../../../../shared/domain/numbers/Notation';
@@ -15,18 +10,23 @@ import type { Piece } from '../../../../shared/domain/quantities/Line';
 import { fromBase } from '../../../../shared/domain/units/units';
 import { clipped, LINE_BOX, textAt, widthOf } from '../print/lettering';
 import { INKS, type Lettering, type Mark } from '../print/marks';
+import { areaSpots, runSpots } from './labelSpots';
+import { placeOnPaper } from './placeOnPaper';
 import type { PlanFrame } from './planFrame';
 import type { DrawnItem, SheetTakeoff } from './sheetTakeoff';
 
+type Words = [text: string, look: Lettering];
+
 const QUANTITY = { size: 7, bold: true };
+const TIGHT = { size: 5, bold: true };
 const NAME = { size: 5.5 };
 const PAD = 2;
-const MARKER_ROOM = 8;
 
 /** Labels over more of the sheet would hide the drawing, so on a crowded one the largest shapes get them. */
 const MOST_COVERED = 0.08;
 
-function labelFor(
+/** With its name, then without, then small. */
+function formsOf(
   { line, look }: DrawnItem,
   { measurement, size }: Piece,
   { cutOuts }: SheetTakeoff,
@@ -35,29 +35,31 @@ function labelFor(
 ) {
   const { unit } = line.source;
   const repeats = measurement.repeats > 1 ? ` × ${measurement.repeats}` : '';
-  const lines: [string, Lettering][] = [
-    [notation.quantity(fromBase(size, unit), unit) + repeats, QUANTITY],
-  ];
+  const quantity = notation.quantity(fromBase(size, unit), unit) + repeats;
+  const forms: Words[][] = [[[quantity, QUANTITY]], [[quantity, TIGHT]]];
   const name = measurement.name || (look.sharesColour && line.item.name);
   const { width, height } = boxAround(measurement.points);
   const room = Math.min(100, Math.max(width, height) * frame.scale);
   if (name && room > 40) {
-    lines.unshift([clipped(name, room, NAME)[0], NAME]);
+    forms.unshift([
+      [clipped(name, room, NAME)[0], NAME],
+      [quantity, QUANTITY],
+    ]);
   }
-  const anchor =
-    measurement.kind === 'area'
-      ? areaAnchor(measurement, cutOuts.get(measurement.id))
-      : runAnchor(measurement);
-  return {
-    lines,
-    colour: labelColour(look.colour),
-    anchor: transformPoint(frame.fromSheet, anchor),
-    width: Math.max(...lines.map(each => widthOf(...each))) + 3 * PAD,
-    height: lines.reduce(
-      (all, [, letters]) => all + letters.size * LINE_BOX,
-      1.5 * PAD,
-    ),
-  };
+  return forms.map(lines => {
+    const tag = {
+      width: Math.max(...lines.map(each => widthOf(...each))) + 3 * PAD,
+      height: lines.reduce(
+        (all, [, letters]) => all + letters.size * LINE_BOX,
+        1.5 * PAD,
+      ),
+    };
+    const spots =
+      measurement.kind === 'area'
+        ? areaSpots(measurement, cutOuts.get(measurement.id), tag, frame)
+        : runSpots(measurement, tag, frame);
+    return { ...tag, lines, spots, colour: labelColour(look.colour) };
+  });
 }
 
 /** An area ranks as the wall around it would. */
@@ -79,40 +81,27 @@ function wantedLabels(
   let room = MOST_COVERED * frame.width * frame.height;
   for (const { item, piece, rank } of largestFirst) {
     if (room > 0 && rank > 0) {
-      const label = labelFor(item, piece, takeoff, frame, notation);
-      room -= label.width * label.height;
-      labels.push(label);
+      const forms = formsOf(item, piece, takeoff, frame, notation);
+      room -= forms[0].width * forms[0].height;
+      labels.push(forms);
     }
   }
   return labels;
 }
-
-/** Labels with no words, which take the markers' spots first so that no real one hides a marker. */
-const markerSpots = (
-  { items }: SheetTakeoff,
-  frame: PlanFrame,
-): ReturnType<typeof labelFor>[] =>
-  items
-    .filter(({ line }) => line.item.kind === 'count')
-    .flatMap(({ pieces }) => pieces.flatMap(piece => piece.measurement.points))
-    .map(point => ({
-      lines: [],
-      colour: INKS.text,
-      anchor: transformPoint(frame.fromSheet, point),
-      width: MARKER_ROOM,
-      height: MARKER_ROOM,
-    }));
 
 /** A label for each run and area, and the boxes that they take. */
 export function quantityLabels(
   takeoff: SheetTakeoff,
   frame: PlanFrame,
   notation: Notation,
+  inkUnder: (box: Box) => number,
 ): { marks: Mark[]; boxes: Box[] } {
-  const labels = placeLabels(
-    [...markerSpots(takeoff, frame), ...wantedLabels(takeoff, frame, notation)],
-    { ...frame, x: 0, y: 0 },
-  ).filter(({ lines }) => lines.length > 0);
+  const markers = takeoff.items
+    .filter(({ line }) => line.item.kind === 'count')
+    .flatMap(({ pieces }) => pieces.flatMap(piece => piece.measurement.points))
+    .map(point => transformPoint(frame.fromSheet, point));
+  const wanted = wantedLabels(takeoff, frame, notation);
+  const labels = placeOnPaper(wanted, markers, frame, inkUnder);
   const tags = new Map<string, string>();
   const words = labels.flatMap(({ box, lines, colour }) => {
     const tag = shapePath({ points: cornersOf(box), closed: true, arcs: [] });

@@ -1,9 +1,11 @@
 import type { Kind, Sheet } from '../../../../shared/domain/entities';
 import type { Box } from '../../../../shared/domain/geometry/points';
+import type { GreyImage } from '../../../../shared/domain/page';
 import type { Estimate } from '../Estimate';
 import { SMALL } from '../print/blocks';
 import { figureAt } from '../print/lettering';
 import { box, INKS, type Mark, type PageSize } from '../print/marks';
+import { inkUnder } from './inkUnder';
 import {
   LEGEND_MARGIN,
   LEGEND_WIDTH,
@@ -27,8 +29,8 @@ export interface SheetMarkup {
   readonly size: PageSize;
   /** The first lies over the drawing. Any others hold the rest of a long legend. */
   readonly pages: readonly Mark[][];
-  /** Where the drawing is cleared, for labels to be read. */
-  readonly cleared: readonly Box[];
+  /** Where the drawing is paler still, so that it and a label can both be read. */
+  readonly faded: readonly Box[];
 }
 
 function inColumns(entries: readonly LegendEntry[], heightPt: number) {
@@ -48,6 +50,7 @@ function inColumns(entries: readonly LegendEntry[], heightPt: number) {
 export function sheetMarkup(
   takeoff: SheetTakeoff,
   estimate: Estimate,
+  drawing: GreyImage | null,
 ): SheetMarkup {
   const { sheet, items, cutOuts } = takeoff;
   const frame = frameOf(sheet);
@@ -81,7 +84,9 @@ export function sheetMarkup(
         ),
       ),
   );
-  const labels = quantityLabels(takeoff, frame, estimate.notation);
+  const labels = quantityLabels(takeoff, frame, estimate.notation, spot =>
+    drawing ? inkUnder(spot, drawing, sheet, frame) : 0,
+  );
   const pages = [
     [
       ...shapes,
@@ -100,7 +105,7 @@ export function sheetMarkup(
     frame,
     size: { widthPt, heightPt },
     pages,
-    cleared: labels.boxes,
+    faded: labels.boxes,
   };
 }
 
