@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { ProjectTopBar } from '../../../shared/ui/job/ProjectTopBar';
 import { Button, Page, ScrollBody } from '../../../shared/ui/kit';
@@ -11,11 +11,29 @@ import { FinalTotal } from '../components/FinalTotal';
 import { MoreOfTheBid } from '../components/MoreOfTheBid';
 import { useBidExports } from '../hooks/useBidExports';
 
-export default function BidScreen() {
+/** Apart, so that starting and ending an export does not draw them again. */
+const BidCards = memo(() => {
   const isWide = useIsWide();
+  const half = isWide ? 'flex-1 gap-3' : 'gap-3';
+  return (
+    <ScrollBody width="table">
+      <View className={isWide ? 'flex-row items-start gap-4' : 'gap-3'}>
+        <View className={half}>
+          <FinalTotal />
+          <BidBuildCard />
+        </View>
+        <View className={half}>
+          <BidCheck />
+          <MoreOfTheBid />
+        </View>
+      </View>
+    </ScrollBody>
+  );
+});
+
+export default function BidScreen() {
   const exporting = useBidExports();
   const [isChoosing, setChoosing] = useState(false);
-  const half = isWide ? 'flex-1 gap-3' : 'gap-3';
   return (
     <Page inTabs>
       <ProjectTopBar>
@@ -27,18 +45,7 @@ export default function BidScreen() {
           onPress={() => setChoosing(true)}
         />
       </ProjectTopBar>
-      <ScrollBody width="table">
-        <View className={isWide ? 'flex-row items-start gap-4' : 'gap-3'}>
-          <View className={half}>
-            <FinalTotal />
-            <BidBuildCard />
-          </View>
-          <View className={half}>
-            <BidCheck />
-            <MoreOfTheBid />
-          </View>
-        </View>
-      </ScrollBody>
+      <BidCards />
       <ExportProgress exporting={exporting} />
       <ExportMenu
         isOpen={isChoosing}

@@ -13,7 +13,7 @@ export interface PrintWatch {
  * is a page. The printer supplies the font, as the family Inter, from the assets under `print/`.
  */
 export interface Printer {
-  /** Starts loading what printing needs, while the pages are still being set. */
+  /** Starts loading what printing needs, while the user chooses or the pages are being set. */
   warmUp?(): void;
   print(
     html: string,

@@ -23,8 +23,8 @@ interface Request extends Pick<ExportOrder, 'signal' | 'listWarnings'> {
   onProgress(fraction: number): void;
 }
 
-/** Each move of the bar draws the screen again, which takes time from the export. */
-const PROGRESS_STEP = 0.04;
+/** Each move of the bar takes time from the export. */
+const MS_BETWEEN_MOVES = 100;
 
 /** Writes one export of the open project and hands it to the user. One that fails or is cancelled leaves no file. */
 export async function makeExport(
@@ -45,10 +45,10 @@ export async function makeExport(
   // Start-up empties both folders, so a failure to tidy must not hide how the export went.
   const tidy = (left: string) => files.remove(left).catch(() => undefined);
   const breathe = breathing(request.signal);
-  let shown = -Infinity;
+  let shown = { fraction: 0, at: Date.now() };
   const show = (fraction: number) => {
-    if (fraction >= shown + PROGRESS_STEP) {
-      shown = fraction;
+    if (fraction > shown.fraction && Date.now() > shown.at + MS_BETWEEN_MOVES) {
+      shown = { fraction, at: Date.now() };
       onProgress(Math.min(fraction, 0.99));
     }
   };

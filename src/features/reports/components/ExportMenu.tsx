@@ -5,11 +5,14 @@ import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Signature from 'lucide-react-native/icons/signature';
 import Table from 'lucide-react-native/icons/table';
+import { useEffect } from 'react';
 import { useJob } from '../../../shared/ui/hooks/useJob';
+import { useService } from '../../../shared/ui/hooks/useServices';
 import { Menu, type MenuEntry } from '../../../shared/ui/kit';
 import { useRoutes } from '../../../shared/ui/routes';
 import { useProjectFile } from '../../backup';
 import { EXPORTS } from '../application/exportKinds';
+import { PRINTER } from '../application/Printer';
 import type { Exporting } from '../hooks/useExport';
 
 interface Props {
@@ -26,6 +29,12 @@ export function ExportMenu({ isOpen, exporting: { start }, onClose }: Props) {
     projectId: job.project.id,
     hasSheets: job.sheets.length > 0,
   }));
+  const printer = useService(PRINTER);
+  useEffect(() => {
+    if (isOpen) {
+      printer.warmUp?.();
+    }
+  }, [isOpen, printer]);
   const entries: MenuEntry[] = [
     {
       title: 'Client proposal PDF',

@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import { useServices } from '../../../shared/ui/hooks/useServices';
 import { showFailure } from '../../../shared/ui/kit';
 import type { ExportKind } from '../application/exportKinds';
@@ -7,7 +7,8 @@ import type { ExportOrder } from '../application/ExportOrder';
 import { makeExport } from '../application/makeExport';
 
 export interface Exporting {
-  readonly progress: { label: string; fraction: number } | null;
+  /** The fraction is a store, so that each step draws the bar again and not the screen behind it. */
+  readonly progress: { label: string; fraction: StoreApi<number> } | null;
   start(kind: ExportKind): void;
   cancel(): void;
 }
@@ -21,31 +22,26 @@ export function useExport(
   const running = useRef<AbortController | null>(null);
   useEffect(() => () => running.current?.abort(), []);
 
-  const { mutate } = useMutation({
-    async mutationFn(kind: ExportKind) {
-      running.current?.abort();
-      running.current = new AbortController();
-      const { signal } = running.current;
-      // The bar goes at 1, before the share sheet opens, since iOS may never say that it closed.
-      const onProgress = (fraction: number) =>
-        signal.aborted ||
-        setProgress(
-          fraction < 1 ? { label: `Making the ${kind.noun}`, fraction } : null,
-        );
-      onProgress(0);
-      try {
-        await makeExport(kind, services, { signal, listWarnings, onProgress });
-      } catch (error) {
+  function start(kind: ExportKind) {
+    running.current?.abort();
+    running.current = new AbortController();
+    const { signal } = running.current;
+    const fraction = createStore(() => 0);
+    setProgress({ label: `Making the ${kind.noun}`, fraction });
+    // The bar goes at 1, before the share sheet opens, since iOS may never say that it closed.
+    const onProgress = (done: number) =>
+      done < 1 ? fraction.setState(done) : signal.aborted || setProgress(null);
+    makeExport(kind, services, { signal, listWarnings, onProgress }).catch(
+      error => {
         onProgress(1);
-        throw error;
-      }
-    },
-    onError: showFailure,
-  });
+        showFailure(error);
+      },
+    );
+  }
 
   return {
     progress,
-    start: mutate,
+    start,
     cancel() {
       running.current?.abort();
       setProgress(null);
