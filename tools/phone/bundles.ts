@@ -9,7 +9,7 @@ const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'da
 const OUR_STRANGERS =
   /^(bench|desktop|dev|test|tools)\/|^src\/.*\/(browser|pdfium|tests)\//;
 const DESKTOP_LIBRARIES =
-  /^node_modules\/(@embedpdf|@sqlite\.org|@zip\.js|comlink|linkedom|pdfmake|react-dom|react-native-web)\//;
+  /^node_modules\/(@embedpdf|@sqlite\.org|@zip\.js|comlink|linkedom|pdfkit|react-dom|react-native-web)\//;
 const PDF_LIBRARY = 'node_modules/@cantoo/pdf-lib';
 
 const megabytes = (path: string) =>

@@ -1,4 +1,3 @@
-import type { Sheet } from 'read-excel-file/universal';
 import type { Row } from '../../domain/cells';
 import { token } from '../token';
 
@@ -10,10 +9,8 @@ export interface TabToWrite {
   readonly stickyRowsCount: number;
 }
 
-/** Excel files. Neither library can pause, so a device that has another thread runs them there. */
+/** Writes Excel files. The library cannot pause, so a device that has another thread runs it there. */
 export interface Workbooks {
-  /** Rejects with a `Refusal` if the file is damaged, locked or too large. */
-  read(bytes: Uint8Array): Promise<Sheet[]>;
   write(tabs: TabToWrite[]): Promise<Uint8Array>;
 }
 

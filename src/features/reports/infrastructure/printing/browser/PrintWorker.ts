@@ -3,7 +3,7 @@ import type { BundledAssets } from '../../../../../shared/application/ports/Bund
 import type { PageSize } from '../../../domain/print/marks';
 import type { Press } from './print.worker';
 
-/** One worker with pdfmake and the fonts, which it starts to load at once. */
+/** One worker with PDFKit and the fonts, which it starts to load at once. */
 export class PrintWorker {
   private readonly worker = new Worker(
     new URL('./print.worker.ts', import.meta.url),

@@ -13,7 +13,7 @@ import { PrintWorker } from './PrintWorker';
 const KEPT_MS = 60_000;
 const MOST_WORKERS = 4;
 
-/** Prints with pdfmake in workers, so the screen stays responsive and Cancel takes effect at once. */
+/** Prints with PDFKit in workers, so the screen stays responsive and Cancel takes effect at once. */
 export class WorkerPrinter implements Printer {
   private resting: {
     worker: PrintWorker;

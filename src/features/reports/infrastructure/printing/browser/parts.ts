@@ -1,4 +1,4 @@
-/** About a second's work for pdfmake, and so worth another worker's start. */
+/** Enough work to be worth another worker's start. */
 const CHARACTERS_IN_PART = 400_000;
 
 /** A long document as up to `most` shorter ones, each with the same head and a run of its pages. */

@@ -1,22 +1,30 @@
 import { expose } from 'comlink';
-import pdfMake from 'pdfmake/build/pdfmake';
+import { create } from 'fontkit';
+import { DOMParser } from 'linkedom/worker';
+import PDFDocument from 'pdfkit';
 import type { PageSize } from '../../../domain/print/marks';
-import { contentOf } from './contentOf';
+import { drawElement } from './drawElement';
 
-const base64Of = (bytes: Uint8Array<ArrayBuffer>) =>
-  new FileReaderSync().readAsDataURL(new Blob([bytes])).split(',')[1];
+/** By weight. Parsing them takes longer than printing a page, so it is done once for all documents. */
+const fonts = new Map<string, unknown>();
+
+const bytesOf = (pdf: PDFKit.PDFDocument) =>
+  new Promise<ArrayBuffer>((resolve, reject) => {
+    const chunks: BlobPart[] = [];
+    pdf.on('data', chunk => chunks.push(chunk));
+    pdf.on('end', () => resolve(new Blob(chunks).arrayBuffer()));
+    pdf.on('error', reject);
+    pdf.end();
+  });
 
 const press = {
   takeFonts(regular: Uint8Array, bold: Uint8Array): void {
-    for (const [weight, font] of Object.entries({ normal: regular, bold })) {
-      const bytes = font.slice();
-      pdfMake.addVirtualFileSystem({ [`${weight}.ttf`]: base64Of(bytes) });
+    for (const [weight, bytes] of Object.entries({ normal: regular, bold })) {
+      fonts.set(weight, create(bytes));
       (self as unknown as WorkerGlobalScope).fonts.add(
-        new FontFace('Inter', bytes, { weight }),
+        new FontFace('Inter', bytes.slice(), { weight }),
       );
     }
-    pdfMake.setFonts({ Inter: { normal: 'normal.ttf', bold: 'bold.ttf' } });
-    pdfMake.setUrlAccessPolicy(() => false);
   },
 
   async print(
@@ -24,25 +32,26 @@ const press = {
     { widthPt, heightPt }: PageSize,
     onProgress: (fraction: number) => void,
   ): Promise<Uint8Array> {
-    let told = 0;
-    const tell = (fraction: number) => {
-      if (fraction > told + 0.02) {
-        told = fraction;
-        onProgress(fraction);
+    const pdf = new PDFDocument({
+      autoFirstPage: false,
+      font: '',
+      pdfVersion: '1.5',
+      info: { Creator: 'Tallyrod', Producer: 'Tallyrod' },
+    });
+    // PDFKit takes a parsed font, which its published types do not yet say.
+    fonts.forEach((font, weight) =>
+      pdf.registerFont(weight, font as Uint8Array),
+    );
+    const pages = new DOMParser().parseFromString(html, 'text/html').body
+      .children;
+    for (const [index, page] of [...pages].entries()) {
+      pdf.addPage({ size: [widthPt, heightPt], margin: 0 });
+      for (const element of page.children) {
+        await drawElement(pdf, element);
       }
-    };
-    const content = await contentOf(html, done => tell(0.5 * done));
-    pdfMake.setProgressCallback(done => tell(0.6 + 0.4 * done));
-    return pdfMake
-      .createPdf({
-        content,
-        pageSize: { width: widthPt, height: heightPt },
-        pageMargins: 0,
-        version: '1.5',
-        defaultStyle: { font: 'Inter' },
-        info: { creator: 'Tallyrod', producer: 'Tallyrod' },
-      })
-      .getBuffer();
+      onProgress((index + 1) / pages.length);
+    }
+    return new Uint8Array(await bytesOf(pdf));
   },
 };
 
