@@ -92,6 +92,56 @@ test.each([
   },
 );
 
+test("a legend's first row and a view's own title give way to the title block", async () => {
+  expect(
+    await nameOf(
+      run('Omschrijving', 450, 1030, 19),
+      run('Intercom', 450, 995, 15),
+      run('02 tweede verdieping', 2020, 480, 45),
+      run('Project:', 1120, 265, 10),
+      run('Bouwveld Noord', 1030, 268, 19),
+      run('Installatie:', 1120, 236, 10),
+      run('2e Verdieping', 1030, 240, 19),
+      run('Tekeningnummer:', 290, 105, 10),
+      run('E-PL-03-02', 190, 80, 18),
+    ),
+  ).toBe('E-PL-03-02 2e Verdieping');
+});
+
+test("a template's words in a cell left unfilled are no caption for the number below", async () => {
+  expect(
+    await nameOf(
+      run('Project Number', 900, 330, 12),
+      run('Project Number', 560, 330, 18),
+      run('A-201', 620, 290, 44),
+    ),
+  ).toBe('A-201');
+});
+
+test('a title is told from the address above it in the same type', async () => {
+  expect(
+    await nameOf(
+      run('Lake House', 500, 600, 28),
+      run('12 Shore Lane', 500, 557, 28),
+      run('Quarry Bay', 500, 514, 34),
+      run('Site Plan for', 500, 458, 28),
+      run('Surveyor', 500, 415, 28),
+      run('C-101', 500, 200, 44),
+    ),
+  ).toBe('C-101 Site Plan for Surveyor');
+});
+
+test('a captioned title may be double-spaced', async () => {
+  expect(
+    await nameOf(
+      run('Title:', 1100, 300, 10),
+      run('Ductwork', 1000, 300, 20),
+      run('Level 2', 1000, 248, 20),
+      run('M-102', 300, 120, 44),
+    ),
+  ).toBe('M-102 Ductwork Level 2');
+});
+
 test('a caption may share its run with the number', async () => {
   expect(await nameOf(run('DWG NO: C - 300', 500, 150))).toBe('C-300');
 });

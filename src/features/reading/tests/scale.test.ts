@@ -173,6 +173,50 @@ test('one clear dimension against the note is a choice, not a quiet wrong scale'
   expect(contradicted).toBe(`1/4" = 1'-0"`);
 });
 
+test('two round figures on one small thing do not overrule the note', async () => {
+  expect(
+    await namesOf(pen => {
+      const habit = { ratio: 248, unit: 'feet' } as const;
+      chain(pen, [300, 300], [360], habit);
+      chain(pen, [280, 420], [288], { ...habit, upright: true });
+      pen.write(`1" = 20'`, [300, 600]);
+    }),
+  ).toEqual([`1" = 20.7'`, `1" = 20'`]);
+});
+
+test.each([
+  [50, null],
+  [53.2, '1:50'],
+])(
+  "a plan at 1:%d is held against its own note, and not a detail's",
+  async (ratio, note) => {
+    const { contradicted } = await read(pen => {
+      chain(pen, [100, 80], [100, 160, 230], { ratio, unit: 'mm' });
+      pen.write('1:50', [300, 600]);
+      pen.write('Detail A 1:5', [950, 600]);
+    });
+    expect(contradicted).toBe(note);
+  },
+);
+
+test('a print a little under size is not named like its note', async () => {
+  expect(
+    await namesOf(pen =>
+      chain(pen, [100, 80], [200, 330], { ratio: 48.5, unit: 'feet' }),
+    ),
+  ).toEqual([`1" = 4.04' checked`]);
+});
+
+test('a note is read across wide spaces', async () => {
+  expect(
+    await namesOf(pen => {
+      pen.write(`20'-0"`, [640, 700]);
+      pen.write('=', [615, 700]);
+      pen.write('SCALE 1"', [582, 700]);
+    }),
+  ).toEqual([`1" = 20'`]);
+});
+
 test('room numbers in boxes check nothing', async () => {
   expect(
     await namesOf(pen =>

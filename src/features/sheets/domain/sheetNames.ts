@@ -43,7 +43,7 @@ export function nextFreeName(sheets: readonly Sheet[], name: string): string {
 
 /** "A101" for "A-101 Floor Plan". An addendum keeps a sheet's number even when it rewords the title. */
 export const sheetNumberIn = (name: string): string | undefined =>
-  /^[A-Z]{1,3}[-.]?\d[\w.-]*(?= |$)/
+  /^[A-Z]{1,3}(?:[-.][A-Z]{1,3})*[-.]?\d[\w.-]*(?= |$)/
     .exec(name.toUpperCase())?.[0]
     .replace(/-/g, '');
 

@@ -100,13 +100,16 @@ describe('an imported sheet is offered as a revision', () => {
     const job = jobOf(
       'A-101 Floor Plan',
       { name: 'Site', pageIndex: 1 },
+      { name: 'E-PL-03 Lighting', pageIndex: 2 },
       later('A101 Level 1'),
       later('site', { pageIndex: 1 }),
       later('A-102 Roof', { pageIndex: 2 }),
+      later('E-PL-03 Lights', { pageIndex: 3 }),
     );
     expect(offers(job)).toEqual([
       ['A-101 Floor Plan', 'A101 Level 1'],
       ['Site', 'site'],
+      ['E-PL-03 Lighting', 'E-PL-03 Lights'],
     ]);
   });
 

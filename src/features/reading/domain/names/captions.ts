@@ -39,6 +39,13 @@ function reach(caption: Lettering, entry: Lettering): number {
     : Infinity;
 }
 
+/** A cell that nobody filled in shows its template's words: "Date", and beside it a larger "Issue Date". */
+const isUnfilled = (caption: Entry, value: Entry) =>
+  caption.caption === value.caption &&
+  value.size > 1.25 * caption.size &&
+  value.text.includes(caption.text) &&
+  gapsBetween(asRead(caption), asRead(value))[1] < 0;
+
 /** "SHEET NO: A-101" is a caption and its value in one run. */
 function splitOwnCaption(lettering: Lettering): Entry | null {
   const [, start, text] =
@@ -70,6 +77,14 @@ export function* readEntries(all: readonly Lettering[]): Work<Entry[]> {
   }
   const claims = [];
   for (const caption of captions) {
+    yield;
+    if (
+      captions.some(
+        other => isUnfilled(caption, other) || isUnfilled(other, caption),
+      )
+    ) {
+      continue;
+    }
     let claim = { caption, index: -1, far: FURTHEST_REACH };
     entries.forEach((entry, index) => {
       const far = reach(caption, entry);
@@ -80,7 +95,6 @@ export function* readEntries(all: readonly Lettering[]): Work<Entry[]> {
     if (claim.index >= 0) {
       claims.push(claim);
     }
-    yield;
   }
   for (const { caption, index } of claims.sort((a, b) => a.far - b.far)) {
     entries[index] = {

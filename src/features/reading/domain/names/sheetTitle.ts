@@ -10,16 +10,24 @@ const FURTHEST_FROM_NUMBER = 0.35;
 const CAPTION_WEIGHT = { title: 4, page: 3, number: 0, rival: -3, other: -3 };
 const ENOUGH = 1.2;
 
-function isNextLine(above: Entry, below: Entry): boolean {
+function isNextLine(lines: readonly Entry[], below: Entry): boolean {
+  const above = lines[lines.length - 1];
   const [a, b] = [asRead(above), asRead(below)];
   const [across, down] = gapsBetween(a, b);
+  // Cells in one type are told apart only by a wider step from line to line.
+  const steps = lines
+    .slice(1)
+    .map((line, i) => asRead(line).y - asRead(lines[i]).y);
+  const mayBeDoubleSpaced =
+    lines[0].caption === 'title' && Math.abs(a.x - b.x) < 0.3 * above.size;
   return (
     above.upright === below.upright &&
     below.caption === null &&
     Math.abs(Math.log(above.size / below.size)) < 0.28 &&
     b.y > a.y + a.height / 2 &&
+    (steps.length === 0 || b.y - a.y < 1.25 * Math.max(...steps)) &&
     across < 0 &&
-    down < 0.9 * above.size
+    down < (mayBeDoubleSpaced ? 1.8 : 0.9) * above.size
   );
 }
 
@@ -27,9 +35,7 @@ function isNextLine(above: Entry, below: Entry): boolean {
 function* paragraphsOf(entries: readonly Entry[]): Work<Entry[][]> {
   const paragraphs: Entry[][] = [];
   for (const entry of [...entries].sort((a, b) => asRead(a).y - asRead(b).y)) {
-    const open = paragraphs.find(lines =>
-      isNextLine(lines[lines.length - 1], entry),
-    );
+    const open = paragraphs.find(lines => isNextLine(lines, entry));
     if (open) {
       open.push(entry);
     } else {

@@ -17,7 +17,8 @@ const SHEET = anyOf(`
   tavola tav foglio ark arkusz лист
 `);
 const TITLE = anyOf(`
-  title titel titre titulo titolo tytul tittel contents? onderwerp onderdeel
+  title titel titre titulo titolo tytul tittel contents? subject installatie
+  onderwerp onderdeel
   betreft benaming inhalt bezeichnung benennung intitule contenido assunto
   conteudo oggetto наименование
 `);

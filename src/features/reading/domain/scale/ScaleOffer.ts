@@ -50,7 +50,8 @@ export const standardNear = ({ ratio, unit }: Ratio, within: number) =>
   );
 
 function nameOf(scale: Ratio): string {
-  const rounded = (value: number) => Number(value.toFixed(1));
+  const rounded = (value: number) =>
+    Number(value.toPrecision(value < 100 ? 3 : 4));
   return (
     standardNear(scale, 1e-4)?.name ??
     (scale.unit === 'm'

@@ -25,6 +25,8 @@ interface Candidate {
 
 interface Dimensioned extends Candidate {
   readonly isSound: boolean;
+  /** Sound, and too many or too far apart to have been typed over. */
+  readonly isProof: boolean;
   readonly isStandard: boolean;
   readonly isDetail: boolean;
 }
@@ -69,6 +71,8 @@ function fromDimensions(
     const error = 1 / Math.hypot(...witnesses.map(w => 1 / w.error));
     const isMajority = tickedIn(agreement).length > allTicked / 2;
     const view = boxAround(witnesses.flatMap(w => w.line));
+    const isDetail =
+      Math.max(view.width / widthPx, view.height / heightPx) < DETAIL;
     const meanings =
       error < PRECISION ? settleUnit(agreement, agreements, stated) : [];
     return meanings.flatMap(({ ratio, unit: printedUnit }) => {
@@ -76,16 +80,24 @@ function fromDimensions(
       const note = stated.find(other => mismatch(other.ratio, ratio) < SAME);
       const exact = note ?? standardNear({ ratio, unit }, SAME / 2);
       const isSound = isNoAccident(agreement, note !== undefined, isMajority);
+      // The two sides of one small thing may both be round figures that it was not drawn to.
+      const isProof =
+        isSound && (exact !== undefined || !isDetail || witnesses.length > 2);
       const offer = {
         ...offerOf({ ratio: exact?.ratio ?? ratio, unit }, 'dimensions'),
         dimension: { text: printed.text, line, others: witnesses.length - 1 },
-        isChecked: isSound && meanings.length === 1,
+        isChecked: isProof && meanings.length === 1,
         guessedUnit: meanings.length === 1 ? null : printedUnit,
       };
-      const isDetail =
-        Math.max(view.width / widthPx, view.height / heightPx) < DETAIL;
       return isSound || (isMajority && !printed.isBare)
-        ? { ratio, offer, isSound, isStandard: exact !== undefined, isDetail }
+        ? {
+            ratio,
+            offer,
+            isSound,
+            isProof,
+            isStandard: exact !== undefined,
+            isDetail,
+          }
         : [];
     });
   });
@@ -128,8 +140,14 @@ export function* offerScales(given: {
   const isContradicted =
     claimed.length > 0 &&
     plans.length === 0 &&
-    !claimed.some(note => leading.some(other => agree(note, other)));
-  const notes = isContradicted && sound.length > 0 ? [] : claimed;
+    !stated.some(note => leading.some(other => agree(note, other)));
+  const notes =
+    isContradicted && sound.some(({ isProof }) => isProof) ? [] : claimed;
+  // Of several views' notes, the dimensions speak against the nearest. Prints are seldom enlarged.
+  const away = ({ ratio }: StatedScale) =>
+    mismatch(ratio, leading[0].ratio) * (ratio > leading[0].ratio ? 10 : 1);
+  const denied =
+    isContradicted && stated.reduce((a, b) => (away(b) < away(a) ? b : a));
   return {
     offers: [...plans, ...leading, ...notes, ...lone]
       .filter(
@@ -137,6 +155,6 @@ export function* offerScales(given: {
           list.findIndex(o => mismatch(o.ratio, one.ratio) < 3 * WRONG) === i,
       )
       .map(({ offer }) => offer),
-    contradicted: isContradicted ? claimed[0].offer.name : null,
+    contradicted: denied ? offerOf(denied, 'note').name : null,
   };
 }

@@ -1,9 +1,15 @@
-import type { Box } from '../../../../shared/domain/geometry/points';
+import { boxAround, type Box } from '../../../../shared/domain/geometry/points';
 import { lengthParser } from '../../../../shared/domain/numbers/parseLength';
 import type { EmbeddedScale } from '../../../../shared/domain/page';
 import { PAPER_METRES_PER_PX } from '../../../../shared/domain/scales';
 import { toBase } from '../../../../shared/domain/units/units';
-import { spaceBetween, type Lettering, type SheetSize } from '../Lettering';
+import {
+  cornersOf,
+  gapsBetween,
+  spaceBetween,
+  type Lettering,
+  type SheetSize,
+} from '../Lettering';
 import { median } from '../median';
 import { namesADrawing } from '../names/titleBlockWords';
 import type { Work } from '../Work';
@@ -40,6 +46,24 @@ function reduction(after: string, { widthPx, heightPx }: SheetSize): number {
   return meant && Math.abs(size - Math.round(size)) < 0.03
     ? Math.SQRT2 ** (Math.round(size) - Number(meant[1]))
     : 1;
+}
+
+/** With wide spaces, the sides of an equation come as runs of their own. */
+function withBothSides(run: Lettering, all: readonly Lettering[]): Lettering {
+  if (!/^=|=$/.test(run.text)) {
+    return run;
+  }
+  const line = all
+    .filter(({ box, size }) => {
+      const [across, down] = gapsBetween(box, run.box);
+      return down < 0 && across < 2 * size;
+    })
+    .sort((a, b) => a.box.x - b.box.x);
+  return {
+    ...run,
+    text: line.map(({ text }) => text).join(' '),
+    box: boxAround(line.flatMap(({ box }) => cornersOf(box))),
+  };
 }
 
 function equationsIn({ text, box }: Lettering): StatedScale[] {
@@ -115,7 +139,7 @@ export function* findScaleNotes(
     });
   const notes: StatedScale[] = [];
   for (const run of all.filter(({ text }) => /[=:/]/.test(text))) {
-    const equations = equationsIn(run);
+    const equations = equationsIn(withBothSides(run, all));
     notes.push(...(equations.length > 0 ? equations : ratiosIn(run)));
     yield;
   }
