@@ -148,6 +148,25 @@ test.each([
   expect(await wordsOf(bid)).toContain(`Board | ${offered} |`);
 });
 
+test('by item, like items share a row, and two coats do not double a ceiling', async () => {
+  const bid = new Estimate({ proposal: { pricesBy: 'item' } });
+  for (const feet of [10, 20]) {
+    const paint = bid.item('area', {
+      name: 'Ceiling paint',
+      unit: 'gal',
+      unitCost: 100,
+      steps: [
+        { type: 'times', factor: 2, label: 'coats' },
+        { type: 'coverage', covers: { value: 350, unit: 'SF' }, unit: 'gal' },
+      ],
+    });
+    bid.room(paint, 10, feet);
+  }
+  expect(await wordsOf(bid)).toContain(
+    'Ceiling paint | 300.00 SF | $381.15 | Total | $381.15',
+  );
+});
+
 test('it prices alternates, and none whose item is unpriced', async () => {
   const names = ['Tile', 'No porch', 'Skylight'];
   const bid = new Estimate({

@@ -44,10 +44,14 @@ export const isOffered = ({ item, quantity }: Line): boolean =>
 export const awaitsPrice = (line: Line): boolean =>
   isOffered(line) && isUnpriced(line.item);
 
-/** Nobody is sold 33.75 sheets, so a part of a pack is given as the size that it covers. */
+/** Nobody is sold 33.75 sheets, so a part of a pack is given as the size that it covers. Coats do not make that larger. */
 function netQuantity({ item, measured, source, conversions }: Line): Amount {
   const own = { value: measured, unit: item.unit };
-  const earlier = [source, ...conversions]
+  const sizes = conversions.filter(
+    ({ step, unit }) =>
+      step.type !== 'times' || unitOf(unit).dimension !== 'area',
+  );
+  const earlier = [source, ...sizes]
     .map(({ total, unit }) => ({ value: fromBase(total, unit), unit }))
     .reverse();
   return (
@@ -57,6 +61,25 @@ function netQuantity({ item, measured, source, conversions }: Line): Amount {
         (!unitOf(unit).whole || Number.isInteger(roundTo(value, 6))),
     ) ?? own
   );
+}
+
+/** Two kits can bring the same item, which listed twice would look billed twice. */
+function likeItems(lines: readonly Line[]) {
+  const groups = new Map<
+    string,
+    { name: string; quantity: Amount; members: Line[] }
+  >();
+  for (const line of lines) {
+    const { name } = line.item;
+    const { value, unit } = netQuantity(line);
+    const like = groups.get(`${name}\n${unit}`);
+    groups.set(`${name}\n${unit}`, {
+      name,
+      quantity: { value: value + (like?.quantity.value ?? 0), unit },
+      members: [...(like?.members ?? []), line],
+    });
+  }
+  return [...groups.values()];
 }
 
 function exactShares(
@@ -87,11 +110,10 @@ function exactShares(
       );
     case 'item':
       return linesByTrade(priced, trades).flatMap(group =>
-        group.lines.map(line => ({
-          name: line.item.name,
+        likeItems(group.lines).map(({ members, ...item }) => ({
+          ...item,
           group: group.trade.name,
-          quantity: netQuantity(line),
-          price: priceOf([line]),
+          price: priceOf(members),
         })),
       );
   }
