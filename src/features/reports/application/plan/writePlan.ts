@@ -5,10 +5,7 @@ import {
   sheetMarkup,
   type SheetMarkup,
 } from '../../domain/plan/sheetMarkup';
-import {
-  sheetTakeoffs,
-  type SheetTakeoff,
-} from '../../domain/plan/sheetTakeoff';
+import { sheetTakeoffs } from '../../domain/plan/sheetTakeoff';
 import { documentHtml, pageHtml } from '../../domain/print/html';
 import type { PageSize } from '../../domain/print/marks';
 import type { ExportOrder } from '../ExportOrder';
@@ -17,21 +14,6 @@ import { glanceAt } from './glanceAt';
 import { layOver } from './layOver';
 import { overlaysIn, type Overlay } from './overlays';
 import { Underlays } from './Underlays';
-
-async function layOutMarkup(
-  takeoffs: readonly SheetTakeoff[],
-  { estimate, services, reach }: ExportOrder,
-): Promise<SheetMarkup[]> {
-  const markups: SheetMarkup[] = [];
-  for (const takeoff of takeoffs) {
-    const [drawing] = await Promise.all([
-      glanceAt(takeoff.sheet, services),
-      reach(markups.length / takeoffs.length),
-    ]);
-    markups.push(sheetMarkup(takeoff, estimate, drawing));
-  }
-  return markups;
-}
 
 /** Every page of markup, in order. A printer takes one page size at a time. */
 async function printMarkup(
@@ -77,14 +59,14 @@ async function printMarkup(
 }
 
 async function addDrawings(
-  takeoffs: readonly SheetTakeoff[],
+  markups: readonly SheetMarkup[],
   plan: PDFDocument,
   order: ExportOrder,
 ): Promise<PDFPage[]> {
   const underlays = new Underlays(plan, order);
   const pages: PDFPage[] = [];
-  for (const { sheet } of takeoffs) {
-    await order.reach(pages.push(await underlays.add(sheet)) / takeoffs.length);
+  for (const { sheet } of markups) {
+    await order.reach(pages.push(await underlays.add(sheet)) / markups.length);
   }
   return pages;
 }
@@ -93,15 +75,22 @@ async function addDrawings(
 export async function writePlan(order: ExportOrder): Promise<void> {
   const { estimate, services, path, reach } = order;
   const takeoffs = sheetTakeoffs(estimate);
+  const markups: SheetMarkup[] = [];
+  for (const takeoff of takeoffs) {
+    await reach((0.2 * markups.length) / takeoffs.length);
+    const drawing = await glanceAt(takeoff.sheet, services);
+    markups.push(sheetMarkup(takeoff, estimate, drawing));
+  }
+
   const plan = await PDFDocument.create({ updateMetadata: false });
   plan.setTitle(`${estimate.project.name}: marked-up plan`);
   plan.setCreator('Tallyrod');
-  // The drawings are copied while the markup is laid out and printed, and each of the three moves its part of the bar.
-  const parts = [0, 0, 0];
-  const part = (index: number): ExportOrder => {
+  // The drawings are copied while the printer works, and each of the two moves its half of the bar.
+  const halves = [0, 0];
+  const half = (index: number): ExportOrder => {
     const overall = (fraction: number) => {
-      parts[index] = fraction;
-      return 0.2 * parts[0] + 0.3 * (parts[1] + parts[2]);
+      halves[index] = fraction;
+      return 0.2 + 0.3 * (halves[0] + halves[1]);
     };
     return {
       ...order,
@@ -109,15 +98,13 @@ export async function writePlan(order: ExportOrder): Promise<void> {
       reach: fraction => reach(overall(fraction)),
     };
   };
-  const laidOut = layOutMarkup(takeoffs, part(0));
-  const work = [
-    laidOut,
-    laidOut.then(all => printMarkup(all, plan, part(1))),
-    addDrawings(takeoffs, plan, part(2)),
+  const both = [
+    printMarkup(markups, plan, half(0)),
+    addDrawings(markups, plan, half(1)),
   ] as const;
-  // If one fails the others must end first, or they would write a file after the tidying.
-  await Promise.allSettled(work);
-  const [markups, printed, drawings] = await Promise.all(work);
+  // If one fails the other must end first, or it would write a file after the tidying.
+  await Promise.allSettled(both);
+  const [printed, drawings] = await Promise.all(both);
 
   let place = 0;
   for (const [index, markup] of markups.entries()) {

@@ -39,9 +39,9 @@ export function placeOnPaper<Form extends Size & { spots: readonly Spot[] }>(
     let least = Infinity;
     for (const [index, form] of forms.entries()) {
       for (const spot of form.spots) {
-        const box = boxAt(spot.at, form, frame);
         let cost = spot.cost + index * SHORTER_FORM_COST;
-        if (cost < least && !taken.collides(boundsOf(box))) {
+        const box = cost < least && boxAt(spot.at, form, frame);
+        if (box && !taken.collides(boundsOf(box))) {
           cost += inkUnder(box);
           best = cost < least ? { ...form, box } : best;
           least = Math.min(least, cost);
