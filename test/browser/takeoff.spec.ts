@@ -111,7 +111,7 @@ test('a bathroom from a tape is priced from kits, and a half-typed reading is no
 
   await field(page, 'Length').fill('3');
   await pressEach(page, 'Back', 'Discard');
-  await expect(row(page, 'Baseboard')).toContainText('Unpriced');
+  await expect(row(page, 'Tile base')).toContainText('26.00 LF');
 });
 
 test('a quick budget totals as it is typed, and reopens on the same items', async ({

@@ -4,6 +4,10 @@ import type {
   Measurement,
   TapeReading,
 } from '../../../shared/domain/entities';
+import {
+  firstFreeName,
+  freshItemName,
+} from '../../../shared/domain/job/itemNames';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { isUnpriced } from '../../../shared/domain/quantities/Line';
 import { unitOf, type Amount } from '../../../shared/domain/units/units';
@@ -68,16 +72,8 @@ export function nextToPrice(job: JobView): LineItem | undefined {
   return read.find(isUnpriced) ?? read.at(0);
 }
 
-const STEMS = { room: 'Floor', area: 'Area', length: 'Length', count: 'Count' };
-
 /** "Floor", "Floor 2", "Length 1": the name of an item that the user leaves unnamed. */
-export function spareName(job: JobView, mode: ReadingMode): string {
-  const taken = new Set(job.items.map(({ name }) => name));
-  for (let n = 1; ; n++) {
-    const name =
-      mode === 'room' && n === 1 ? STEMS.room : `${STEMS[mode]} ${n}`;
-    if (!taken.has(name)) {
-      return name;
-    }
-  }
-}
+export const spareName = (job: JobView, mode: ReadingMode): string =>
+  mode === 'room'
+    ? firstFreeName(job.items, n => (n === 1 ? 'Floor' : `Floor ${n}`))
+    : freshItemName(job, mode);

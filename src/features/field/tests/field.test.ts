@@ -100,7 +100,7 @@ describe('a typed room', () => {
 
   test.each([
     ['paint-room', 0, []],
-    ['bathroom-remodel', 0, ['Baseboard 64.00 LF']],
+    ['bathroom-remodel', 0, []],
     ['tile-floor', 0, ['Walls 512.00 SF', 'Ceiling 240.00 SF']],
     [
       'paint-walls',

@@ -46,6 +46,11 @@ export function KitSources({ form }: { form: KitFormModel }) {
     <Choice
       key={line.item.id}
       label={labelOf(line)}
+      hint={
+        leaderOf(line) && line.item.steps.length > 0
+          ? 'The kit uses its own sizes, not this item’s conversions.'
+          : null
+      }
       options={[
         { value: null, label: 'Not with this kit' },
         ...byHand

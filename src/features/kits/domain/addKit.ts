@@ -2,7 +2,7 @@ import {
   GENERAL_TRADE,
   newId,
   newLineItem,
-  newMeasurement,
+  newTypedCount,
   type Follow,
   type LineItem,
 } from '../../../shared/domain/entities';
@@ -11,7 +11,7 @@ import {
   updated,
   type ChangeSet,
 } from '../../../shared/domain/job/changes';
-import { isUnnamed } from '../../../shared/domain/job/itemNames';
+import { firstFreeName, isUnnamed } from '../../../shared/domain/job/itemNames';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { isUnpriced } from '../../../shared/domain/quantities/Line';
 import { isSameName } from '../../../shared/domain/words';
@@ -61,19 +61,33 @@ function placeOf(line: KitItem, sources: readonly LineItem[] = []) {
 
 /** Two items of one name could not be told apart when choosing what to measure. */
 function freeNames(job: JobView): (name: string) => string {
-  const taken = new Set(job.items.map(item => item.name));
-  return name => {
-    let free = name;
-    for (let copy = 2; taken.has(free); copy++) {
-      free = `${name} ${copy}`;
-    }
-    taken.add(free);
-    return free;
+  const named: { name: string }[] = [...job.items];
+  return wanted => {
+    const name = firstFreeName(named, n =>
+      n === 1 ? wanted : `${wanted} (${n})`,
+    );
+    named.push({ name });
+    return name;
   };
 }
 
 const ownTrade = (source: LineItem, line: KitItem) =>
   source.tradeId === GENERAL_TRADE.id ? line.tradeId : source.tradeId;
+
+/** What an item keeps as it becomes a kit's line. Where its name no longer says what is priced, its notes do. */
+function keptBy(source: LineItem, line: KitItem): Partial<LineItem> {
+  const isNameLost =
+    !line.measureOnly &&
+    !isUnnamed(source) &&
+    !isSameName(source.name, line.name);
+  return {
+    id: source.id,
+    tradeId: line.measureOnly ? ownTrade(source, line) : line.tradeId,
+    notes: [source.notes, isNameLost && `Priced as “${line.name}”.`, line.notes]
+      .filter(Boolean)
+      .join('\n'),
+  };
+}
 
 /** A follower of base-bid work stays in the base bid, or that work would be left out of the total. */
 const sharedAlternate = ([first, ...rest]: readonly LineItem[]) =>
@@ -118,23 +132,12 @@ export function addKit(
     const { quantity, ...fields } = line;
     const { adopted, followed, copyIds } = places[line.id];
     for (const source of adopted) {
-      const isNameLost =
-        !line.measureOnly &&
-        !isUnnamed(source) &&
-        !isSameName(source.name, line.name);
+      const name = isUnnamed(source) ? freeName(line.name) : source.name;
       changes.push(
         updated('lineItems', source, {
           ...fields,
-          id: source.id,
-          name: isUnnamed(source) ? freeName(line.name) : source.name,
-          tradeId: line.measureOnly ? ownTrade(source, line) : line.tradeId,
-          notes: [
-            source.notes,
-            isNameLost && `Priced as “${line.name}”.`,
-            line.notes,
-          ]
-            .filter(Boolean)
-            .join('\n'),
+          ...keptBy(source, line),
+          name,
         }),
       );
     }
@@ -168,13 +171,7 @@ export function addKit(
       copies.push(copy);
       changes.push(added('lineItems', copy));
       if (quantity !== null) {
-        const typed = {
-          type: 'amount',
-          amount: { value: quantity, unit: 'EA' },
-        } as const;
-        changes.push(
-          added('measurements', newMeasurement(copy, { sheetId: null, typed })),
-        );
+        changes.push(added('measurements', newTypedCount(copy, quantity)));
       } else if (copy.follows.length === 0) {
         toMeasure ??= copy;
       }

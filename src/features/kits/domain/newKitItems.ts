@@ -5,11 +5,10 @@ import {
   type Kind,
   type OwnKit,
 } from '../../../shared/domain/entities';
+import { kindOf, KINDS } from '../../../shared/domain/job/itemNames';
 import { pricedAt } from '../../../shared/domain/pricing/unitCost';
 import { plainUnit, unitOf } from '../../../shared/domain/units/units';
 import type { OwnItem } from './ownKits';
-
-const KINDS: readonly Kind[] = ['length', 'area', 'count'];
 
 interface Origin {
   readonly label: string;
@@ -28,7 +27,7 @@ export function originsIn({ items, unitSystem }: OwnKit): Origin[] {
         itemId: leader.id,
         takes,
       });
-    const gives = KINDS.find(kind => kind === unitOf(leader.unit).dimension);
+    const gives = kindOf(unitOf(leader.unit).dimension);
     const isTraced = leader.follows.length === 0;
     // A wall's area or a roof's slope is worth following; a count of cartons or a carpet's strips are not.
     const isShaped = ['height', 'pitch', 'drops', 'duct'].includes(

@@ -56,7 +56,7 @@ export function firstSources(
       const leader =
         item === meant
           ? (leaders.find(line => isNamedFor(item, line)) ?? leaders.at(0))
-          : namesakeOf(item, kit, leaders);
+          : item.steps.length === 0 && namesakeOf(item, kit, leaders);
       return leader ? withSource(sources, item, leader.id) : sources;
     },
     {},

@@ -37,26 +37,24 @@ export default function KitsScreen({ route, navigation }: ScreenProps<'Kits'>) {
         width="table"
         onBack={leave}
       />
-      <Column width="table" className="flex-1">
-        <KitFilters list={list} />
-        <View className="flex-1 flex-row gap-4">
-          <View className="flex-[2]">
-            <KitList list={list} openId={kit?.id} onOpen={setOpenId} />
-          </View>
-          {kit && (
-            <KitPreview
-              key={kit.id}
-              kit={kit}
-              own={list.own.all.find(({ id }) => id === kit.id)}
-              toPrice={list.toPrice}
-              onClose={() => setOpenId(null)}
-              onAdded={({ toMeasure: next }) => {
-                setOpenId(isWide ? kit.id : null);
-                afterClosing(next ? () => setToMeasure(next) : leave);
-              }}
-            />
-          )}
+      <Column width="table" className="flex-1 flex-row gap-4">
+        <View className="flex-[2]">
+          <KitFilters list={list} />
+          <KitList list={list} openId={kit?.id} onOpen={setOpenId} />
         </View>
+        {kit && (
+          <KitPreview
+            key={kit.id}
+            kit={kit}
+            own={list.own.all.find(({ id }) => id === kit.id)}
+            toPrice={list.toPrice}
+            onClose={() => setOpenId(null)}
+            onAdded={({ toMeasure: next }) => {
+              setOpenId(isWide ? kit.id : null);
+              afterClosing(next ? () => setToMeasure(next) : leave);
+            }}
+          />
+        )}
       </Column>
       {isAskingRate && (
         <KitRateDialog onSaved={stopAsking} onCancel={stopAsking} />

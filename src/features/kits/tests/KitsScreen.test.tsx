@@ -60,7 +60,7 @@ test('another currency asks once for a rate, and a second copy asks first', asyn
   await press('Add again');
   await screen.findByText('Kit added');
   expect(desk.job.items).toHaveLength(16);
-  expect(desk.job.items[8].name).toBe('Partition wall 2');
+  expect(desk.job.items[8].name).toBe('Partition wall (2)');
 });
 
 test('an own kit is edited, used in another currency and deleted', async () => {

@@ -1,7 +1,7 @@
 import {
   newId,
   newLineItem,
-  newMeasurement,
+  newTypedCount,
   type LineItem,
   type Settings,
 } from '../../../shared/domain/entities';
@@ -26,13 +26,9 @@ export function addTypedCost(
   },
 ): ChangeSet {
   const item = newLineItem(job, settings, { ...fields, kind: 'count' });
-  const typed = {
-    type: 'amount',
-    amount: { value: quantity, unit: 'EA' },
-  } as const;
   return [
     added('lineItems', item),
-    added('measurements', newMeasurement(item, { sheetId: null, typed })),
+    added('measurements', newTypedCount(item, quantity)),
   ];
 }
 

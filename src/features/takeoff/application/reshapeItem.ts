@@ -1,4 +1,5 @@
 import type { LineItem, Settings } from '../../../shared/domain/entities';
+import { kindOf } from '../../../shared/domain/job/itemNames';
 import type { JobView } from '../../../shared/domain/job/Job';
 import {
   inAnotherUnit,
@@ -12,7 +13,7 @@ import {
   unitOf,
 } from '../../../shared/domain/units/units';
 import { unitsAlong } from '../domain/stepOffers';
-import { kindLock, kindOf } from '../domain/unitChoices';
+import { kindLock } from '../domain/unitChoices';
 
 /** The figures that an item would have, without changing the job. */
 export const trialLine = (job: JobView, item: LineItem): Line =>

@@ -1,7 +1,7 @@
 import { newLineItem } from '../../../shared/domain/entities';
 import { choiceSlot } from '../../../shared/domain/forms/slots';
 import { added } from '../../../shared/domain/job/changes';
-import { KIND_NAMES } from '../../../shared/domain/job/itemNames';
+import { KIND_NAMES, KINDS } from '../../../shared/domain/job/itemNames';
 import { plainUnit } from '../../../shared/domain/units/units';
 import { FormButtons } from '../../../shared/ui/forms/FormButtons';
 import { SlotField } from '../../../shared/ui/forms/SlotField';
@@ -10,7 +10,6 @@ import { useDesk, useEdit } from '../../../shared/ui/hooks/useJob';
 import { useSettings } from '../../../shared/ui/hooks/useServices';
 import { afterClosing, Dialog } from '../../../shared/ui/kit';
 import { useRoutes } from '../../../shared/ui/routes';
-import { KINDS } from '../domain/unitChoices';
 import { useNameAndTrade } from '../hooks/useNameAndTrade';
 
 interface Props {

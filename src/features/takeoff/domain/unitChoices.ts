@@ -1,17 +1,12 @@
-import type { Kind, LineItem } from '../../../shared/domain/entities';
+import type { LineItem } from '../../../shared/domain/entities';
+import { kindOf } from '../../../shared/domain/job/itemNames';
 import type { JobView } from '../../../shared/domain/job/Job';
 import {
   ITEM_UNITS,
   plainUnit,
   unitOf,
-  type Dimension,
   type Unit,
 } from '../../../shared/domain/units/units';
-
-export const KINDS: readonly Kind[] = ['length', 'area', 'count'];
-
-export const kindOf = (dimension: Dimension): Kind | undefined =>
-  KINDS.find(kind => kind === dimension);
 
 /** Why an item must keep its kind, or null while it is free to change. */
 export function kindLock(job: JobView, item: LineItem): string | null {

@@ -56,7 +56,11 @@ export default function TakeoffScreen() {
   const kit = {
     title: 'Add from cost kit',
     icon: PackagePlus,
-    onPress: () => routes.navigate('Kits', { projectId }),
+    onPress() {
+      // A filter would hide the kit's items as they arrive.
+      list.showAll();
+      routes.navigate('Kits', { projectId });
+    },
   };
   const kitButton = (
     <Button label={kit.title} icon={kit.icon} onPress={kit.onPress} />

@@ -125,3 +125,10 @@ export function newMeasurement(
     ...fields,
   };
 }
+
+/** For what no plan shows, such as a permit. */
+export const newTypedCount = (item: LineItem, value: number): Measurement =>
+  newMeasurement(item, {
+    sheetId: null,
+    typed: { type: 'amount', amount: { value, unit: 'EA' } },
+  });
