@@ -94,10 +94,10 @@ export class RoomFinder {
     let best = isCentred ? quick : await lookIn(window);
     for (
       let trace = best;
-      (window = widerWindow(sheet, window, trace.spills));
+      (window = widerWindow(sheet, window, trace.spill));
     ) {
       trace = await lookIn(window);
-      if (trace.outline && (!best.outline || trace.spills.length === 0)) {
+      if (trace.outline && (!best.outline || !trace.spill)) {
         // A room that the first, finest survey held whole and could not close is in doubt, whatever a coarser one says.
         const isLarge = this.placed(trace.box, trace.outline.corners).some(
           corner => this.reachOf(tap, corner) > FIRST_REACH - 1,
@@ -175,10 +175,10 @@ export class RoomFinder {
 
   private async answer(
     opened: Opened,
-    { box, outline, others, isSure, spills }: Trace & { box: Box },
+    { box, outline, others, isSure, spill }: Trace & { box: Box },
   ): Promise<RoomAnswer> {
     if (!outline) {
-      return spills.length > 0 ? 'not enclosed' : 'on a wall';
+      return spill ? 'not enclosed' : 'on a wall';
     }
     const lettering = await this.readLettering(opened);
     const [first, ...rest] = [outline, ...others].map(reading => {

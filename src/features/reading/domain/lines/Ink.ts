@@ -1,4 +1,5 @@
 import type { GreyImage } from '../../../../shared/domain/page';
+import type { Line } from './Line';
 
 const SAMPLES = 20_000;
 
@@ -6,6 +7,39 @@ const SAMPLES = 20_000;
 function levelAt(histogram: Uint32Array, share: number): number {
   let left = share * histogram.reduce((total, count) => total + count, 0);
   return histogram.findIndex(count => (left -= count) < 0);
+}
+
+/** Most of a reading's time goes here. With no JIT, a closure's values are quicker to reach than an object's. */
+function sampler(
+  { width, height, pixels }: GreyImage,
+  pixel: number,
+  paper: number,
+  span: number,
+) {
+  const [lastColumn, lastRow] = [width - 1, height - 1];
+  return (x: number, y: number): number => {
+    const column = x / pixel - 0.5;
+    const row = y / pixel - 0.5;
+    if (column < 0 || row < 0 || column >= lastColumn || row >= lastRow) {
+      return 0;
+    }
+    const left = column | 0;
+    const top = row | 0;
+    const i = top * width + left;
+    let above = pixels[i];
+    let below = pixels[i + width];
+    const aboveStep = pixels[i + 1] - above;
+    const belowStep = pixels[i + width + 1] - below;
+    if ((aboveStep | belowStep) !== 0) {
+      above += aboveStep * (column - left);
+      below += belowStep * (column - left);
+    }
+    return (
+      ((above === below ? above : above + (below - above) * (row - top)) -
+        paper) /
+      span
+    );
+  };
 }
 
 /** A grey image read as ink on paper, whether it is a print, a dim photo or white on blue. */
@@ -16,7 +50,8 @@ export class Ink {
   /** The least change in ink, of 1, that is not the paper's grain. */
   readonly faintest: number;
 
-  private readonly paper: number;
+  /** About 0 on paper and 1 on full ink. */
+  readonly at: (x: number, y: number) => number;
 
   /** Places are given in any unit of length, of which `pixel` is one pixel's side. */
   constructor(
@@ -30,32 +65,20 @@ export class Ink {
       greys[pixels[i]]++;
       steps[Math.abs(pixels[i] - pixels[Math.max(0, i - 2)])]++;
     }
-    this.paper = levelAt(greys, 0.5);
-    const darker = this.paper - levelAt(greys, 0.002);
-    const lighter = levelAt(greys, 0.998) - this.paper;
-    const isNegative = this.paper < 150 && lighter > 3 * darker;
+    const paper = levelAt(greys, 0.5);
+    const darker = paper - levelAt(greys, 0.002);
+    const lighter = levelAt(greys, 0.998) - paper;
+    const isNegative = paper < 150 && lighter > 3 * darker;
     this.span = isNegative ? Math.max(lighter, 80) : -Math.max(darker, 80);
     this.faintest = Math.min(
       0.25,
       Math.max(0.08, (6 * levelAt(steps, 0.35)) / Math.abs(this.span)),
     );
+    this.at = sampler(image, pixel, paper, this.span);
   }
 
-  /** About 0 on paper and 1 on full ink. */
-  at(x: number, y: number): number {
-    const { width, height, pixels } = this.image;
-    const column = x / this.pixel - 0.5;
-    const row = y / this.pixel - 0.5;
-    if (column < 0 || row < 0 || column >= width - 1 || row >= height - 1) {
-      return 0;
-    }
-    const left = column | 0;
-    const top = row | 0;
-    const i = top * width + left;
-    const share = column - left;
-    const above = pixels[i] + (pixels[i + 1] - pixels[i]) * share;
-    const below =
-      pixels[i + width] + (pixels[i + width + 1] - pixels[i + width]) * share;
-    return (above + (below - above) * (row - top) - this.paper) / this.span;
+  /** The ink `far` along a line and `aside` to its right. */
+  beside({ x, y, dx, dy }: Line, far: number, aside: number): number {
+    return this.at(x + dx * far - dy * aside, y + dy * far + dx * aside);
   }
 }

@@ -14,7 +14,10 @@ export interface BorderStep extends Spot {
   readonly barrier: Barrier | undefined;
 }
 
-export type Side = 'left' | 'top' | 'right' | 'bottom';
+/** How far short of each side of the grid a floor stops, when on some side it does not stop at all. */
+export type Spill = Readonly<
+  Record<'left' | 'top' | 'right' | 'bottom', number>
+>;
 
 /** Barriers laid out on square cells, for the floor to be poured between. */
 export class FloorGrid extends Grid {
@@ -47,14 +50,14 @@ export class FloorGrid extends Grid {
     }
   }
 
-  /** Fills the floor around a spot. Null if there is none; else its area, and the sides of the grid that it runs off. */
-  *pour(spot: Spot): Work<{ area: number; spills: Side[] } | null> {
-    const { cells, columns, rows } = this;
+  /** Fills the floor around a spot. Null if there is none; else its area, and where it runs off the grid. */
+  *pour(spot: Spot): Work<{ area: number; spill: Spill | null } | null> {
+    const { cells, columns, rows, cell } = this;
     const start = this.nearestClear(spot);
     if (start === null) {
       return null;
     }
-    const spills = new Set<Side>();
+    let [left, top, right, bottom] = [columns, rows, 0, 0];
     let shore: number[] = [];
     let count = 0;
     let runs = 0;
@@ -76,17 +79,11 @@ export class FloorGrid extends Grid {
       count += to - from + 1;
       this.firstFloor = Math.min(this.firstFloor, from);
       shore.push(from, to);
-      if (from === first) {
-        spills.add('left');
-      }
-      if (to === last) {
-        spills.add('right');
-      }
+      left = Math.min(left, from - first);
+      right = Math.max(right, to - first);
+      top = Math.min(top, row);
+      bottom = Math.max(bottom, row);
       for (const step of [-columns, columns]) {
-        if (row === (step < 0 ? 0 : rows - 1)) {
-          spills.add(step < 0 ? 'top' : 'bottom');
-          continue;
-        }
         for (let i = from, before = BLOCKED; i <= to; i++) {
           const next = cells[i + step];
           if (next === CLEAR && before !== CLEAR) {
@@ -101,15 +98,22 @@ export class FloorGrid extends Grid {
         yield;
       }
     }
-    if (spills.size === 0) {
-      const rings = Math.ceil((0.6 * this.passage) / this.cell);
-      for (let ring = 0; ring < rings; ring++) {
-        shore = this.spread(shore);
-        count += shore.length;
-        yield;
-      }
+    const spill = {
+      left: left * cell,
+      top: top * cell,
+      right: (columns - 1 - right) * cell,
+      bottom: (rows - 1 - bottom) * cell,
+    };
+    if (Object.values(spill).includes(0)) {
+      return { area: Infinity, spill };
     }
-    return { area: count * this.cell ** 2, spills: [...spills] };
+    const rings = Math.ceil((0.6 * this.passage) / this.cell);
+    for (let ring = 0; ring < rings; ring++) {
+      shore = this.spread(shore);
+      count += shore.length;
+      yield;
+    }
+    return { area: count * cell ** 2, spill: null };
   }
 
   /** Walks clockwise round the outside of the poured floor. */

@@ -66,8 +66,11 @@ function* bandsBetween(
   face: WeighedEdge,
   back: WeighedEdge,
 ): Work<Band[]> {
-  const { from, to } = beside(face, back);
-  const count = Math.max(3, Math.round((to - from) / CUT_EVERY));
+  const { from, to, offset } = beside(face, back);
+  const count = Math.max(
+    3,
+    Math.round((to - from) / Math.max(CUT_EVERY, offset / 3)),
+  );
   const step = (to - from) / count;
   const depthAt = (far: number) => across(back, spotOn(face, far));
   const cuts: Section[] = [];
@@ -97,7 +100,8 @@ function* bandsBetween(
     const length = run.length * step;
     const inset = typical('nearInset');
     const thickness = depthAt(start + length / 2) - inset - typical('farInset');
-    if (!(solid || isRuled) || thickness < SIZES.thinnestWall) {
+    const isFilled = solid && Math.max(face.cover, back.cover) >= 0.92;
+    if (!(isFilled || isRuled) || thickness < SIZES.thinnestWall) {
       return [];
     }
 
@@ -106,6 +110,14 @@ function* bandsBetween(
     const body = solid
       ? 'solid'
       : bodyOf(ink, { x, y, dx, dy, length, thickness }, run);
+    // A word in capitals has the look of hatch, but no line along its top and bottom.
+    if (
+      body === 'hatched' &&
+      outlined < 0.85 * run.length &&
+      Math.min(face.cover, back.cover) < 0.95
+    ) {
+      return [];
+    }
     return [
       {
         x,
@@ -124,10 +136,30 @@ function* bandsBetween(
   });
 }
 
+/** A wall's line turns or meets another at its ends. A dash, as round a detail or under a soffit, just stops. */
+function isDash(ink: Ink, edge: WeighedEdge): boolean {
+  const { pixel } = ink;
+  const width = Math.max(edge.weight, 1.5 * pixel);
+  if (edge.length > SIZES.widestDoor || width > 5.5 * pixel) {
+    return false;
+  }
+  const blank = ink.beside(edge, edge.length / 2, width / 2) / 4;
+  const stopsAt = (end: number, way: number) =>
+    [-2, 0, 2].every(step =>
+      [-1.5 * pixel, width + 1.5 * pixel].every(
+        aside => ink.beside(edge, end + step * pixel, aside) < blank,
+      ),
+    ) &&
+    ink.beside(edge, end + way * (width / 2 + 2 * pixel), width / 2) < blank;
+  return stopsAt(0, -1) && stopsAt(edge.length, 1);
+}
+
 export function* findBands(
   ink: Ink,
-  edges: readonly WeighedEdge[],
+  allEdges: readonly WeighedEdge[],
 ): Work<Band[]> {
+  const edges = allEdges.filter(edge => !isDash(ink, edge));
+  yield;
   const near = indexByHeading(edges, -1);
   yield;
   const isFloorHatch = (edge: WeighedEdge, other: WeighedEdge) =>

@@ -60,8 +60,10 @@ export function crossSection(
   const x = face.x + face.dx * far;
   const y = face.y + face.dy * far;
   const profile: number[] = [];
+  const stepX = -face.dy * step;
+  const stepY = face.dx * step;
   for (let i = -MARGIN; i <= steps + MARGIN; i++) {
-    profile.push(ink.at(x - face.dy * i * step, y + face.dx * i * step));
+    profile.push(ink.at(x + stepX * i, y + stepY * i));
   }
   // A fitting's line may run hard by the face, with the floor beyond it.
   const floorBeyond = (from: number, way: number) => {

@@ -1,6 +1,7 @@
 import { spansAt } from '../../../../shared/domain/markup/rings';
 import { lineBetween, spotOn, type Spot } from '../lines/Line';
-import { totalLength } from './manner';
+import { NEARLY_CERTAIN } from './Barrier';
+import { isPartition, LONG, totalLength } from './manner';
 import type { Outline } from './outline';
 import { SIZES } from './sizes';
 import { middleOf, runWithin, type Strip } from './Strip';
@@ -21,16 +22,20 @@ function floorOf({ corners }: Outline) {
     spansAt([ring], y).some(([left, right]) => x > left && x < right);
 }
 
+function standsIn(outline: Outline) {
+  const isFloor = floorOf(outline);
+  return (strip: Strip) =>
+    [-0.3, strip.thickness + 0.3].every(aside =>
+      isFloor(spotOn(strip, strip.length / 2, aside)),
+    );
+}
+
 const roomDoors = ({ doors }: Survey) =>
   doors.filter(({ length }) => length > SIZES.widestCupboardDoor);
 
 /** A door or a long wall with one floor on both sides shows a leak into the next room. */
 export function leaks(survey: Survey, outline: Outline): boolean {
-  const isFloor = floorOf(outline);
-  const isWithin = (strip: Strip) =>
-    [-0.3, strip.thickness + 0.3].every(aside =>
-      isFloor(spotOn(strip, strip.length / 2, aside)),
-    );
+  const isWithin = standsIn(outline);
   const walls = survey.usual.filter(({ kind }) => kind === 'wall');
   return (
     roomDoors(survey).some(isWithin) ||
@@ -48,6 +53,18 @@ function hasStrayDoor(survey: Survey, outline: Outline): boolean {
       openings.every(gap => runWithin(gap, door, 0.15) <= door.length / 2),
   );
 }
+
+/** A good partition that was taken for clutter may lead to a door that was not read. */
+const hasLoosePartition = ({ crowded, usual }: Survey, outline: Outline) =>
+  crowded
+    .filter(
+      wall =>
+        wall.points >= NEARLY_CERTAIN &&
+        wall.length > LONG &&
+        isPartition(wall) &&
+        !usual.includes(wall),
+    )
+    .some(standsIn(outline));
 
 /** The area of short, stout, unfilled walls along an outline. Each may be a thin wall and the dimension beside it. */
 function swollenArea({ usual }: Survey, { corners }: Outline): number {
@@ -74,4 +91,5 @@ export const looksSound = (survey: Survey, outline: Outline): boolean =>
   outline.guessed < SIZES.narrowestDoor &&
   outline.islands < AGREEMENT * outline.area &&
   swollenArea(survey, outline) / 2 < AGREEMENT * outline.area &&
+  !hasLoosePartition(survey, outline) &&
   !hasStrayDoor(survey, outline);

@@ -1,5 +1,5 @@
 import { across, agreement, shifted, spotOn } from '../lines/Line';
-import { CERTAIN, LIKELY, type Barrier } from './Barrier';
+import { CERTAIN, LIKELY } from './Barrier';
 import { SIZES } from './sizes';
 import {
   areParallel,
@@ -9,6 +9,7 @@ import {
   passage,
   type Strip,
 } from './Strip';
+import type { Wall } from './walls';
 
 /** The space from the end of a wall to the next thing in its line. */
 export interface Gap extends Strip {
@@ -16,6 +17,10 @@ export interface Gap extends Strip {
   readonly resumes: boolean;
   /** How many of its two sides are a wall's free end, rather than a corner or another wall's face. */
   readonly jambs: number;
+  /** One face runs straight on past both its sides, as at the mouth of a passage. */
+  readonly isFlush: boolean;
+  /** Its sides may only happen to face each other, as a symbol and a wall's end do. */
+  readonly isChance: boolean;
   /** The longer of the walls at its sides. */
   readonly wallLength: number;
   /** The points of the weaker of them. */
@@ -24,18 +29,32 @@ export interface Gap extends Strip {
 
 const INSIDE_FACE = 0.03;
 
+/** Walls on both sides of an opening have a face in line, and slight ones must have both. */
+function isSameWall(wall: Wall, other: Wall): boolean {
+  const offset = Math.abs(across(wall, middleOf(other)) - wall.thickness / 2);
+  const step = Math.abs(wall.thickness - other.thickness) / 2;
+  return wall.isSlight || other.isSlight
+    ? offset + step < 0.025
+    : offset - step < 0.035;
+}
+
 /** `ahead` are the walls that may lie in this one's line, beyond its far end. */
-export function gapsAfter(wall: Barrier, ahead: readonly Barrier[]): Gap[] {
-  const isCorner = (far: number) =>
-    [-0.3, wall.thickness + 0.3].some(aside => {
-      const spot = spotOn(wall, far, aside);
-      return ahead.some(
-        other =>
-          other.points > LIKELY &&
-          !areParallel(wall, other) &&
-          holds(other, spot, 0.08),
-      );
-    });
+export function gapsAfter(wall: Wall, ahead: readonly Wall[]): Gap[] {
+  const crossers = ahead.filter(
+    other => other.points > LIKELY && !areParallel(wall, other),
+  );
+  /** Whether another wall leaves this one's face, and its back, `far` along it. */
+  const turnsAt = (far: number, nib: number) =>
+    [-1, 1].map(side =>
+      [0.15, 0.3].some(out => {
+        const spot = spotOn(wall, far, side < 0 ? -out : wall.thickness + out);
+        return crossers.some(
+          other =>
+            holds(other, spot, 0.08) &&
+            holds(lengthened(other, 0.08), spot, nib),
+        );
+      }),
+    );
 
   const rays =
     wall.thickness < 0.14
@@ -87,6 +106,9 @@ export function gapsAfter(wall: Barrier, ahead: readonly Barrier[]): Gap[] {
       wall.thickness,
       resumes ? Math.max(...reach(1)) : Infinity,
     );
+    // The least nib is a jamb if the wall goes on across from it.
+    const near = turnsAt(from - 0.04, resumes ? 0 : 0.08);
+    const far = resumes ? turnsAt(next.enter + 0.04, 0) : [true, true];
     return [
       {
         ...spotOn(wall, from, left),
@@ -95,9 +117,11 @@ export function gapsAfter(wall: Barrier, ahead: readonly Barrier[]): Gap[] {
         length: next.enter - from,
         thickness: right - left,
         resumes,
-        jambs:
-          Number(!isCorner(from - 0.04)) +
-          Number(resumes && !isCorner(next.enter + 0.04)),
+        jambs: Number(!near.includes(true)) + Number(!far.includes(true)),
+        isFlush: near.some((turns, side) => !turns && !far[side]),
+        isChance: resumes
+          ? !resumed.some(({ other }) => isSameWall(wall, other))
+          : wall.isSlight,
         wallPoints: Math.min(
           wall.points,
           Math.max(

@@ -20,7 +20,7 @@ export const LONG = 1;
 export const totalLength = (lines: readonly Line[]): number =>
   lines.reduce((total, line) => total + line.length, 0);
 
-export const isPartition = (band: Band): boolean =>
+export const isPartition = (band: Pick<Band, 'thickness'>): boolean =>
   band.thickness <= SIZES.thickestPartition;
 
 const isEvenlyDrawn = (band: Band) => band.heavierPen <= 1.6 * band.pen;
@@ -81,8 +81,14 @@ export function looksOf(band: Band, run: number, manner: Manner): number {
       : band.body;
   const isCounterDeep = thickness > 2 * SIZES.thickestPartition;
   if (body === 'solid') {
+    // A scanner spreads a heavy line until it is as wide as a thin wall.
+    if (thickness < 1.4 * manner.wallPen) {
+      return 0;
+    }
     const isPale = band.fill < 0.5 * manner.wallFill;
-    return isPale ? (pen && !isCounterDeep ? 2.5 : 0.5) : 5;
+    return isPale
+      ? (pen && !isCounterDeep ? 2.5 : 0.5) - band.patterned
+      : 5 + Math.round(4 * band.fill) / 100;
   }
   const hasWallPen = pen >= 0.62 * manner.wallPen;
   const standsOut =
@@ -92,13 +98,18 @@ export function looksOf(band: Band, run: number, manner: Manner): number {
   const forPen = standsOut
     ? 3
     : (hasWallPen && !manner.fillsWalls ? 1.5 : 0.5) - band.patterned / 2;
-  const forBody = { hatched: 2, lined: 0.5, hollow: 0, cluttered: -1.5 }[body];
+  const forBody = {
+    hatched: 2,
+    lined: standsOut ? 0.15 : 0.5,
+    hollow: 0,
+    cluttered: -1.5,
+  }[body];
   const forLength = run > 2.5 * LONG ? 0.5 : 0;
   const uneven =
     standsOut || isEvenlyDrawn(band)
       ? 0
       : body !== 'hatched'
-        ? 2
+        ? Math.min(2, 2 * (heavierPen / pen - 1.35))
         : isPartition(band)
           ? 0
           : 0.75;

@@ -1,6 +1,5 @@
 import {
   across,
-  beside,
   endOf,
   indexLines,
   lineBetween,
@@ -14,21 +13,24 @@ import {
   LIKELY,
   NEARLY_CERTAIN,
   POSSIBLE,
+  PROBABLE,
   type Barrier,
 } from './Barrier';
 import { gapsAfter, type Gap } from './gaps';
 import { joinedUp } from './joinedUp';
+import { hasLeafAjar, hasSlidingDoor } from './leaves';
 import { SIZES } from './sizes';
 import {
   areParallel,
+  centreLine,
   flipped,
   holds,
   indexStrips,
   lengthened,
   runWithin,
-  type Strip,
 } from './Strip';
 import type { Swing } from './swings';
+import type { Wall } from './walls';
 
 const USUAL_WALL = 0.115;
 
@@ -37,40 +39,20 @@ interface Signs {
   readonly doors: number;
   /** Lines along it, as of glass or a sill. */
   readonly lines: number;
-}
-
-/** Two leaves on their own tracks, each reaching about halfway from its jamb. A sliding window has a sill along each face too. */
-function hasSlidingDoor(gap: Gap, edges: readonly Line[]): boolean {
-  const { length, thickness } = gap;
-  const runs = edges
-    .filter(edge => runWithin(gap, edge, 0.04) > 0.35 * length)
-    .map(edge => beside(gap, edge));
-  const hasSill = (face: number) =>
-    runs.some(
-      ({ from, to, offset }) =>
-        to - from > 0.85 * length && Math.abs(offset - face) < 0.025,
-    );
-  const halves = runs.filter(({ from, to }) => to - from < 0.65 * length);
-  const near = halves.filter(({ from }) => from < 0.1 * length);
-  const far = halves.filter(({ to }) => to > 0.9 * length);
-  const standsOff = (these: typeof runs, those: typeof runs) =>
-    these.some(a => those.every(b => Math.abs(a.offset - b.offset) > 0.015));
-  return (
-    length > 2 * SIZES.narrowestDoor &&
-    standsOff(near, far) &&
-    standsOff(far, near) &&
-    !(hasSill(0) && hasSill(thickness))
-  );
+  readonly isAjar: boolean;
 }
 
 function judge(
   gap: Gap,
-  { doors, lines }: Signs,
+  { doors, lines, isAjar }: Signs,
 ): Pick<Barrier, 'kind' | 'points'> | null {
   const doorway = (points: number) => ({ kind: 'doorway', points }) as const;
   const { length, resumes, jambs } = gap;
   if (doors > 0.6 * length) {
-    return doorway(CERTAIN);
+    return doorway(gap.isChance ? NEARLY_CERTAIN : CERTAIN);
+  }
+  if (isAjar) {
+    return doorway(resumes && !gap.isChance ? CERTAIN : NEARLY_CERTAIN);
   }
   if (length < SIZES.narrowestDoor) {
     return resumes ? { kind: 'window', points: CERTAIN } : null;
@@ -84,6 +66,17 @@ function judge(
     return { kind: 'window', points: resumes ? CERTAIN : LIKELY };
   }
   if (jambs === 0) {
+    return gap.isFlush && isDoorWide && !gap.isChance ? doorway(LIKELY) : null;
+  }
+  if (gap.isChance && lines === 0) {
+    const signs =
+      Number(resumes && isDoorWide) + Number(length <= SIZES.widestDoor);
+    return signs ? doorway(signs > 1 ? LIKELY : POSSIBLE) : null;
+  }
+  if (
+    length > 2 * SIZES.widestDoor &&
+    gap.wallLength < 2 * SIZES.shortestWall
+  ) {
     return null;
   }
   if (resumes) {
@@ -95,29 +88,28 @@ function judge(
     }
     return jambs === 2 ? doorway(POSSIBLE) : null;
   }
-  return length <= SIZES.widestDoor && gap.wallPoints > 2
+  return length <= SIZES.widestDoor &&
+    gap.wallPoints >
+      (gap.thickness > SIZES.thickestPartition ? CERTAIN : PROBABLE)
     ? doorway(LIKELY)
     : null;
 }
 
 /** Closes the doorways and windows between walls, flush with their faces. */
 export function* closeOpenings(
-  walls: readonly Barrier[],
+  walls: readonly Wall[],
   swings: readonly Swing[],
   edgesNear: ReturnType<typeof indexLines>,
 ): Work<Barrier[]> {
   const near = indexStrips(walls);
 
+  const doors = swings.map(({ shut }) => ({ ...shut, thickness: 0 }));
   const isOtherDoorsJamb = (gap: Gap) =>
-    swings.some(
-      ({ shut }) =>
-        !areParallel(shut, gap) &&
+    doors.some(
+      door =>
+        !areParallel(door, gap) &&
         [0, gap.length].some(far =>
-          holds(
-            { ...shut, thickness: 0 },
-            spotOn(gap, far, gap.thickness / 2),
-            0.35,
-          ),
+          holds(door, spotOn(gap, far, gap.thickness / 2), 0.35),
         ),
     );
   const openings: Barrier[] = [];
@@ -137,23 +129,31 @@ export function* closeOpenings(
             (total, line) => total + runWithin(gap, line, margin),
             0,
           );
-        const edges = edgesNear(gap, -0.04, gap.thickness + 0.04);
+        const edges = edgesNear(gap, -0.1, gap.thickness + 0.1);
         const signs = {
-          doors: filled(
-            swings.map(({ shut }) => shut),
-            0.1,
-          ),
+          doors: filled(doors, 0.1),
           lines: Math.floor(filled(edges, 0.04) / gap.length / 2 + 0.3),
+          isAjar: hasLeafAjar(gap, edges, ahead),
         };
         const verdict = judge(gap, signs);
-        if (verdict) {
+        const isBlind =
+          verdict?.kind === 'doorway' &&
+          signs.lines < 2 &&
+          filled(
+            ahead.filter(({ points }) => points >= CERTAIN).map(centreLine),
+            0.15,
+          ) >
+            0.8 * gap.length;
+        if (verdict && !isBlind) {
           const opening = barrierOn(
             gap,
             hasSlidingDoor(gap, edges) ? 'doorway' : verdict.kind,
             Math.min(verdict.points, gap.wallPoints),
           );
           const isShown =
-            signs.doors > 0 || (gap.resumes && verdict.kind === 'window');
+            signs.doors > 0 ||
+            signs.isAjar ||
+            (gap.resumes && verdict.kind === 'window');
           if (!isShown && isOtherDoorsJamb(gap)) {
             openings.push(barrierOn(gap, verdict.kind, POSSIBLE));
           } else if (isShown || gap.resumes) {
@@ -200,11 +200,3 @@ export function* closeOpenings(
   }
   return openings;
 }
-
-/** An open leaf looks like a thin wall, by itself or with the face of the wall that it stands beside. */
-export const isLeaf = (strip: Strip, swings: readonly Swing[]): boolean =>
-  swings.some(
-    ({ leaf }) =>
-      strip.length < leaf.length + 0.1 &&
-      runWithin(strip, leaf, 0.03) > 0.85 * strip.length,
-  );

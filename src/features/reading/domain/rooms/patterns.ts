@@ -59,10 +59,12 @@ export function* withoutPatterns(
   const kept: WeighedEdge[] = [];
   const widelySpaced: WeighedEdge[] = [];
   for (const edge of weighed) {
+    if (edge.length < SIZES.narrowestDoor) {
+      kept.push(edge);
+      continue;
+    }
     const alike: { other: WeighedEdge; offset: number }[] = [];
-    for (const other of edge.length < SIZES.narrowestDoor
-      ? []
-      : near(edge, -reach, reach)) {
+    for (const other of near(edge, -reach, reach)) {
       const likeness = other.weight / edge.weight;
       if (likeness > 0.6 && likeness < 1.6 && agreement(edge, other) > 0.999) {
         const { from, to, offset } = beside(edge, other);
@@ -77,18 +79,19 @@ export function* withoutPatterns(
           Math.abs(offset - wanted) < 1.2 * ink.pixel &&
           other.length > 0.3 * edge.length,
       );
-    const [pitch] = alike
+    const beyond = (step: number) =>
+      [2, 3, 4, Infinity].findIndex(times => !has(times * step));
+    const pitch = alike
       .map(({ offset }) => offset)
-      .filter(offset => offset > 2 * ink.pixel && has(-offset))
+      .filter(offset => offset > 2 * ink.pixel)
       .sort((a, b) => a - b)
-      .filter(step => {
-        const beyond = (way: number) =>
-          [2, 3, 4, Infinity].findIndex(times => !has(way * times * step));
-        // The layers of a wall can make five even lines.
-        return (
-          3 + beyond(1) + beyond(-1) > (step > SIZES.thickestPartition ? 3 : 5)
-        );
-      });
+      .find(
+        step =>
+          has(-step) &&
+          // The layers of a wall can make five even lines.
+          3 + beyond(step) + beyond(-step) >
+            (step > SIZES.thickestPartition ? 3 : 5),
+      );
     if (pitch) {
       alike.forEach(
         ({ other, offset }) =>

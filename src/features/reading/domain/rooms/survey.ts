@@ -12,10 +12,12 @@ import {
   PROBABLE,
   type Barrier,
 } from './Barrier';
+import { findBranches } from './branches';
 import type { Strip } from './Strip';
 import { withoutClutter } from './clutter';
 import type { Extent } from './Grid';
-import { closeOpenings, isLeaf } from './openings';
+import { isLeaf } from './leaves';
+import { closeOpenings } from './openings';
 import { withoutPatterns } from './patterns';
 import { SIZES } from './sizes';
 import { findSwings } from './swings';
@@ -39,7 +41,7 @@ export interface Survey extends Extent {
 /** An edge carries on behind a line that crosses it, but not past the mouth of a partition. */
 const LONGEST_BREAK = 0.1;
 
-const atLeast = (points: number, barriers: readonly Barrier[]) =>
+const atLeast = <T extends Barrier>(points: number, barriers: readonly T[]) =>
   barriers.filter(barrier => barrier.points >= points);
 
 /** An opening is found along each face of its wall, and in each reading. */
@@ -63,13 +65,14 @@ export function* surveyWalls({
   const allEdges = yield* findEdges(ink, SIZES.shortestWall, LONGEST_BREAK);
   const edges = yield* withoutPatterns(ink, allEdges);
   const bands = yield* findBands(ink, edges);
-  const graded = yield* gradeWalls(bands, mannerOf(bands, edges, pixel));
+  const trunks = yield* gradeWalls(ink, bands, mannerOf(bands, edges, pixel));
+  const graded = [...trunks, ...(yield* findBranches(ink, trunks))];
   const swings = yield* findSwings(ink, edges, graded);
   const edgesNear = indexLines(edges.filter(edge => !edge.nearPattern));
 
   const walls = graded.map(wall =>
     isLeaf(wall, swings)
-      ? barrierOn(wall, 'wall', Math.min(wall.points, LIKELY))
+      ? { ...wall, points: Math.min(wall.points, LIKELY) }
       : wall,
   );
   // Doubtful walls stop the search for an opening's far side, so the best walls are also tried alone.

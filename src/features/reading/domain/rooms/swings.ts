@@ -72,6 +72,28 @@ function arcFit(ink: Ink, leaf: Line, sweep: number, needed: number): number {
   return fit / (steps - 1);
 }
 
+/** A blurred edge ends short of the leaf's tip, so it is drawn on to where a line leaves it; null if none does. */
+function fromArc(ink: Ink, edge: Line, way: number): Line | null {
+  for (const aside of [0.1, 0.2]) {
+    const sag = aside ** 2 / 2 / edge.length;
+    let peak = -Infinity;
+    let ground = Infinity;
+    let tip = 0;
+    for (let step = -5; step <= 4; step++) {
+      const here = ink.beside(edge, sag + step * ink.pixel, -way * aside);
+      ground = here < ground ? here : ground;
+      if (here > peak) {
+        peak = here;
+        tip = (step - 1) * ink.pixel;
+      }
+    }
+    if (peak - ground > 0.6 * ink.faintest) {
+      return lineBetween(spotOn(edge, tip), endOf(edge));
+    }
+  }
+  return null;
+}
+
 /** Finds doors by their leaf and the arc from its tip. */
 export function* findSwings(
   ink: Ink,
@@ -81,13 +103,24 @@ export function* findSwings(
   const near = indexStrips(walls);
   const found: (Swing & { fit: number })[] = [];
 
-  const tryLeaf = (fromTip: Line, way: number) => {
+  const tryLeaf = (edge: Line, way: number) => {
+    const fromTip = fromArc(ink, edge, way);
+    if (!fromTip) {
+      return;
+    }
     const leafOf = (width: number) =>
       lineBetween(spotOn(fromTip, width), fromTip);
     // The leaf's line often runs on along the jamb, so the hinge may be short of its end.
     const widest = Math.min(SIZES.widestDoor, fromTip.length + 0.06);
     const narrowest = Math.max(SIZES.narrowestDoor, fromTip.length - 0.4);
-    if (!arcFit(ink, leafOf((widest + narrowest) / 2), way * 5 * STEP, 0.5)) {
+    // By here an arc has left the straight line that any corner has.
+    const likely = leafOf((widest + narrowest) / 2);
+    const open = Math.atan2(likely.dy, likely.dx);
+    if (
+      [3, 4, 5, 6].filter(
+        i => arcAt(ink, likely, likely.length, open + way * i * STEP) !== null,
+      ).length < 2
+    ) {
       return;
     }
     const around = near(fromTip, -HINGE_TO_WALL, HINGE_TO_WALL, HINGE_TO_WALL);
@@ -100,7 +133,6 @@ export function* findSwings(
         continue;
       }
       // A shut door is in line with, or square to, the wall at its hinge.
-      const open = Math.atan2(leaf.dy, leaf.dx);
       const turn = way * (Math.atan2(wall.dy, wall.dx) - open) + 4 * Math.PI;
       let sweep = ((turn - 25 * DEGREE) % (90 * DEGREE)) + 25 * DEGREE;
       const fit = arcFit(ink, leaf, way * sweep, 0.6);
@@ -167,7 +199,8 @@ export function* findSwings(
     if (swings.every(other => apart(middleOf(other), middleOf(swing)) > 0.3)) {
       // A threshold line looks just like a leaf, so either side of the arc may be the doorway.
       const { leaf, shut } = swing;
-      const [asFound, swapped] = [seatOf(shut), seatOf(leaf)];
+      const isSquare = Math.abs(agreement(leaf, shut)) < 0.2;
+      const [asFound, swapped] = [seatOf(shut), isSquare ? seatOf(leaf) : 0];
       if (asFound + swapped > 0) {
         swings.push(
           swapped > asFound ? { leaf: shut, shut: leaf } : { leaf, shut },

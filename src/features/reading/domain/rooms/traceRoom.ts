@@ -4,7 +4,7 @@ import { barrierOn, CERTAIN, LIKELY, type Barrier } from './Barrier';
 import { withoutClutter } from './clutter';
 import { AGREEMENT, leaks, LEAST_WALLED, looksSound } from './doubts';
 import { facesAlong } from './faces';
-import { FloorGrid, type Side } from './FloorGrid';
+import { FloorGrid, type Spill } from './FloorGrid';
 import { outlineOf, type Outline } from './outline';
 import { SIZES } from './sizes';
 import { runWithin } from './Strip';
@@ -19,8 +19,8 @@ interface Asked {
 
 interface Reading {
   readonly outline: Outline | null;
-  /** Where a larger survey might find the rest of the room. Empty with no outline, the tap is on a wall. */
-  readonly spills: readonly Side[];
+  /** Where a larger survey might find the rest of the room. Null with no outline, the tap is on a wall. */
+  readonly spill: Spill | null;
 }
 
 export interface Trace extends Reading {
@@ -47,13 +47,13 @@ function* read(
   const grid = new FloorGrid(survey, Math.max(0.03, 2 * survey.pixel));
   yield* grid.lay(barriers, passage);
   const floor = yield* grid.pour(tap);
-  if (!floor || floor.spills.length > 0) {
-    return { outline: null, spills: floor?.spills ?? [] };
+  if (!floor || floor.spill) {
+    return { outline: null, spill: floor?.spill ?? null };
   }
   const border = grid.border();
   const faces = yield* facesAlong(border);
   const outline = outlineOf(faces, border, barriers, floor.area);
-  return { outline: outline.area > 0 ? outline : null, spills: [] };
+  return { outline: outline.area > 0 ? outline : null, spill: null };
 }
 
 /** The last resort, for a sketch with one-line walls or a room with one wall unread: any long line stops the floor. */
@@ -73,10 +73,10 @@ function* withinLines(asked: Asked): Work<Outline | null> {
 /** Outlines the room around a tap, and says whether it can be trusted. */
 export function* traceRoom(asked: Asked): Work<Trace> {
   const { survey } = asked;
-  const { outline, spills } = yield* read(asked, survey.usual);
+  const { outline, spill } = yield* read(asked, survey.usual);
   const lenient = (yield* read(asked, survey.lenient)).outline;
-  if (!outline && spills.length === 0) {
-    return { outline, spills, isSure: false, others: [] };
+  if (!outline && !spill) {
+    return { outline, spill, isSure: false, others: [] };
   }
   // Whatever doorway was missed, this reading does not get through it.
   const crowded = [...survey.crowded, ...survey.usual];
@@ -89,7 +89,7 @@ export function* traceRoom(asked: Asked): Work<Trace> {
     ...others: (Outline | null)[]
   ): Trace => ({
     outline: best,
-    spills,
+    spill,
     isSure: false,
     others: [outline, lenient, shut, ...others].flatMap(other => other ?? []),
   });
@@ -112,11 +112,19 @@ export function* traceRoom(asked: Asked): Work<Trace> {
       other => Math.abs(shareIn(other) - 1) < AGREEMENT,
     );
   if (isSure) {
-    return { outline, spills, isSure, others: shut ? [shut] : [] };
+    return { outline, spill, isSure, others: shut ? [shut] : [] };
   }
   const strict = yield* read(
     asked,
     survey.usual.filter(({ points }) => points > LIKELY),
   );
-  return doubted(outline, furnished, strict.outline);
+  // A guessed wall or doorway is no use if the room is as plain without it.
+  const plainer = strict.outline;
+  const isPlainer =
+    plainer &&
+    outline.guessed > SIZES.narrowestDoor &&
+    plainer.corners.length <= outline.corners.length &&
+    isWhole(plainer) &&
+    looksSound(survey, plainer);
+  return doubted(isPlainer ? plainer : outline, furnished, plainer);
 }

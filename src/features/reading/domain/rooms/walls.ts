@@ -1,4 +1,5 @@
-import { across, agreement, along, beside, crossing } from '../lines/Line';
+import type { Ink } from '../lines/Ink';
+import { agreement, along, beside, crossing } from '../lines/Line';
 import type { Work } from '../Work';
 import type { Band } from './bands';
 import {
@@ -11,109 +12,24 @@ import {
   type Barrier,
 } from './Barrier';
 import { findCurves } from './curves';
+import { followWalls } from './followWalls';
+import { COMMON, isPartition, LONG, totalLength, type Manner } from './manner';
 import {
-  COMMON,
-  isPartition,
-  LONG,
-  looksOf,
-  totalLength,
-  type Manner,
-} from './manner';
+  isAsThick,
+  isInLine,
+  isScrap,
+  isSlender,
+  rivalsAmong,
+  type Near,
+  type Rival,
+} from './rivals';
 import { SIZES } from './sizes';
-import {
-  areParallel,
-  centreLine,
-  indexStrips,
-  middleOf,
-  passage,
-  touch,
-  type Strip,
-} from './Strip';
+import { areParallel, centreLine, passage, touch } from './Strip';
 
-/** A band while it is being judged. */
-interface Rival extends Band {
-  readonly run: number;
-  points: number;
-  /** It has had its turn, and is not just a layer of a better band. */
-  settled: boolean;
-  /** It lies against a better band. */
-  leans: boolean;
-}
-
-type Near = ReturnType<typeof indexStrips<Rival>>;
-
-/** Too few points for any company to make up. */
-const HOPELESS = -1.6;
-
-const isAsThick = (a: Strip, b: Strip) =>
-  Math.abs(a.thickness - b.thickness) < 0.007 + 0.04 * a.thickness;
-
-/** Whether the thinner lies within the line of the thicker. */
-const isInLine = (wall: Strip, other: Strip) =>
-  areParallel(wall, other) &&
-  Math.abs(across(wall, middleOf(other)) - wall.thickness / 2) <
-    Math.abs(wall.thickness - other.thickness) / 2 + 0.025;
-
-/** By itself it is more likely a letter, a tag or a dash than a wall. */
-const isScrap = ({ body, length, thickness }: Band) =>
-  length <
-  (body === 'solid'
-    ? thickness < 0.08
-      ? LONG
-      : LONG / 2
-    : Math.max((body === 'hatched' ? 0.75 : 0.5) * LONG, 3.5 * thickness));
-
-function* byLooks(bands: readonly Band[], manner: Manner): Work<Rival[]> {
-  const hopeful = bands.filter(
-    band => looksOf(band, Infinity, manner) > HOPELESS,
-  );
-  const near = indexStrips(hopeful);
-  const rivals: Rival[] = [];
-  for (const band of hopeful) {
-    const run = totalLength(
-      near(band, 0, band.thickness, 2 * LONG).filter(
-        other => isAsThick(band, other) && isInLine(band, other),
-      ),
-    );
-    rivals.push({
-      run,
-      points: looksOf(band, run, manner),
-      settled: false,
-      leans: false,
-      ...band,
-    });
-    yield;
-  }
-  return rivals.sort((a, b) => b.points - a.points || b.length - a.length);
-}
-
-/** A line beside a wall makes a band with that wall's face, so the better band of the two claims the face. */
-function settle(band: Rival, near: Near): void {
-  let isLayer = false;
-  let against = 0;
-  for (const other of near(band, -0.05, band.thickness + 0.05)) {
-    if (
-      other.settled &&
-      !other.leans &&
-      areParallel(band, other) &&
-      (other.body === 'solid' || !isScrap(other))
-    ) {
-      const { from, to, offset } = beside(centreLine(band), centreLine(other));
-      const share = Math.max(0, to - from) / band.length;
-      const overhang =
-        Math.abs(offset) + (band.thickness - other.thickness) / 2;
-      // A lined band may yet prove to be this wall with a door's leaf beside it.
-      const standsAlone =
-        other.body === 'lined' &&
-        band.body === 'hollow' &&
-        band.points >= CERTAIN;
-      isLayer ||= overhang < 0.02 && share > 0.9 && !standsAlone;
-      against +=
-        overhang >= 0.02 && overhang < band.thickness + 0.04 ? share : 0;
-    }
-  }
-  band.settled = !isLayer;
-  band.leans = against > 0.35;
+/** A barrier, with how it is drawn. */
+export interface Wall extends Barrier, Pick<Band, 'body' | 'pen'> {
+  /** It is unfilled, and short or against another, so it may be part of a symbol or a fitting. */
+  readonly isSlight: boolean;
 }
 
 /** A drawing repeats its few kinds of wall, and chance pairs of lines are each of their own kind. */
@@ -127,7 +43,9 @@ function forCustom(band: Rival, free: readonly Rival[]): number {
   const custom = Math.min(1.5, totalLength(alike) / COMMON);
   const isLining =
     band.body === 'solid' ||
-    (isPartition(band) && band.points + custom >= CERTAIN);
+    (isPartition(band) &&
+      band.length > SIZES.widestDoor &&
+      band.points + custom >= CERTAIN);
   return band.leans && !isLining ? -1.5 : custom;
 }
 
@@ -156,7 +74,7 @@ function forJunctions(band: Rival, near: Near): number {
       }
     }
   }
-  return Math.max(-1.25, Math.min(1.25, points));
+  return Math.max(isPartition(band) ? -1.25 : -2.5, Math.min(1.25, points));
 }
 
 /** A wall goes on round a corner, or past a door, even where something is drawn over it. Gives the bands that it holds to. */
@@ -183,33 +101,59 @@ function vouchFor(wall: Rival, near: Near): Rival[] {
   );
 }
 
-function wallOn(band: Rival): Barrier {
-  const { body, points, length, thickness } = band;
+/** Slender bands are walls only on a drawing that has many, or as the glass in a thicker wall. */
+function doubtSlender(
+  standing: readonly Rival[],
+  trusted: readonly Rival[],
+  near: Near,
+): void {
+  const slender = standing.filter(
+    band =>
+      isSlender(band) &&
+      band.points >= LIKELY &&
+      !near(band, 0, band.thickness, SIZES.narrowestDoor).some(
+        wall =>
+          wall.points >= CERTAIN &&
+          !wall.leans &&
+          !isSlender(wall) &&
+          isInLine(wall, band),
+      ),
+  );
+  if (
+    totalLength(slender.filter(band => !isScrap(band))) <
+    totalLength(trusted) / 2
+  ) {
+    slender.forEach(band => (band.points = POSSIBLE));
+  }
+}
+
+function wallOn(band: Rival): Wall {
+  const { body, pen, points, length, thickness } = band;
   const isSmall =
     body === 'solid'
       ? length * thickness < 0.05
       : length < Math.max(0.6, 4 * thickness);
   const isCustomary =
     points >= (body === 'solid' ? 6 : 4) && body !== 'hatched';
-  return barrierOn(
-    band,
-    'wall',
-    isSmall && !isCustomary ? Math.min(points, NEARLY_CERTAIN) : points,
-  );
+  const most = isSmall && !isCustomary ? NEARLY_CERTAIN : points;
+  return {
+    ...barrierOn(band, 'wall', Math.min(points, most)),
+    body,
+    pen,
+    isSlight:
+      body !== 'solid' &&
+      ((band.leans && points < CERTAIN) ||
+        length < Math.max(0.35, 2 * thickness)),
+  };
 }
 
 /** Tells walls from furniture, tags and dimension lines: by their looks, and then by the company they keep. */
 export function* gradeWalls(
+  ink: Ink,
   bands: readonly Band[],
   manner: Manner,
-): Work<Barrier[]> {
-  const rivals = yield* byLooks(bands, manner);
-  const near = indexStrips(rivals);
-  for (const band of rivals) {
-    settle(band, near);
-    yield;
-  }
-  const standing = rivals.filter(({ settled }) => settled);
+): Work<Wall[]> {
+  const { standing, near } = yield* rivalsAmong(bands, manner);
   const free = standing.filter(
     band =>
       !band.leans &&
@@ -222,7 +166,10 @@ export function* gradeWalls(
     yield;
   }
   for (const band of standing.filter(
-    ({ points, leans }) => points < CERTAIN && !leans,
+    rival =>
+      !rival.leans &&
+      (rival.points < CERTAIN ||
+        (rival.body !== 'solid' && !isPartition(rival))),
   )) {
     band.points = Math.min(
       Math.max(band.points, 2.6),
@@ -230,11 +177,24 @@ export function* gradeWalls(
     );
     yield;
   }
-  const held = new Set<Rival>();
-  for (const wall of standing.filter(
-    band => band.points >= LIKELY && !isScrap(band),
-  )) {
-    vouchFor(wall, near).forEach(band => held.add(band));
+  const trusted = yield* followWalls(ink, standing, near);
+  doubtSlender(standing, trusted, near);
+  const held = new Set(trusted);
+  const vouchers = new Set(
+    standing.filter(band => band.points >= LIKELY && !isScrap(band)),
+  );
+  for (const wall of vouchers) {
+    for (const band of vouchFor(wall, near)) {
+      held.add(band);
+      if (
+        band.settled &&
+        !band.leans &&
+        band.points >= LIKELY &&
+        isAsThick(band, wall)
+      ) {
+        vouchers.add(band);
+      }
+    }
     yield;
   }
   const pieces = standing.filter(

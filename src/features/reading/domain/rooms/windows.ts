@@ -4,7 +4,7 @@ import type {
   SheetPoint,
 } from '../../../../shared/domain/geometry/points';
 import { metresPerPx } from '../../../../shared/domain/quantities/measure';
-import type { Side } from './FloorGrid';
+import type { Spill } from './FloorGrid';
 
 export type ScaledDrawing = Drawing & SheetScale;
 
@@ -26,6 +26,9 @@ const STEPS = [
   { reach: 45, pixels: 5_000_000 },
 ];
 
+/** Metres enough for a wall, and a door that opens away from the room. */
+const BEYOND_FLOOR = 1.8;
+
 /** Metres to a pixel. Any coarser, and a wall's pen is drawn as thin as a dimension line's. */
 const COARSEST = 0.014;
 const FINEST = 0.012;
@@ -38,18 +41,25 @@ function windowOf(
   [x, y]: SheetPoint,
   step: number,
   last: Box,
-  sides: readonly Side[],
+  spill: Spill,
 ): SurveyWindow {
   const scale = metresPerPx(sheet);
   const reach = STEPS[step].reach / scale;
-  const left = sides.includes('left') ? Math.max(0, x - reach) : last.x;
-  const top = sides.includes('top') ? Math.max(0, y - reach) : last.y;
-  const right = sides.includes('right')
-    ? Math.min(sheet.widthPx, x + reach)
-    : last.x + last.width;
-  const bottom = sides.includes('bottom')
-    ? Math.min(sheet.heightPx, y + reach)
-    : last.y + last.height;
+  // Where the floor stopped, only its walls are read again.
+  const reachOn = (side: keyof Spill, before: number) =>
+    spill[side]
+      ? before - Math.max(0, spill[side] - BEYOND_FLOOR) / scale
+      : reach;
+  const left = Math.max(0, x - reachOn('left', x - last.x));
+  const top = Math.max(0, y - reachOn('top', y - last.y));
+  const right = Math.min(
+    sheet.widthPx,
+    x + reachOn('right', last.x + last.width - x),
+  );
+  const bottom = Math.min(
+    sheet.heightPx,
+    y + reachOn('bottom', last.y + last.height - y),
+  );
   const box = { x: left, y: top, width: right - left, height: bottom - top };
   const zoom = Math.min(
     scale / Math.min(COARSEST, Math.max(FINEST, scale)),
@@ -63,28 +73,28 @@ export const firstWindow = (
   sheet: ScaledDrawing,
   tap: SheetPoint,
 ): SurveyWindow =>
-  windowOf(sheet, tap, 0, { x: 0, y: 0, width: 0, height: 0 }, [
-    'left',
-    'top',
-    'right',
-    'bottom',
-  ]);
+  windowOf(
+    sheet,
+    tap,
+    0,
+    { x: 0, y: 0, width: 0, height: 0 },
+    { left: 0, top: 0, right: 0, bottom: 0 },
+  );
 
 /** Reaches further on the sides that the floor ran off. Null when there is nowhere further to look. */
 export function widerWindow(
   sheet: ScaledDrawing,
   { centre, step, box }: SurveyWindow,
-  spills: readonly Side[],
+  spill: Spill | null,
 ): SurveyWindow | null {
-  const beyond = {
-    left: box.x,
-    top: box.y,
-    right: sheet.widthPx - box.x - box.width,
-    bottom: sheet.heightPx - box.y - box.height,
-  };
-  return step + 1 < STEPS.length &&
-    spills.length > 0 &&
-    spills.every(side => beyond[side] > 1)
-    ? windowOf(sheet, centre, step + 1, box, spills)
-    : null;
+  if (!spill || step + 1 === STEPS.length) {
+    return null;
+  }
+  const runsOffSheet = [
+    [spill.left, box.x],
+    [spill.top, box.y],
+    [spill.right, sheet.widthPx - box.x - box.width],
+    [spill.bottom, sheet.heightPx - box.y - box.height],
+  ].some(([short, beyond]) => short === 0 && beyond <= 1);
+  return runsOffSheet ? null : windowOf(sheet, centre, step + 1, box, spill);
 }

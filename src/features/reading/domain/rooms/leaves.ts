@@ -1,0 +1,101 @@
+import {
+  across,
+  agreement,
+  along,
+  apart,
+  beside,
+  endOf,
+  spotOn,
+  type Line,
+} from '../lines/Line';
+import { CERTAIN, type Barrier } from './Barrier';
+import type { Gap } from './gaps';
+import { SIZES } from './sizes';
+import { holds, runWithin, type Strip } from './Strip';
+import type { Swing } from './swings';
+
+/** Two leaves on their own tracks, each reaching about halfway from its jamb. A sliding window has a sill along each face too. */
+export function hasSlidingDoor(gap: Gap, edges: readonly Line[]): boolean {
+  const { length, thickness } = gap;
+  const runs = edges
+    .filter(edge => runWithin(gap, edge, 0.04) > 0.35 * length)
+    .map(edge => beside(gap, edge));
+  const hasSill = (face: number) =>
+    runs.some(
+      ({ from, to, offset }) =>
+        to - from > 0.85 * length && Math.abs(offset - face) < 0.025,
+    );
+  const halves = runs.filter(({ from, to }) => to - from < 0.65 * length);
+  const near = halves.filter(({ from }) => from < 0.1 * length);
+  const far = halves.filter(({ to }) => to > 0.9 * length);
+  const standsOff = (these: typeof runs, those: typeof runs) =>
+    these.some(a => those.every(b => Math.abs(a.offset - b.offset) > 0.015));
+  return (
+    length > 2 * SIZES.narrowestDoor &&
+    standsOff(near, far) &&
+    standsOff(far, near) &&
+    !(hasSill(0) && hasSill(thickness))
+  );
+}
+
+/** Leaves that stand ajar at its jambs and would fill it: a door, a pair, or folding doors. */
+export function hasLeafAjar(
+  gap: Gap,
+  edges: readonly Line[],
+  walls: readonly Barrier[],
+): boolean {
+  const { length, thickness } = gap;
+  if (
+    length < SIZES.narrowestPassage ||
+    length > 2 * SIZES.widestDoor ||
+    thickness > SIZES.thickestPartition
+  ) {
+    return false;
+  }
+  const slanted = edges.filter(edge => {
+    const slant = Math.abs(agreement(gap, edge));
+    if (slant < 0.2 || slant > 0.97) {
+      return false;
+    }
+    const middle = spotOn(edge, edge.length / 2);
+    return (
+      Math.abs(along(gap, middle) - length / 2) < length / 2 &&
+      // The border of a tint has only one side.
+      edges.some(
+        back =>
+          agreement(edge, back) < -0.99 &&
+          Math.abs(across(back, middle)) < 0.09,
+      ) &&
+      !walls.some(wall => wall.points >= CERTAIN && holds(wall, middle, 0.04))
+    );
+  });
+  const isHungAt = (far: number, leaves: number) => {
+    const jamb = spotOn(gap, far, thickness / 2);
+    return slanted.some(
+      edge =>
+        Math.abs((leaves * edge.length) / length - 0.93) < 0.2 &&
+        Math.min(apart(jamb, edge), apart(jamb, endOf(edge))) <
+          0.12 + thickness / 2,
+    );
+  };
+  const jambs = [0, length];
+  return (
+    [2, 4].some(
+      leaves =>
+        jambs.filter(far => isHungAt(far, leaves)).length +
+          Number(gap.resumes && !gap.isChance) >
+        1,
+    ) ||
+    (gap.resumes &&
+      length < SIZES.widestDoor &&
+      jambs.some(far => isHungAt(far, 1)))
+  );
+}
+
+/** An open leaf looks like a thin wall, by itself or with the face of the wall that it stands beside. */
+export const isLeaf = (strip: Strip, swings: readonly Swing[]): boolean =>
+  swings.some(
+    ({ leaf }) =>
+      strip.length < leaf.length + 0.1 &&
+      runWithin(strip, leaf, 0.03) > 0.85 * strip.length,
+  );

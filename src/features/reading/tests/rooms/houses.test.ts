@@ -1,0 +1,112 @@
+import { shapeArea } from '../../../../shared/domain/geometry/shape';
+import { RoomFinder } from '../../application/rooms/RoomFinder';
+import { drawPlan, type Pen } from '../draughtsman';
+
+/** There are 18 points to the foot, and the bedroom is 12 ft square, from 100 to 316 each way. */
+async function bedroomIn(draw: (pen: Pen) => void) {
+  const open = await drawPlan([640, 560], draw);
+  const scale = 1 / 36;
+  const answer = await new RoomFinder({
+    ...open.sheet,
+    scaleUnitsPerPx: scale,
+    scaleUnit: 'ft',
+  }).find(open, [440, 440]);
+  if (typeof answer === 'string') {
+    throw new Error(`No room: ${answer}`);
+  }
+  const { outline } = answer;
+  return {
+    share: (shapeArea(outline) * scale ** 2) / 144,
+    corners: outline.points.length,
+    doorways: outline.doorways.length,
+  };
+}
+
+const WHOLE = { share: expect.closeTo(1, 1.5), corners: 4 };
+const SHELL = 'M91 91H549V459H91Z';
+/** Rooms run the other way round from the shell, which makes them holes in its fill. */
+const BEDROOM = 'M100 100V316H316V100Z';
+const NEXT_DOOR = 'M323 100V450H540V100Z';
+const BELOW = 'M100 323V450H316V323Z';
+const WALLS = {
+  black: { isFilled: true, width: 0 },
+  grey: { isFilled: true, width: 0, grey: 0.6 },
+  'two-line': { width: 0.9 },
+};
+
+describe.each(Object.entries(WALLS))('with %s walls', (_, style) => {
+  test.each([
+    ['sliding', 'M106 317h50v2h-50ZM152 320h50v2h-50Z'],
+    ['folding', 'M106 316l17 -17l17 17M202 316l-17 -17l-17 17'],
+  ])(
+    'a closet behind %s doors on 4 in nibs is not part of the room',
+    async (__, doors) => {
+      const room = await bedroomIn(pen => {
+        pen.path(
+          `${SHELL}M100 100V316h6v7h-6v36H208v-36h-6v-7H316V100Z${NEXT_DOOR}M100 366V450H316V323H215V366Z`,
+          style,
+        );
+        pen.path(doors);
+      });
+      expect(room).toEqual({ ...WHOLE, doorways: 1 });
+    },
+  );
+});
+
+test('folding doors close a closet that has no nibs', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(
+      `${SHELL}M100 100V359H208V316H316V100Z${NEXT_DOOR}M100 366V450H316V323H215V366Z`,
+      WALLS.black,
+    );
+    pen.path('M101 318l19 -19l19 19M207 318l-19 -19l-19 19');
+  });
+  expect(room).toEqual({ ...WHOLE, doorways: 1 });
+});
+
+test('a filled wall goes on past a chimney behind it', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(SHELL + BEDROOM + NEXT_DOOR + BELOW, WALLS.black);
+    pen.path('M180 320h70v60h-70Z', WALLS.black);
+  });
+  expect(room).toMatchObject({ ...WHOLE, doorways: 0 });
+});
+
+test('one heavy line across a room is no wall', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(SHELL + BEDROOM + NEXT_DOOR + BELOW, WALLS.grey);
+    pen.path('M100 145H316', { width: 3.9, grey: 0.6 });
+  });
+  expect(room).toMatchObject(WHOLE);
+});
+
+test('the heavy dashes round a detail do not thicken the wall beside them', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(SHELL + BEDROOM + NEXT_DOOR + BELOW, { width: 2 });
+    pen.path(`M307 108${'v40m0 13'.repeat(4)}`, { width: 2.4 });
+  });
+  expect(room).toMatchObject(WHOLE);
+});
+
+test('a room stops at the studs inside a brick wall, where its partitions do', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(`M85 85H555V465H85Z${BEDROOM}${NEXT_DOOR}${BELOW}`, {
+      width: 0.9,
+    });
+    pen.path('M79 79H561V471H79Z', { width: 0.9 });
+    for (let at = 85; at < 460; at += 4) {
+      pen.path(`M79 ${at}l6 6M${at} 79l6 6`);
+    }
+  });
+  expect(room).toMatchObject(WHOLE);
+});
+
+test('a plumbing wall is a wall, though no other is as thick', async () => {
+  const room = await bedroomIn(pen =>
+    pen.path(
+      `${SHELL}${BEDROOM}M340 100V170H540V100ZM340 177V243H540V177ZM340 250V316H540V250ZM100 323V450H540V323Z`,
+      WALLS['two-line'],
+    ),
+  );
+  expect(room).toMatchObject(WHOLE);
+});
