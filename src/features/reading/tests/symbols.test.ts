@@ -176,6 +176,33 @@ test('a loose box that catches a wall, a wire and a label finds the same', async
   expect((await search(open, SPOTS.map(inPixels), 38)).sure).toEqual(first(6));
 });
 
+test('dashed wires that end in the middle of the sample are no part of it', async () => {
+  const open = await drawPlan(PAGE, pen => {
+    SPOTS.slice(0, 10).forEach((at, i) => {
+      pen.path(`${circle(8)} M-8 -8 H8 V8 H-8 Z`, { at });
+      for (const turn of i === 0 ? [20, 160, 245] : [37 * i]) {
+        pen.path('M0 0 H17 M27 0 H38', { at, turn });
+      }
+    });
+  });
+  expect((await search(open, SPOTS.map(inPixels), 22)).sure).toEqual(first(10));
+});
+
+test('among many exact copies, one with a stroke more is set apart', async () => {
+  const spots = SPOTS.flatMap(([x, y]): SheetPoint[] => [
+    [x, y],
+    [x + 40, y + 30],
+  ]);
+  const open = await drawPlan(PAGE, pen => {
+    spots.forEach(at => pen.path(SYMBOLS.outlet[0], { at, width: 0.8 }));
+    pen.path('M0 -14 V6', { at: spots[35], width: 0.8 });
+  });
+  expect(await search(open, spots.map(inPixels))).toMatchObject({
+    sure: first(35),
+    doubtful: [35],
+  });
+});
+
 test('a sample from the legend finds larger ones on the plan, and does not count itself', async () => {
   const open = await drawPlan(PAGE, pen => {
     pen.path('M-6 -6 H6 V6 H-6 Z M-6 -6 L6 6', { at: SPOTS[0], width: 0.7 });

@@ -18,7 +18,7 @@ import { busyPlaces, spreadOut, tiesByWords } from '../domain/landmarks';
 import { Fitter } from './Fitter';
 
 /** Two taps on each drawing, where a screen pixel was `coarseness` pixels of the new one. */
-export interface Taps {
+interface Taps {
   readonly from: Segment;
   readonly to: Segment;
   readonly coarseness: number;

@@ -9,7 +9,7 @@ import type { Tie } from './alignment';
 /** A place on the old drawing to look for on the new. */
 export type Landmark = Omit<Tie, 'to'>;
 
-export interface Wording extends Pick<Drawing, 'widthPx' | 'heightPx'> {
+interface Wording extends Pick<Drawing, 'widthPx' | 'heightPx'> {
   readonly runs: readonly TextRun[];
 }
 

@@ -10,7 +10,7 @@ export interface Measured {
 }
 
 /** One reading of one dimension over one span, and the scale that this would make. */
-export interface Witness extends Span, Reading {
+interface Witness extends Span, Reading {
   readonly printed: PrintedLength;
   readonly pixels: number;
   readonly ratio: number;

@@ -8,7 +8,7 @@ export interface Mark {
 }
 
 /** Whether there is ink at a place along the line and a distance to one side of it. */
-export type InkBeside = (along: number, aside: number) => boolean;
+type InkBeside = (along: number, aside: number) => boolean;
 
 /** The first and last of each unbroken stretch that passes a test. */
 function stretches(from: number, to: number, holds: (at: number) => boolean) {

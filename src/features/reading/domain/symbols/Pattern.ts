@@ -12,6 +12,7 @@ import {
   type EdgeMap,
 } from './EdgeMap';
 import { boxOf, outlineOf, type Outline } from './Outline';
+import { leavesBox } from './passingLines';
 import { posed, reversed, type Pose } from './Pose';
 import { sizeOf } from './size';
 import { splitTag } from './strokes';
@@ -140,10 +141,16 @@ export function* patternOf(
       y + edge.y + along * COS[edge.facing],
       edge.facing,
     ) > 0;
-  // The edges at corners and stroke ends change with how the pixels fall.
-  const steady = body.filter(e => isInSample(e, 1.2) && isInSample(e, -1.2));
+  // The edges at corners and stroke ends change with how the pixels fall, and each match has wires of its own.
+  const steady: Edge[] = [];
+  for (const e of body.filter(o => isInSample(o, 1.2) && isInSample(o, -1.2))) {
+    if (!leavesBox(map, { ...e, x: x + e.x, y: y + e.y }, boxed)) {
+      steady.push(e);
+    }
+    yield;
+  }
   const probes = yield* spreadOut(
-    steady.length > body.length / 2 ? steady : body,
+    steady.length > body.length / 3 ? steady : body,
     size,
   );
   const [midX, midY] = centreOf(boxed);

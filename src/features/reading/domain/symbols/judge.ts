@@ -22,6 +22,8 @@ export interface Match {
 const SURE_WITHIN = 0.14;
 /** A scan blurs every symbol, but only this much is put down to that. */
 const MOST_BLUR = 0.09;
+/** Copies of one drawing differ by this much, from how the pixels fall. */
+const EXACT = 0.035;
 const DOUBTFUL_WITHIN = 0.38;
 /** Past this many, or as many as are sure, doubtful ones are chance and not worth the user's time. */
 const MOST_DOUBTFUL = 30;
@@ -88,14 +90,14 @@ export function* judgeSightings(given: {
     good[Math.floor(good.length / 2)]?.unlikeness ?? 0,
   );
 
+  // Where nearly all are exact copies, one that is not may be another device: a third wire makes an outlet 220 V.
+  const usual = good[Math.floor(0.95 * good.length)]?.unlikeness ?? 1;
+  const limit = good.length > 20 && usual < EXACT ? 2 * EXACT : blur + leeway;
+
   const matches: Match[] = [];
   let room = Math.max(MOST_DOUBTFUL, good.length) / (isCrowded ? 2 : 1);
   for (const { centre, unlikeness, tag, isLetter } of ranked) {
-    if (
-      unlikeness < blur + leeway &&
-      !isLetter &&
-      !areOtherKinds(tag, ownTag)
-    ) {
+    if (unlikeness < limit && !isLetter && !areOtherKinds(tag, ownTag)) {
       const verdict = isInLegend(centre, size, lettering) ? 'legend' : 'sure';
       matches.push({ centre, unlikeness, tag, verdict });
     } else if (

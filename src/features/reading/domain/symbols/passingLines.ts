@@ -1,4 +1,7 @@
+import type { Box } from '../../../../shared/domain/geometry/points';
 import { COS, SIN, TURN, type Edge, type EdgeMap } from './EdgeMap';
+import { outsideBox } from './Outline';
+import { sizeOf } from './size';
 
 /** In pixels: enough to get over a crossing stroke, or from one dash to the next. */
 const WIDEST_GAP = 10;
@@ -67,4 +70,12 @@ export function isPassing(
   }
   const other = follow(map, edge, -1, 2.2 * size, outside);
   return other > 0.55 * size || Math.min(one, other) > 0.25 * size;
+}
+
+/** Whether an edge can be followed out of the user's box at all, as can the dash of a wire that ends in the symbol. */
+export function leavesBox(map: EdgeMap, edge: Edge, box: Box): boolean {
+  const outside = (x: number, y: number) => outsideBox(box, x, y);
+  return ([1, -1] as const).some(
+    way => follow(map, edge, way, sizeOf(box), outside) > 2.5,
+  );
 }

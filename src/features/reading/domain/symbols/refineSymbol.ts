@@ -4,8 +4,8 @@ import type { Work } from '../Work';
 import { clustersOf } from './clusters';
 import { COS, edgeNear, SIN, type Edge } from './EdgeMap';
 import type { Sighting } from './findSymbols';
-
 import { beyond, outlineOf, outsideBox } from './Outline';
+import { leavesBox } from './passingLines';
 import { patternOf, type Pattern } from './Pattern';
 import { posed } from './Pose';
 
@@ -26,6 +26,15 @@ function runsOut({ sample }: Pattern, edge: Edge): boolean {
     })
   );
 }
+
+/** Unlike a mark in the middle of a symbol, a wire that ends there comes from outside. */
+const isWire = (
+  { sample: { map, boxed, x, y } }: Pattern,
+  piece: readonly Edge[],
+) =>
+  piece.filter(e => leavesBox(map, { ...e, x: x + e.x, y: y + e.y }, boxed))
+    .length >
+  piece.length / 3;
 
 /** Only the few most alike have a say, or a crowd of plain circles would vote the ticks off a light. */
 const VOTERS = 6;
@@ -79,7 +88,8 @@ export function* refineSymbol(given: {
         const isStray = piece.some(edge => runsOut(pattern, edge))
           ? support < 0.75
           : support < 0.45 && sharing.length < 2;
-        return isStray && piece.some(({ x, y }) => beyond(outline, x, y) > 1);
+        const sticksOut = piece.some(({ x, y }) => beyond(outline, x, y) > 1);
+        return isStray && (sticksOut || isWire(pattern, piece));
       })
       .flat(),
   );
