@@ -20,6 +20,7 @@ import {
   Modal,
 } from 'react-native';
 import writeWorkbook from 'write-excel-file/universal-single-thread';
+import { DRAFTS_KEY } from '../../src/features/measuring/application/KeptDrafts';
 import { useNotices } from '../../src/shared/ui/kit/notices';
 import { bindSteps, describeChecks } from '../acceptance/underJest';
 import truth from '../fixtures/saved-ways/truth.json';
@@ -177,10 +178,15 @@ onEachPhone(() => {
     await openFirstSheet();
     await calibrateSheet([450, 450], [650, 450], `10'`);
     await tapSheet([500, 350], [900, 350]);
-    // Unmounting would finish the shape, so storage is put back as a kill leaves it.
-    const left = [...device.values];
+    await waitFor(() =>
+      expect(
+        JSON.parse(device.values.get(DRAFTS_KEY)!)[0].draft.points,
+      ).toHaveLength(2),
+    );
+    // Unmounting would finish the shape, so it is cancelled where storage cannot hear.
+    jest.spyOn(device.values, 'set').mockReturnThis();
     await press('Cancel');
-    await relaunch(() => left.forEach(entry => device.values.set(...entry)));
+    await relaunch();
     await press('Continue');
     await screen.findByRole('button', { name: 'Take back' });
     await reads('20.00 LF');

@@ -21,7 +21,9 @@ import type { JobView } from '../../../shared/domain/job/Job';
 import type { ToolInHand } from '../domain/ToolInHand';
 
 /** Drafts are read back unchecked, so raise the number when a mode's draft changes its form. */
-const KEY = 'drafts.1';
+export const DRAFTS_KEY = 'drafts.1';
+/** Long enough for a new point to be painted first. */
+const WRITE_AFTER_MS = 30;
 
 interface KeptDraft {
   /** Sorts after the id of every measurement that was made before it. */
@@ -99,7 +101,9 @@ class KeptDrafts extends Watched {
   }
 
   private async read(saves: SaveQueue): Promise<void> {
-    const all: KeptDraft[] = JSON.parse((await this.values.get(KEY)) ?? '[]');
+    const all: KeptDraft[] = JSON.parse(
+      (await this.values.get(DRAFTS_KEY)) ?? '[]',
+    );
     for (const kept of all) {
       if (await saves.get('sheets', kept.sheetId)) {
         this.bySheet.set(kept.sheetId, kept);
@@ -108,10 +112,12 @@ class KeptDrafts extends Watched {
   }
 
   private write(): void {
-    // With no room to store it, the draft is still on screen.
-    this.values
-      .set(KEY, JSON.stringify([...this.bySheet.values()]))
-      .catch(() => undefined);
+    setTimeout(() => {
+      // With no room to store it, the draft is still on screen.
+      this.values
+        .set(DRAFTS_KEY, JSON.stringify([...this.bySheet.values()]))
+        .catch(() => undefined);
+    }, WRITE_AFTER_MS);
   }
 }
 

@@ -9,11 +9,19 @@ import { press, type RunningApp } from '../../../../test/support/renderApp';
 import type { Sheet } from '../../../shared/domain/entities';
 import { updated } from '../../../shared/domain/job/changes';
 import { removeSheets } from '../../../shared/domain/job/removals';
+import { DRAFTS_KEY } from '../application/KeptDrafts';
 import { requestsFor, RoomProposal } from '../application/RoomProposal';
 import { openViewer } from './openViewer';
 
 const reads = (value: string) =>
   waitFor(() => expect(runningValue()).toHaveTextContent(value));
+
+const stores = ({ ports }: RunningApp, drafts: object[]) =>
+  waitFor(async () =>
+    expect(
+      JSON.parse(`${await ports.smallValues.get(DRAFTS_KEY)}`),
+    ).toMatchObject(drafts),
+  );
 
 /** Three corners of the Square, for the first of two items. */
 async function startOutline() {
@@ -26,15 +34,19 @@ async function startOutline() {
   await press('Tile', 'radio');
   await screen.findByText('Tap each corner in turn');
   await tapSheet(...SQUARE.slice(0, 3));
+  await stores(app, [{ draft: { points: { length: 3 } } }]);
   return app;
 }
 
-/** Unmounting finishes a shape, as a kill would not, so `button` ends it first without storage hearing of that. */
+/** Unmounting finishes a shape, as a kill would not, so `button` ends it first and its draft is put back. */
 async function killAndReopen(app: RunningApp, button = 'Cancel') {
   const { project, sheets } = app.desk.job;
-  const deaf = jest.spyOn(app.ports.smallValues, 'set').mockResolvedValue();
+  const { smallValues } = app.ports;
+  const left = await smallValues.get(DRAFTS_KEY);
   await press(button);
-  deaf.mockRestore();
+  await stores(app, []);
+  const get = smallValues.get.bind(smallValues);
+  smallValues.get = async key => (key === DRAFTS_KEY ? left : get(key));
   const next = await app.restart(
     `/projects/${project.id}/sheets/${sheets[0].id}`,
   );
@@ -79,6 +91,7 @@ test('an outline that crosses itself waits for its tool, when it cannot be added
 test('a cancelled shape does not come back', async () => {
   const app = await startOutline();
   await press('Cancel');
+  await stores(app, []);
   await app.restart();
   await press('Continue');
   await layOutBoard();
