@@ -11,7 +11,7 @@ import { Subtotal, TradeHeading } from './TakeoffTotals';
 // Keyed by place, a search refills the rows on screen instead of building new ones.
 const byPlace = (_: TakeoffRow, index: number) => String(index);
 
-/** The items under their trades: cards on a phone and a table where there is room. Its children come last. */
+/** The items under their trades: cards on a phone and a table where there is room. On a phone, its children come first. */
 export function TakeoffRows({
   list,
   children,
@@ -54,16 +54,19 @@ export function TakeoffRows({
           <Column width="table" className="bg-page">
             <TableHead />
           </Column>
-        ) : null
+        ) : (
+          <Column width="table" className="pb-3">
+            {children}
+          </Column>
+        )
       }
       ListFooterComponent={
-        <Column width="table" className="gap-3 pb-6">
+        <Column width="table" className="pb-6">
           <Subtotal
             shown={list.shownCount}
             all={list.itemCount}
             isWide={isWide}
           />
-          {children}
         </Column>
       }
     />
