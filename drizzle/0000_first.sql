@@ -52,6 +52,7 @@ CREATE TABLE `measurements` (
 	`openings` text NOT NULL,
 	`open_edges` text NOT NULL,
 	`doorways` text NOT NULL,
+	`is_doubtful` integer NOT NULL,
 	`cuts_out_of` text,
 	`typed` text,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE no action,

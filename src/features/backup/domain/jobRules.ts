@@ -142,7 +142,7 @@ const measurement = record<Measurement>({
   openings,
   openEdges: z.array(whole),
   doorways: z.array(segment),
-  isDoubtful: flag.default(false),
+  isDoubtful: flag,
   cutsOutOf: id.nullable(),
   typed: z
     .discriminatedUnion('type', [

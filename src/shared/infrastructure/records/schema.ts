@@ -137,7 +137,7 @@ export const measurements = sqliteTable(
     openings: json<Measurement['openings']>(),
     openEdges: json<Measurement['openEdges']>(),
     doorways: json<Measurement['doorways']>(),
-    isDoubtful: flag().default(false),
+    isDoubtful: flag(),
     cutsOutOf: text(),
     typed: optionalJson<Measurement['typed']>(),
   },

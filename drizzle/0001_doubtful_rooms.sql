@@ -1,1 +1,0 @@
-ALTER TABLE `measurements` ADD `is_doubtful` integer DEFAULT false NOT NULL;
