@@ -17,6 +17,7 @@ import {
   AppState,
   BackHandler,
   Dimensions,
+  Image,
   Modal,
 } from 'react-native';
 import writeWorkbook from 'write-excel-file/universal-single-thread';
@@ -32,7 +33,7 @@ import {
   tapSheet,
 } from '../support/board';
 import { squareJob } from '../support/builders';
-import { pdfOf, savedWay } from '../support/planFiles';
+import { pdfOf, savedWay, shiftedPlan } from '../support/planFiles';
 import { contentsOf, projectFileOf } from '../support/projectFiles';
 import { enter, press } from '../support/renderApp';
 import { device, unboxDevice, type Given } from './device';
@@ -228,6 +229,18 @@ onEachPhone(() => {
       onPlan(truth.outlets[0], 15),
     );
     await reads(`${truth.outlets.length} EA`);
+  });
+
+  test('a revision that has moved lines up by itself', async () => {
+    await importPlan(PLAN);
+    await screen.findByText('A-101 Floor Plan');
+    await importPlan(['Addendum.pdf', await shiftedPlan(20, 12)]);
+    await press('Replace drawing');
+    await screen.findByText(/^The drawings line up/, {}, { timeout: 150_000 });
+    await press('Replace drawing');
+    expect(await screen.findByText('Revised')).toBeOnTheScreen();
+    const tile = within(screen.getByTestId('sheet-tile'));
+    await waitFor(() => expect(tile.UNSAFE_queryByType(Image)).not.toBeNull());
   });
 
   test('a bid is built with no plan, from a tape, a kit and a budget', async () => {
