@@ -20,8 +20,7 @@ const SHOWN_AT_FIRST = 8;
 
 export function BidCheck() {
   const { warnings, ...check } = useBidCheck();
-  const [listing, setListing] = useState<'all' | 'unused' | null>(null);
-  const unused = warnings.at(-1)?.unused;
+  const [showsAll, setShowsAll] = useState(false);
   const count = counted(warnings.length, 'warning');
 
   const row = (warning: Warning) => (
@@ -34,18 +33,12 @@ export function BidCheck() {
         aria-label={warning.message}
         className="min-h-12 flex-1 flex-row items-center gap-2.5 px-4 py-2.5"
         onPress={() => {
-          if (warning.unused && warning.unused.length > 1) {
-            setListing('unused');
-          } else {
-            setListing(null);
-            check.goTo(warning);
-          }
+          setShowsAll(false);
+          check.goTo(warning);
         }}
       >
         <Icon glyph={TriangleAlert} tone="caution" size={18} />
-        <Text className="flex-1" numberOfLines={warning.unused && 4}>
-          {warning.message}
-        </Text>
+        <Text className="flex-1">{warning.message}</Text>
         {warning.dismissKeys.length === 0 && (
           <Icon glyph={ChevronRight} tone="soft" size={18} />
         )}
@@ -60,22 +53,6 @@ export function BidCheck() {
     </View>
   );
 
-  const removeButton = (look: 'plain' | 'outline') =>
-    unused && (
-      <Button
-        label={unused.length > 1 ? 'Remove unused items' : 'Remove unused item'}
-        look={look}
-        className="grow"
-        onPress={() => {
-          setListing(null);
-          check.removeUnused(unused);
-        }}
-      />
-    );
-  const shown = warnings.filter(
-    (warning, index) => index < SHOWN_AT_FIRST || warning.unused,
-  );
-
   return (
     <Card>
       <View className="min-h-12 flex-row items-center justify-between gap-3 px-4">
@@ -84,8 +61,7 @@ export function BidCheck() {
         </Text>
         {warnings.length > 0 && <Badge label={count} look="warning" />}
       </View>
-      {shown.map(row)}
-      {removeButton('plain')}
+      {warnings.slice(0, SHOWN_AT_FIRST).map(row)}
       {warnings.length === 0 && (
         <View className="min-h-12 flex-row items-center gap-2.5 border-t border-line px-4 py-2.5">
           <Icon glyph={CircleCheck} tone="soft" size={18} />
@@ -96,12 +72,21 @@ export function BidCheck() {
           </Text>
         </View>
       )}
-      {warnings.length > shown.length && (
+      {warnings.length > SHOWN_AT_FIRST && (
         <View className="border-t border-line">
           <Button
             label={`Show all ${warnings.length}`}
             look="plain"
-            onPress={() => setListing('all')}
+            onPress={() => setShowsAll(true)}
+          />
+        </View>
+      )}
+      {check.unusedCount > 0 && (
+        <View className="border-t border-line">
+          <Button
+            label={`Remove ${counted(check.unusedCount, 'unused kit item')}`}
+            look="plain"
+            onPress={check.removeUnused}
           />
         </View>
       )}
@@ -114,17 +99,9 @@ export function BidCheck() {
           />
         </View>
       )}
-      {listing && (
-        <Dialog
-          title={listing === 'all' ? count : 'Unused kit items'}
-          content="list"
-          footer={listing === 'unused' && removeButton('outline')}
-          onClose={() => setListing(null)}
-        >
-          <FlatList
-            data={listing === 'all' ? warnings : unused}
-            renderItem={({ item }) => row(item)}
-          />
+      {showsAll && (
+        <Dialog title={count} content="list" onClose={() => setShowsAll(false)}>
+          <FlatList data={warnings} renderItem={({ item }) => row(item)} />
         </Dialog>
       )}
     </Card>

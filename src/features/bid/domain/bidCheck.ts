@@ -17,8 +17,8 @@ export interface Warning {
     | { readonly sheetId: string; readonly measurementId?: string };
   /** Its findings that the user may know to be right, for `Project.dismissedChecks`. */
   readonly dismissKeys: readonly string[];
-  /** The warnings of the unused kit items that it stands for. */
-  readonly unused?: readonly Warning[];
+  /** Its item came with a kit, and nothing was ever measured for it. */
+  readonly isUnused?: boolean;
 }
 
 interface Finding {
@@ -121,31 +121,12 @@ function lineFindings(
   return findings;
 }
 
-/** A kit brings lines for things that a job may not have, and nothing was ever measured for this one. */
 const isUnused = ({ item, source, problems }: Line) =>
   item.kitItemId !== null &&
   !isUnpriced(item) &&
   source.pieces.length + problems.length === 0;
 
-/** Unused kit items come last, as one warning, so that they do not bury the rest. */
-function gathered(job: JobView, warnings: Warning[]): Warning[] {
-  const items = job.lines.filter(isUnused).map(({ item }) => item);
-  if (items.length === 0) {
-    return warnings;
-  }
-  const ids = new Set(items.map(({ id }) => id));
-  const unused = warnings.filter(({ id }) => ids.has(id));
-  const message =
-    items.length === 1
-      ? unused[0].message
-      : `${items.length} kit items have zero quantity: ${items.map(({ name }) => name).join('; ')}`;
-  return [
-    ...warnings.filter(({ id }) => !ids.has(id)),
-    { ...unused[0], message, unused },
-  ];
-}
-
-/** One warning for each item or sheet, with all its reasons. */
+/** One warning for each item or sheet, with all its reasons. Unused kit items come last, so that they bury nothing. */
 export function checkBid(
   job: JobView,
   clashes: readonly Clash[],
@@ -172,10 +153,12 @@ export function checkBid(
         ? { sheetId: at.sheetId, measurementId: at.id }
         : { itemId: id },
       dismissKeys: findings.flatMap(({ dismissKey }) => dismissKey ?? []),
+      isUnused: isUnused(line),
     };
   });
-  return gathered(job, [
-    ...ofItems,
+  return [
+    ...ofItems.filter(warning => !warning.isUnused),
     ...job.sheets.flatMap(sheet => sheetWarning(job, sheet)),
-  ]);
+    ...ofItems.filter(warning => warning.isUnused),
+  ];
 }

@@ -15,8 +15,11 @@ export function useBidCheck() {
     dismissed: job.project.dismissedChecks.length,
     isEmpty: job.items.length === 0,
   }));
+  const warnings = useWarnings();
+  const unused = warnings.filter(({ isUnused }) => isUnused);
   return {
-    warnings: useWarnings(),
+    warnings,
+    unusedCount: unused.length,
     dismissed,
     isEmpty,
     goTo: ({ target }: Warning) =>
@@ -31,7 +34,7 @@ export function useBidCheck() {
         }),
         'Overlap dismissed',
       ),
-    removeUnused: (unused: readonly Warning[]) =>
+    removeUnused: () =>
       edit(
         'Remove unused items',
         job =>

@@ -210,7 +210,7 @@ test("the proposal's preview counts unpriced items and starting prices", async (
   expectShown('Enter a date as YYYY-MM-DD.');
 });
 
-test('unused kit items are one warning, after the rest, and go in one undo step', async () => {
+test('unused kit items are listed after the rest, and go in one undo step', async () => {
   const { job, measure, edit } = kitJob('house-wiring');
   measure('smoke', tally(2));
   edit('smoke', { unitCost: null, costParts: null });
@@ -219,10 +219,10 @@ test('unused kit items are one warning, after the rest, and go in one undo step'
     at: `/projects/${job.project.id}/bid`,
   });
   const warnings = await screen.findAllByTestId('bid-warning');
-  expect(warnings).toHaveLength(2);
+  expect(warnings).toHaveLength(7);
   expect(warnings[0]).toHaveTextContent('Smoke and CO alarm has no unit cost');
 
-  await press('Remove unused items');
+  await press('Remove 6 unused kit items');
   expect(desk.job.items.map(item => item.name)).toEqual([
     'Smoke and CO alarm',
     '14/2 NM-B branch cable',
@@ -231,7 +231,6 @@ test('unused kit items are one warning, after the rest, and go in one undo step'
   await waitFor(() => desk.undo());
   expect(desk.job.items).toEqual(job.items);
 
-  await press(/^6 kit items have zero quantity: Duplex outlet; GFCI outlet/);
   await press('GFCI outlet has zero quantity');
   await screen.findByText('Nothing measured yet.');
 });
