@@ -10,7 +10,7 @@ import { overridable } from '../../../shared/domain/job/reach';
 import { OPENINGS_TOO_LARGE } from '../../../shared/domain/quantities/figureLine';
 import type { Line } from '../../../shared/domain/quantities/Line';
 import { workingOf } from '../../../shared/domain/quantities/working';
-import { counted } from '../../../shared/domain/words';
+import { counted, listed } from '../../../shared/domain/words';
 import { FormButtons } from '../../../shared/ui/forms/FormButtons';
 import {
   OpeningFields,
@@ -21,8 +21,9 @@ import { SlotField } from '../../../shared/ui/forms/SlotField';
 import { useSlots } from '../../../shared/ui/forms/useSlots';
 import { useDesk } from '../../../shared/ui/hooks/useJob';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
-import { Chip, Dialog, Note } from '../../../shared/ui/kit';
+import { Checkbox, Chip, Dialog, Note } from '../../../shared/ui/kit';
 import { reshaped, trialLine } from '../application/reshapeItem';
+import { slopedEdges } from '../domain/slopedEdges';
 import { stepForm } from '../domain/stepForms';
 import type { StepPlace } from '../domain/stepOffers';
 import { stepPresets } from '../domain/stepPresets';
@@ -57,6 +58,7 @@ export function StepDialog({
   const change = useItemEdit(item.id);
   const form = useSlots();
   const [draft, setDraft] = useState(first);
+  const [takesEdges, setTakesEdges] = useState<boolean>();
   const openings = useOpeningRows(
     first.type === 'openings'
       ? (first.openings ?? [usualOpening('door', system)])
@@ -82,15 +84,25 @@ export function StepDialog({
     }
     return next;
   };
+  const edgesFor = (next?: Line | null) => {
+    const { edges, isOnlyRoof } = slopedEdges(
+      job.items,
+      item,
+      next?.item ?? item,
+    );
+    return { edges, areTaken: takesEdges ?? isOnlyRoof };
+  };
   const save = () => {
     const next = form.read(lineFrom);
-    if (next && change(next.item)) {
+    const sloped = edgesFor(next);
+    if (next && change(next.item, sloped.areTaken ? sloped.edges : [])) {
       onClose();
     }
   };
 
   const presets = stepPresets(first, from, system);
   const trial = form.peek(lineFrom);
+  const { edges, areTaken } = edgesFor(trial);
   const overriding = countOverriding(line, trial?.item.steps.at(index));
   return (
     <Dialog
@@ -123,6 +135,14 @@ export function StepDialog({
       ))}
       {draft.type === 'openings' && (
         <OpeningFields form={form} openings={openings} hideLabel />
+      )}
+      {edges.length > 0 && (
+        <Checkbox
+          label="Give its edges this pitch too"
+          detail={listed(edges.map(({ name }) => name))}
+          value={areTaken}
+          onChange={setTakesEdges}
+        />
       )}
       {trial && trial.source.total > 0 && (
         <Note message={workingOf(trial, system, notation)} />

@@ -6,13 +6,14 @@ import { useDesk, useEdit } from '../../../shared/ui/hooks/useJob';
 
 type Fields = Partial<LineItem>;
 
-/** Edits one item as it is now. An edit that costs the item its price says so, with Undo. */
-export function useItemEdit(
-  itemId: string,
-): (fields: Fields | ((job: JobView, item: LineItem) => Fields)) => boolean {
+/** Edits one item as it is now, with any `others` that change with it. An edit that costs the item its price says so, with Undo. */
+export function useItemEdit(itemId: string) {
   const desk = useDesk();
   const edit = useEdit();
-  return fields => {
+  return (
+    fields: Fields | ((job: JobView, item: LineItem) => Fields),
+    others: readonly LineItem[] = [],
+  ): boolean => {
     // A field commits as it unmounts, by when its item or project may have gone.
     const item = desk.projectId ? desk.job.item(itemId) : undefined;
     if (!item) {
@@ -28,7 +29,12 @@ export function useItemEdit(
       next.unitCost === null;
     return edit(
       'Edit item',
-      () => [updated('lineItems', item, next)],
+      job => [
+        updated('lineItems', item, next),
+        ...others.map(other =>
+          updated('lineItems', job.item(other.id)!, other),
+        ),
+      ],
       losesPrice
         ? `Now in ${unitOf(next.unit).name}, so the price per ${item.unit} was cleared`
         : undefined,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   anItem,
   aProject,
@@ -8,6 +8,7 @@ import {
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
 import type { LineItem } from '../../../shared/domain/entities';
 import type { SheetPoint } from '../../../shared/domain/geometry/points';
+import { kitJob, run } from '../../kits/tests/kitJob';
 
 /** The editor of an item with one run, or with one rectangle, measured in feet. */
 async function openEditor(
@@ -225,4 +226,28 @@ test('a measurement takes a name and its own height, but not more door than wall
   expect(screen.getByTestId('working')).toHaveTextContent(
     '10.00 LF × 12 ft less openings = 20.00 SF',
   );
+});
+
+test.each([
+  ['reaches the hips of the only roof', 1, 1224.74],
+  ["leaves hips that may be another roof's", 2, 1060.66],
+])('a new pitch %s', async (_, roofs, hips) => {
+  const { job, item, measure } = kitJob('shingle-roof');
+  measure('hips', run(1000));
+  const other = { ...item('roof'), id: 'garage', name: 'Garage roof' };
+  const { desk } = await renderApp({
+    jobs: [
+      {
+        ...job.contents,
+        lineItems: [...job.items, ...(roofs > 1 ? [other] : [])],
+      },
+    ],
+    at: `/projects/${job.project.id}/items/${item('roof').id}`,
+  });
+  await press('Roof pitch');
+  await enter('Rise', '12');
+  expect(desk.job.item(item('roof').id)?.steps).toMatchObject([{ rise: 12 }]);
+  expect(desk.job.line(item('hips').id)?.measured).toBeCloseTo(hips);
+  await waitFor(() => desk.undo());
+  expect(desk.job.line(item('hips').id)?.measured).toBeCloseTo(1060.66);
 });
