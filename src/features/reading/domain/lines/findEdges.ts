@@ -40,8 +40,8 @@ function* markBorders(ink: Ink): Work<Borders[]> {
       const offset = (50 * (high - low)) / (2 * here - low - high);
       borders.marks[i] =
         (ink.span > 0 ? sign : -sign) * ((CENTRED + offset + 0.5) | 0);
-      // Any edge is long enough to be found from every third mark along it.
-      if ((step === 1 ? (i / width) | 0 : i % width) % 3 === 0) {
+      // Any edge is long enough to be found from every fourth mark along it.
+      if ((step === 1 ? (i / width) | 0 : i % width) % 4 === 0) {
         borders.seeds.push(i);
       }
     }
@@ -159,11 +159,15 @@ function follower(
     }
     const run = last - first + 1;
     const tooSteep = Math.abs(slope) > (upright ? 0.98 : 1.04);
-    if (tooSteep || run * Math.hypot(1, slope) < shortest) {
+    if (run * Math.sqrt(1 + slope * slope) < (tooSteep ? 4 : 1) * shortest) {
       return null;
     }
     for (let i = 0; i < count; i++) {
       marks[taken[i]] = 0;
+    }
+    // The other axis has this one. If long, its marks are still used up, or each would follow it again.
+    if (tooSteep) {
+      return null;
     }
     const [start, end] = [first - 0.5, last + 0.5].map(u => {
       const major = (u0 + u + 0.5) * ink.pixel;

@@ -26,7 +26,13 @@ export interface Band extends Strip {
 }
 
 const CUT_EVERY = 0.07;
-const UNBROKEN = 0.8;
+
+const mayBeRuled = (face: WeighedEdge, back: WeighedEdge) =>
+  (face.cover + back.cover) / 2 >= 0.8;
+
+/** Hatch beside a filled wall breaks one of its edges. A heavy dashed line has both broken. */
+const mayBeFilled = (face: WeighedEdge, back: WeighedEdge) =>
+  Math.max(face.cover, back.cover) >= 0.92;
 
 const lighterPen = (cut: Section) => Math.min(cut.nearPen, cut.farPen);
 
@@ -93,14 +99,12 @@ function* bandsBetween(
     const pen = Math.min(...pens);
     const outlined = run.filter(cut => lighterPen(cut) > pen / 2).length;
     const isRuled =
-      pen > 0 &&
-      outlined >= 0.65 * run.length &&
-      (face.cover + back.cover) / 2 >= UNBROKEN;
+      pen > 0 && outlined >= 0.65 * run.length && mayBeRuled(face, back);
     const start = from + changes[i] * step;
     const length = run.length * step;
     const inset = typical('nearInset');
     const thickness = depthAt(start + length / 2) - inset - typical('farInset');
-    const isFilled = solid && Math.max(face.cover, back.cover) >= 0.92;
+    const isFilled = solid && mayBeFilled(face, back);
     if (!(isFilled || isRuled) || thickness < SIZES.thinnestWall) {
       return [];
     }
@@ -171,11 +175,13 @@ export function* findBands(
   // The longer edge of a pair gives the truer direction.
   for (const face of [...edges].sort((a, b) => b.length - a.length)) {
     done.add(face);
-    for (const back of near(face, SIZES.thinnestWall, SIZES.thickestWall)) {
+    const thickest = Math.min(SIZES.thickestWall, face.length / 0.6);
+    for (const back of near(face, SIZES.thinnestWall, thickest)) {
       const cosine = agreement(face, back);
       if (
         cosine > -0.99 ||
         done.has(back) ||
+        !(mayBeRuled(face, back) || mayBeFilled(face, back)) ||
         isFloorHatch(face, back) ||
         isFloorHatch(back, face)
       ) {
@@ -186,7 +192,7 @@ export function* findBands(
       if (
         to - from >= Math.max(0.8 * SIZES.shortestWall, 0.6 * offset) &&
         offset >= SIZES.thinnestWall &&
-        offset <= SIZES.thickestWall &&
+        offset <= thickest &&
         taper < 0.04
       ) {
         bands.push(...(yield* bandsBetween(ink, face, back)));

@@ -3,7 +3,7 @@ import { shifted, spotOn, type Line } from '../lines/Line';
 import { median } from '../median';
 import type { Work } from '../Work';
 import { CERTAIN, NEARLY_CERTAIN, PROBABLE } from './Barrier';
-import { COMMON, totalLength } from './manner';
+import { areFilled, COMMON, totalLength } from './manner';
 import { SIZES } from './sizes';
 import { flipped, holds, indexStrips, lengthened, middleOf } from './Strip';
 import type { Wall } from './walls';
@@ -162,9 +162,7 @@ export function* findBranches(ink: Ink, walls: readonly Wall[]): Work<Wall[]> {
       certain.filter(wall => Math.abs(wall.thickness / thickness - 1) < 0.15),
     ) >
     COMMON / 2;
-  const mostAreFilled =
-    totalLength(certain.filter(({ body }) => body === 'solid')) >
-    0.7 * totalLength(certain);
+  const mostAreFilled = areFilled(certain);
   const branches: Wall[] = [];
   const isNew = (branch: Wall) => {
     const known = [...near(branch, 0, branch.thickness), ...branches];

@@ -2,7 +2,7 @@ import type { Ink } from '../lines/Ink';
 import { agreement, along, crossing, lineBetween, spotOn } from '../lines/Line';
 import type { Work } from '../Work';
 import { CERTAIN, LIKELY } from './Barrier';
-import { LONG } from './manner';
+import { isPartition, LONG } from './manner';
 import {
   isAsThick,
   isInLine,
@@ -118,6 +118,29 @@ export function* followWalls(
         band.points = CERTAIN;
         trusted.push(band);
       }
+    }
+    yield;
+  }
+  // Walls that stay, on a plan of alterations, are as faint as furniture, but open into each other.
+  for (const band of standing.filter(
+    rival =>
+      rival.points < LIKELY &&
+      !rival.leans &&
+      rival.length > 2 * LONG &&
+      isPartition(rival) &&
+      !isSlender(rival) &&
+      !rival.patterned,
+  )) {
+    if (
+      near(band, -0.1, band.thickness + 0.1, 0.3).some(
+        other =>
+          other.settled &&
+          !other.leans &&
+          other.length > LONG / 2 &&
+          opensInto(ink, band, other),
+      )
+    ) {
+      band.points = LIKELY;
     }
     yield;
   }

@@ -62,16 +62,18 @@ export function gapsAfter(wall: Wall, ahead: readonly Wall[]): Gap[] {
       : [INSIDE_FACE, wall.thickness - INSIDE_FACE];
   return rays.flatMap(aside => {
     const ray = shifted(wall, aside);
-    const met = ahead
-      .flatMap(other => {
-        // Two-line walls open into each other, which leaves a hole at every junction.
-        const through = passage(
-          ray,
-          areParallel(wall, other) ? other : lengthened(other, 0.15),
-        );
-        return through ? [{ other, ...through }] : [];
-      })
-      .sort((a, b) => a.enter - b.enter);
+    const met: { other: Wall; enter: number; leave: number }[] = [];
+    for (const other of ahead) {
+      // Two-line walls open into each other, which leaves a hole at every junction.
+      const through = passage(
+        ray,
+        areParallel(wall, other) ? other : lengthened(other, 0.15),
+      );
+      if (through) {
+        met.push({ other, enter: through.enter, leave: through.leave });
+      }
+    }
+    met.sort((a, b) => a.enter - b.enter);
     let from = wall.length;
     const next = met.find(({ enter, leave }) => {
       const isBeyond = enter > from + 0.02;

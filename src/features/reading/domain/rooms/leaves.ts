@@ -7,11 +7,12 @@ import {
   endOf,
   spotOn,
   type Line,
+  type Spot,
 } from '../lines/Line';
 import { CERTAIN, type Barrier } from './Barrier';
 import type { Gap } from './gaps';
 import { SIZES } from './sizes';
-import { holds, runWithin, type Strip } from './Strip';
+import { areParallel, holds, runWithin, type Strip } from './Strip';
 import type { Swing } from './swings';
 
 /** Two leaves on their own tracks, each reaching about halfway from its jamb. A sliding window has a sill along each face too. */
@@ -69,27 +70,41 @@ export function hasLeafAjar(
       !walls.some(wall => wall.points >= CERTAIN && holds(wall, middle, 0.04))
     );
   });
-  const isHungAt = (far: number, leaves: number) => {
-    const jamb = spotOn(gap, far, thickness / 2);
-    return slanted.some(
+  const offLine = (spot: Spot) => Math.abs(across(gap, spot) - thickness / 2);
+  const tipOf = (leaf: Line) =>
+    offLine(leaf) > offLine(endOf(leaf)) ? leaf : endOf(leaf);
+  return [1, 2, 4].some(count => {
+    const leaves = slanted.filter(
       edge =>
-        Math.abs((leaves * edge.length) / length - 0.93) < 0.2 &&
-        Math.min(apart(jamb, edge), apart(jamb, endOf(edge))) <
-          0.12 + thickness / 2,
+        Math.min(offLine(edge), offLine(endOf(edge))) < 0.1 + thickness / 2 &&
+        edge.length < SIZES.widestDoor &&
+        count * edge.length > 0.73 * length &&
+        count * edge.length < 1.13 * length,
     );
-  };
-  const jambs = [0, length];
-  return (
-    [2, 4].some(
-      leaves =>
-        jambs.filter(far => isHungAt(far, leaves)).length +
-          Number(gap.resumes && !gap.isChance) >
-        1,
-    ) ||
-    (gap.resumes &&
-      length < SIZES.widestDoor &&
-      jambs.some(far => isHungAt(far, 1)))
-  );
+    const hung = [0, length]
+      .map(far => spotOn(gap, far, thickness / 2))
+      .filter(jamb =>
+        leaves.some(
+          leaf =>
+            Math.min(apart(jamb, leaf), apart(jamb, endOf(leaf))) <
+            0.12 + thickness / 2,
+        ),
+      ).length;
+    const folds =
+      count === 4 &&
+      leaves.some(leaf =>
+        leaves.some(
+          next =>
+            !areParallel(leaf, next) && apart(tipOf(leaf), tipOf(next)) < 0.08,
+        ),
+      );
+    return (
+      hung > 0 &&
+      (count === 1
+        ? gap.resumes
+        : hung > 1 || folds || (gap.resumes && !gap.isChance))
+    );
+  });
 }
 
 /** An open leaf looks like a thin wall, by itself or with the face of the wall that it stands beside. */

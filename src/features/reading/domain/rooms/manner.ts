@@ -23,6 +23,13 @@ export const totalLength = (lines: readonly Line[]): number =>
 export const isPartition = (band: Pick<Band, 'thickness'>): boolean =>
   band.thickness <= SIZES.thickestPartition;
 
+/** Windows make up the rest. */
+export const areFilled = (
+  walls: readonly (Line & Pick<Band, 'body'>)[],
+): boolean =>
+  totalLength(walls.filter(({ body }) => body === 'solid')) >
+  0.7 * totalLength(walls);
+
 const isEvenlyDrawn = (band: Band) => band.heavierPen <= 1.6 * band.pen;
 
 /** The value that the boldest `length` metres of these lines reach. */

@@ -9,7 +9,7 @@ import { centreOf, gapsBetween, type Lettering } from '../Lettering';
 /** Letters of any alphabet that has capitals, without the property escapes that Hermes lacks. */
 const WORD = /[A-Za-zÀ-ɏͰ-ԯ]{3}|\b(WC|RM|CL|BR)\b/;
 const ROOM_WORD =
-  /room|\b(bed|bath|kitchen|living|dining|office|closet|hall|corridor|entry|foyer|lobby|garage|laundry|utility|pantry|stor|toilet|wc|den|study|lounge|stair|suite|mech|elec|porch)/i;
+  /room|\b(bed|bath|kitchen|living|dining|office|closet|clo?\b|wic\b|linen|hall|corridor|entry|foyer|lobby|garage|laundry|utility|pantry|stor|toilet|wc|den|study|lounge|stair|suite|mech|elec|porch)/i;
 const ROOM_NUMBER = /^#?[A-Z]{0,2}-?\d{1,4}(\.\d{1,2})?[A-Z]?$/;
 /** Finish codes, sizes, heights and the like. */
 const NOT_A_NAME =

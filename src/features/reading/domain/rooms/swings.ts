@@ -1,3 +1,4 @@
+import type { Edge } from '../lines/findEdges';
 import type { Ink } from '../lines/Ink';
 import {
   agreement,
@@ -9,7 +10,7 @@ import {
   type Spot,
 } from '../lines/Line';
 import type { Work } from '../Work';
-import { PROBABLE, type Barrier } from './Barrier';
+import { POSSIBLE, PROBABLE, type Barrier } from './Barrier';
 import { SIZES } from './sizes';
 import { areParallel, holds, indexStrips } from './Strip';
 
@@ -97,7 +98,7 @@ function fromArc(ink: Ink, edge: Line, way: number): Line | null {
 /** Finds doors by their leaf and the arc from its tip. */
 export function* findSwings(
   ink: Ink,
-  edges: readonly Line[],
+  edges: readonly Edge[],
   walls: readonly Barrier[],
 ): Work<Swing[]> {
   const near = indexStrips(walls);
@@ -153,6 +154,7 @@ export function* findSwings(
 
   for (const edge of edges) {
     if (
+      edge.cover > 0.7 &&
       edge.length >= SIZES.narrowestDoor &&
       edge.length <= SIZES.widestDoor + 0.4
     ) {
@@ -166,7 +168,12 @@ export function* findSwings(
 
   // A door shuts against a wall or its twin, and best of all in line with a wall.
   const seatOf = (shut: Line) => {
-    const around = near(shut, -HINGE_TO_WALL, HINGE_TO_WALL, 3 * HINGE_TO_WALL);
+    const around = near(
+      shut,
+      -HINGE_TO_WALL,
+      HINGE_TO_WALL,
+      3 * HINGE_TO_WALL,
+    ).filter(wall => wall.points > POSSIBLE);
     const at = (far: number, margin: number) =>
       around.filter(wall => holds(wall, spotOn(shut, far), margin));
     const hasTwin = found.some(

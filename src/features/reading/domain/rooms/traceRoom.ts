@@ -1,4 +1,4 @@
-import type { Line, Spot } from '../lines/Line';
+import { endOf, type Line, type Spot } from '../lines/Line';
 import type { Work } from '../Work';
 import { barrierOn, CERTAIN, LIKELY, type Barrier } from './Barrier';
 import { withoutClutter } from './clutter';
@@ -7,7 +7,7 @@ import { facesAlong } from './faces';
 import { FloorGrid, type Spill } from './FloorGrid';
 import { outlineOf, type Outline } from './outline';
 import { SIZES } from './sizes';
-import { runWithin } from './Strip';
+import { flipped, holds, runWithin } from './Strip';
 import type { Survey } from './survey';
 
 interface Asked {
@@ -70,13 +70,31 @@ function* withinLines(asked: Asked): Work<Outline | null> {
     : null;
 }
 
+/** A door that the survey's edge cuts through lets the floor off more sides than the room lies beyond. */
+function* leastSpill(asked: Asked): Work<Spill | null> {
+  const { usual, width, height } = asked.survey;
+  const stops = usual
+    .filter(({ kind, points }) => kind === 'wall' && points >= CERTAIN)
+    .flatMap(wall => [wall, flipped(wall)])
+    .map(wall => ({ ...wall, length: wall.length + SIZES.widestDoor }))
+    .filter(wall => {
+      const { x, y } = endOf(wall);
+      return Math.min(x, y, width - x, height - y) < 0;
+    });
+  return (yield* read(asked, [...stops, ...usual])).spill;
+}
+
 /** Outlines the room around a tap, and says whether it can be trusted. */
 export function* traceRoom(asked: Asked): Work<Trace> {
   const { survey } = asked;
   const { outline, spill } = yield* read(asked, survey.usual);
   const lenient = (yield* read(asked, survey.lenient)).outline;
   if (!outline && !spill) {
-    return { outline, spill, isSure: false, others: [] };
+    // The tap itself speaks against a doubtful barrier under it.
+    const cleared = survey.usual.filter(
+      barrier => barrier.points >= CERTAIN || !holds(barrier, asked.tap, 0.05),
+    );
+    return { ...(yield* read(asked, cleared)), isSure: false, others: [] };
   }
   // Whatever doorway was missed, this reading does not get through it.
   const crowded = [...survey.crowded, ...survey.usual];
@@ -94,7 +112,10 @@ export function* traceRoom(asked: Asked): Work<Trace> {
     others: [outline, lenient, shut, ...others].flatMap(other => other ?? []),
   });
   if (!outline) {
-    return doubted(second ?? lenient ?? shut ?? (yield* withinLines(asked)));
+    return {
+      ...doubted(second ?? lenient ?? shut ?? (yield* withinLines(asked))),
+      spill: (yield* leastSpill(asked)) ?? spill,
+    };
   }
   const shareIn = (other: Outline | null) => (other?.area ?? 0) / outline.area;
   const isLeaky = leaks(survey, outline);

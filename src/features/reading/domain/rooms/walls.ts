@@ -13,7 +13,14 @@ import {
 } from './Barrier';
 import { findCurves } from './curves';
 import { followWalls } from './followWalls';
-import { COMMON, isPartition, LONG, totalLength, type Manner } from './manner';
+import {
+  areFilled,
+  COMMON,
+  isPartition,
+  LONG,
+  totalLength,
+  type Manner,
+} from './manner';
 import {
   isAsThick,
   isInLine,
@@ -101,29 +108,25 @@ function vouchFor(wall: Rival, near: Near): Rival[] {
   );
 }
 
-/** Slender bands are walls only on a drawing that has many, or as the glass in a thicker wall. */
-function doubtSlender(
+/** Bands unlike the drawing's walls are walls only if it has many of them, or as the windows in a wall. */
+function doubtOdd(
   standing: readonly Rival[],
-  trusted: readonly Rival[],
   near: Near,
+  isOdd: (band: Rival) => boolean,
 ): void {
-  const slender = standing.filter(
+  const isGood = (band: Rival) => band.points >= CERTAIN && !isOdd(band);
+  const odd = standing.filter(
     band =>
-      isSlender(band) &&
       band.points >= LIKELY &&
+      isOdd(band) &&
       !near(band, 0, band.thickness, SIZES.narrowestDoor).some(
-        wall =>
-          wall.points >= CERTAIN &&
-          !wall.leans &&
-          !isSlender(wall) &&
-          isInLine(wall, band),
+        wall => isGood(wall) && !wall.leans && isInLine(wall, band),
       ),
   );
-  if (
-    totalLength(slender.filter(band => !isScrap(band))) <
-    totalLength(trusted) / 2
-  ) {
-    slender.forEach(band => (band.points = POSSIBLE));
+  const lengthOf = (bands: Rival[]) =>
+    totalLength(bands.filter(band => !isScrap(band)));
+  if (lengthOf(odd) < lengthOf(standing.filter(isGood)) / 2) {
+    odd.forEach(band => (band.points = POSSIBLE));
   }
 }
 
@@ -178,7 +181,21 @@ export function* gradeWalls(
     yield;
   }
   const trusted = yield* followWalls(ink, standing, near);
-  doubtSlender(standing, trusted, near);
+  doubtOdd(
+    standing,
+    near,
+    band =>
+      isSlender(band) &&
+      !(band.pen > 0 && Math.abs(band.fill / manner.wallFill - 1) < 0.2),
+  );
+  if (areFilled(trusted)) {
+    doubtOdd(
+      standing,
+      near,
+      ({ body, fill, length }) =>
+        (body !== 'solid' || fill < manner.wallFill / 2) && length < 2 * LONG,
+    );
+  }
   const held = new Set(trusted);
   const vouchers = new Set(
     standing.filter(band => band.points >= LIKELY && !isScrap(band)),

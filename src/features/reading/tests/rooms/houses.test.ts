@@ -2,21 +2,21 @@ import { shapeArea } from '../../../../shared/domain/geometry/shape';
 import { RoomFinder } from '../../application/rooms/RoomFinder';
 import { drawPlan, type Pen } from '../draughtsman';
 
+const SCALE = { scaleUnitsPerPx: 1 / 36, scaleUnit: 'ft' } as const;
+
 /** There are 18 points to the foot, and the bedroom is 12 ft square, from 100 to 316 each way. */
 async function bedroomIn(draw: (pen: Pen) => void) {
   const open = await drawPlan([640, 560], draw);
-  const scale = 1 / 36;
   const answer = await new RoomFinder({
     ...open.sheet,
-    scaleUnitsPerPx: scale,
-    scaleUnit: 'ft',
+    ...SCALE,
   }).find(open, [440, 440]);
   if (typeof answer === 'string') {
     throw new Error(`No room: ${answer}`);
   }
   const { outline } = answer;
   return {
-    share: (shapeArea(outline) * scale ** 2) / 144,
+    share: (shapeArea(outline) * SCALE.scaleUnitsPerPx ** 2) / 144,
     corners: outline.points.length,
     doorways: outline.doorways.length,
   };
@@ -109,4 +109,42 @@ test('a plumbing wall is a wall, though no other is as thick', async () => {
     ),
   );
   expect(room).toMatchObject(WHOLE);
+});
+
+test('a faint wall that stays is a wall among bold new ones', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(
+      `${SHELL}M316 316H100V100H316M326 100H540V316H326M100 323V450H540V323Z`,
+      { width: 2.4 },
+    );
+    pen.path('M316 100V316', { width: 0.5, grey: 0.55 });
+    pen.path('M326 100V316', { width: 1.1 });
+  });
+  expect(room).toMatchObject(WHOLE);
+});
+
+test('a bed drawn in heavy lines takes no bite where walls are filled', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(SHELL + BEDROOM + NEXT_DOOR + BELOW, WALLS.black);
+    pen.path('M40 40H600V520H40ZM60 60H580V500H60Z');
+    pen.path('M150 100v100h90V100M157 100v93h76V100', { width: 1.6 });
+  });
+  expect(room).toMatchObject(WHOLE);
+});
+
+test('a long room is read again only as widely as its floor reaches', async () => {
+  const open = await drawPlan([1200, 1200], pen =>
+    pen.path(
+      'M491 491H653V1069H491ZM500 500V1060H644V985h9v-54h-9V500Z',
+      WALLS.black,
+    ),
+  );
+  const readPixels = jest.spyOn(open.document, 'readPixels');
+  const room = await new RoomFinder({ ...open.sheet, ...SCALE }).find(
+    open,
+    [1144, 1240],
+  );
+  expect(room).toMatchObject({ isSure: true });
+  const [first, second] = readPixels.mock.calls.map(([, { width }]) => width);
+  expect(second).toBeLessThan(first / 2);
 });

@@ -248,6 +248,7 @@ describe('the label in a room of 20 m²', () => {
     ['20,14 m²', false],
     ['119 SF', true],
     ['KITCHEN', true],
+    ['CL.', true],
   ])('beside "%s", doubts the outline: %s', (text, disagrees) => {
     expect(read(['OFFICE', 20], [text, 70])).toMatchObject({
       name: 'OFFICE',
