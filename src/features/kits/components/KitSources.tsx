@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { isUnpriced, type Line } from '../../../shared/domain/quantities/Line';
 import { fromBase } from '../../../shared/domain/units/units';
 import { counted, listed } from '../../../shared/domain/words';
@@ -5,7 +6,7 @@ import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { Choice, Fold, Note } from '../../../shared/ui/kit';
 import { isMeasuredByHand, type KitItem } from '../domain/Kit';
-import { costsOn, measuredLines } from '../domain/sources';
+import { costsOn, mayFit, measuredLines } from '../domain/sources';
 import type { KitFormModel } from '../hooks/useKitForm';
 
 /** More unpriced items than this would push the kit itself out of view. */
@@ -17,6 +18,7 @@ export function KitSources({ form }: { form: KitFormModel }) {
   const { sources } = form;
   const notation = useNotation();
   const used = Object.values(sources).flat();
+  const [usedAtFirst] = useState(used);
   const byHand = form.kit.items
     .filter(isMeasuredByHand)
     .filter(
@@ -39,6 +41,11 @@ export function KitSources({ form }: { form: KitFormModel }) {
   const leaderOf = ({ item }: Line) =>
     byHand.find(({ id }) => sources[id]?.some(each => each.id === item.id));
   const unpriced = lines.filter(({ item }) => isUnpriced(item));
+  const likely = unpriced.filter(
+    ({ item }) =>
+      mayFit(item, form.kit) || usedAtFirst.some(({ id }) => id === item.id),
+  );
+  const unlikely = unpriced.filter(line => !likely.includes(line));
   const reusable = (leader: KitItem) =>
     lines.filter(({ item }) => !isUnpriced(item) && item.kind === leader.kind);
 
@@ -61,6 +68,10 @@ export function KitSources({ form }: { form: KitFormModel }) {
       onChange={leaderId => form.setSource(line.item, leaderId)}
     />
   );
+  const lineChoices = (some: Line[]) =>
+    some
+      .filter((line, index) => index < MOST_LISTED || leaderOf(line))
+      .map(lineChoice);
   const sourceChoice = (leader: KitItem) => {
     const chosen = reusable(leader).find(line => leaderOf(line) === leader);
     return (
@@ -93,24 +104,22 @@ export function KitSources({ form }: { form: KitFormModel }) {
       !(sources[leader.id]?.length && sources[leader.id].every(isUnpriced)),
   );
   const main = leaders.find(
-    leader => leader === byHand[0] && unpriced.length === 0,
+    leader => leader === byHand[0] && likely.length === 0,
   );
   const others = leaders.filter(leader => leader !== main);
   return (
     <>
-      {unpriced.length > 0 && (
+      {likely.length > 0 && (
         <Fold
           title="Price what you have measured"
-          summary={`${counted(unpriced.length, 'item has', 'items have')} no price yet`}
-          startOpen={unpriced.length <= FEW || unpriced.some(leaderOf)}
+          summary={`${counted(likely.length, 'item has', 'items have')} no price yet`}
+          startOpen={likely.length <= FEW || likely.some(leaderOf)}
         >
-          {unpriced
-            .filter((line, index) => index < MOST_LISTED || leaderOf(line))
-            .map(lineChoice)}
+          {lineChoices(likely)}
         </Fold>
       )}
       {main && sourceChoice(main)}
-      {others.length > 0 && (
+      {others.length + unlikely.length > 0 && (
         <Fold
           title="Use other measurements"
           startOpen={others.some(({ id }) =>
@@ -118,6 +127,7 @@ export function KitSources({ form }: { form: KitFormModel }) {
           )}
         >
           {others.map(sourceChoice)}
+          {lineChoices(unlikely)}
         </Fold>
       )}
       {costs.length > 0 && (

@@ -1,4 +1,4 @@
-import type { LineItem } from '../../../shared/domain/entities';
+import { GENERAL_TRADE, type LineItem } from '../../../shared/domain/entities';
 import { isUnnamed } from '../../../shared/domain/job/itemNames';
 import type { JobView } from '../../../shared/domain/job/Job';
 import { followsItem } from '../../../shared/domain/job/soundness';
@@ -30,9 +30,25 @@ export function withSource(
     : { ...rest, [leaderId]: [...(rest[leaderId] ?? []), item] };
 }
 
+/** Whether a kit may well be meant for an item: a floor kit counts transition strips, but a water heater is none. */
+export function mayFit(item: LineItem, kit: Kit): boolean {
+  const byHand = kit.items.filter(isMeasuredByHand);
+  // One outline serves many trades, but a count is of one thing.
+  const suitsAnyTrade =
+    item.kind !== 'count' || item.tradeId === GENERAL_TRADE.id;
+  return byHand.some(
+    leader =>
+      leader.kind === item.kind &&
+      (isUnnamed(item) ||
+        isNamedFor(item, leader) ||
+        leader.tradeId === item.tradeId ||
+        (leader === byHand[0] && suitsAnyTrade)),
+  );
+}
+
 /**
  * What a kit is taken to be for: the item asked about, each unpriced one that is named for one of its lines
- * and, while nothing has a price, the only measured one that fits.
+ * and the only measured one that fits. Once anything has a price, that one must still be unnamed.
  */
 export function firstSources(
   job: JobView,
@@ -43,12 +59,14 @@ export function firstSources(
   const unpriced = measuredLines(job)
     .map(({ item }) => item)
     .filter(isUnpriced);
-  const [only, ...more] = job.items.every(isUnpriced)
-    ? unpriced.filter(({ kind }) => kind === byHand.at(0)?.kind)
-    : [];
+  const [only, ...more] = unpriced.filter(
+    ({ kind }) => kind === byHand.at(0)?.kind,
+  );
   // A length or an area may be named for its place, but a count's name says what it is.
   const isPlain =
-    only && more.length === 0 && (only.kind !== 'count' || isUnnamed(only));
+    only &&
+    more.length === 0 &&
+    (isUnnamed(only) || (only.kind !== 'count' && job.items.every(isUnpriced)));
   const meant = asked ?? (isPlain ? only : undefined);
   return [...unpriced, ...(asked ? [asked] : [])].reduce<Sources>(
     (sources, item) => {

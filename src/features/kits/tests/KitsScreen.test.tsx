@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { aProject, squareJob } from '../../../../test/support/builders';
+import { anItem, aProject, squareJob } from '../../../../test/support/builders';
 import { enter, press, renderApp } from '../../../../test/support/renderApp';
 import { standInPorts } from '../../../../test/standins/standInPorts';
 import type { Project } from '../../../shared/domain/entities';
+import { added } from '../../../shared/domain/job/changes';
 import { Job } from '../../../shared/domain/job/Job';
 import { newOwnKit } from '../domain/ownKits';
-import { kitJob, run, typeInto } from './kitJob';
+import { emptyJob, kitJob, run, tally, typeInto } from './kitJob';
 
 function openPicker(fields?: Partial<Project>, ports = standInPorts()) {
   const project = aProject(fields);
@@ -35,6 +36,28 @@ test('a bad answer adds nothing, and a bare thickness is in inches', async () =>
   expect(desk.job.items[0].steps).toEqual([
     { type: 'depth', depth: { value: 6, unit: 'in' } },
   ]);
+});
+
+test('a floor kit keeps an unpriced water heater folded away', async () => {
+  const job = emptyJob();
+  const heater = anItem(job.project, {
+    name: 'Water heater',
+    kind: 'count',
+    unit: 'EA',
+    tradeId: 'plumbing',
+  });
+  job.apply([added('lineItems', heater)]);
+  typeInto(job, heater, tally(1));
+  await renderApp({
+    jobs: [job.contents],
+    at: `/projects/${job.project.id}/kits`,
+  });
+  await enter('Search kits', 'vinyl plank');
+  await press('Vinyl plank floor');
+  await screen.findByText('Use other measurements');
+  expect(screen.queryByText(/Water heater|Price what/)).toBeNull();
+  await press('Use other measurements');
+  expect(screen.getByText('Water heater · 1 EA')).toBeTruthy();
 });
 
 test('another currency asks once for a rate, and a second copy asks first', async () => {

@@ -7,7 +7,12 @@ import { addKit, isInJob } from '../domain/addKit';
 import { builtInKits } from '../domain/builtInKits';
 import { pricedFor } from '../domain/kitPrices';
 import { kitFromOwn, newOwnKit } from '../domain/ownKits';
-import { doubledItems, firstSources, withSource } from '../domain/sources';
+import {
+  doubledItems,
+  firstSources,
+  mayFit,
+  withSource,
+} from '../domain/sources';
 import { tickable, withoutUnticked } from '../domain/ticking';
 import {
   emptyJob,
@@ -171,6 +176,33 @@ describe('what is already measured', () => {
     expect(first('windows')).toEqual({ 'windows.window': [job.items[1]] });
     expect(first('house-wiring')).toEqual({});
   });
+
+  test.each([
+    ['Area 1', ['carpet.carpet']],
+    ['Porch', []],
+  ])('as “%s” goes by itself to %j of a second kit', (name, leaderIds) => {
+    const { job } = kitJob('house-wiring', {}, withArea({ name }).job);
+    expect(
+      Object.keys(firstSources(job, kitCalled('carpet'), undefined)),
+    ).toEqual(leaderIds);
+  });
+
+  test.each([
+    ['Water heater', 'count', 'plumbing', 'vinyl-plank', false],
+    ['Water heater', 'count', 'plumbing', 'house-wiring', false],
+    ['Socket', 'count', 'general', 'vinyl-plank', false],
+    ['Socket', 'count', 'general', 'house-wiring', true],
+    ['Transitions', 'count', 'general', 'vinyl-plank', true],
+    ['Reducer', 'count', 'flooring', 'vinyl-plank', true],
+    ['Count 1', 'count', 'general', 'vinyl-plank', true],
+    ['Bedrooms', 'area', 'flooring', 'paint-room', true],
+  ] as const)(
+    '“%s”, a %s in %s, may fit %s: %s',
+    (name, kind, tradeId, kitId, fits) => {
+      const item = anItem(emptyJob().project, { name, kind, tradeId });
+      expect(mayFit(item, kitCalled(kitId))).toBe(fits);
+    },
+  );
 
   test('keeps its own price, and takes the kit into its alternate', () => {
     const alternate = { id: 'porch', role: 'add' } as const;
