@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { ProjectTopBar } from '../../../shared/ui/job/ProjectTopBar';
 import { Button, Page, ScrollBody } from '../../../shared/ui/kit';
-import { useIsWide } from '../../../shared/ui/theme';
+import { useIsNarrow, useIsWide } from '../../../shared/ui/theme';
 import { ExportMenu, ExportProgress } from '../../reports';
 import { BidBuildCard } from '../components/BidBuildCard';
 import { BidCheck } from '../components/BidCheck';
@@ -40,7 +40,7 @@ export default function BidScreen() {
         <Button
           label="Export"
           look="primary"
-          icon={Share}
+          icon={useIsNarrow() ? undefined : Share}
           disabled={!!exporting.progress}
           onPress={() => setChoosing(true)}
         />

@@ -6,7 +6,7 @@ import { useDesk, useJob } from '../hooks/useJob';
 import { useNotation, useWatched } from '../hooks/useServices';
 import { IconButton, TopBar } from '../kit';
 import { useRoutes } from '../routes';
-import { useIsWide } from '../theme';
+import { useIsNarrow, useIsWide } from '../theme';
 
 /** `compact` shows nothing until there is a history, to leave a phone's title its room. */
 export function UndoRedo({
@@ -55,7 +55,7 @@ export function ProjectTopBar({ children }: PropsWithChildren) {
   return (
     <TopBar
       title={name}
-      subtitle={<BidTotalText prefix="Bid total " />}
+      subtitle={<BidTotalText prefix={useIsNarrow() ? '' : 'Bid total '} />}
       width="table"
       titleAction={{
         label: 'Project details',

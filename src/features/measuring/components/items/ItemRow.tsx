@@ -9,6 +9,7 @@ import type { LineItem } from '../../../../shared/domain/entities';
 import type { ItemLook } from '../../../../shared/domain/markup/looks';
 import { isUnpriced } from '../../../../shared/domain/quantities/Line';
 import { measuredText } from '../../../../shared/domain/quantities/working';
+import { unitOf } from '../../../../shared/domain/units/units';
 import { useJob } from '../../../../shared/ui/hooks/useJob';
 import { useNotation, useTrade } from '../../../../shared/ui/hooks/useServices';
 import {
@@ -41,7 +42,7 @@ function Figures({ itemId }: { itemId: string }) {
     const priced = `${bought} · ${notation.money(extended, job.project.currency)}`;
     return bought === measured
       ? priced
-      : `${notation.number(line.measured, item.kind === 'count' ? 0 : 2, 2)} → ${priced}`;
+      : `${notation.number(line.measured, unitOf(item.unit).whole ? 0 : 2, 2)} → ${priced}`;
   });
 }
 
