@@ -27,9 +27,13 @@ interface Finding {
   readonly dismissKey?: string;
 }
 
-function sheetWarning(job: JobView, sheet: Sheet): Warning | [] {
+function sheetWarning(
+  job: JobView,
+  sheet: Sheet,
+  isUnfinished: boolean,
+): Warning | [] {
   const drawn = job.measurementsOn(sheet.id);
-  const reasons: string[] = [];
+  const reasons = isUnfinished ? ['an unfinished measurement'] : [];
   if (sheet.needsMeasurement || drawn.some(({ kind }) => kind !== 'count')) {
     if (sheet.scaleUnitsPerPx === null) {
       reasons.push('no scale');
@@ -37,7 +41,7 @@ function sheetWarning(job: JobView, sheet: Sheet): Warning | [] {
       reasons.push('an unchecked scale');
     }
   }
-  if (sheet.needsMeasurement && drawn.length === 0) {
+  if (sheet.needsMeasurement && drawn.length === 0 && !isUnfinished) {
     reasons.push('no measurements');
   }
   return reasons.length === 0
@@ -131,6 +135,7 @@ export function checkBid(
   job: JobView,
   clashes: readonly Clash[],
   notation: Notation,
+  unfinishedSheetIds: readonly string[] = [],
 ): Warning[] {
   const measuredTrades = new Set(
     job.lines.filter(isMeasuredWork).map(({ item }) => item.tradeId),
@@ -158,7 +163,9 @@ export function checkBid(
   });
   return [
     ...ofItems.filter(warning => !warning.isUnused),
-    ...job.sheets.flatMap(sheet => sheetWarning(job, sheet)),
+    ...job.sheets.flatMap(sheet =>
+      sheetWarning(job, sheet, unfinishedSheetIds.includes(sheet.id)),
+    ),
     ...ofItems.filter(warning => warning.isUnused),
   ];
 }

@@ -1,5 +1,6 @@
 import { useDesk } from '../../../shared/ui/hooks/useJob';
 import { useNotation, useService } from '../../../shared/ui/hooks/useServices';
+import { KEPT_DRAFTS } from '../../measuring';
 import { useExport } from '../../reports';
 import { CLASH_WATCH } from '../application/ClashWatch';
 import { checkBid } from '../domain/bidCheck';
@@ -8,10 +9,12 @@ import { checkBid } from '../domain/bidCheck';
 export function useBidExports() {
   const desk = useDesk();
   const watch = useService(CLASH_WATCH);
+  const drafts = useService(KEPT_DRAFTS);
   const notation = useNotation();
   return useExport(async () => {
     const { job } = desk;
-    return checkBid(job, await watch.review(job), notation).map(
+    const clashes = await watch.review(job);
+    return checkBid(job, clashes, notation, drafts.unfinishedSheets(job)).map(
       warning => warning.message,
     );
   });

@@ -6,6 +6,7 @@ import {
   useWatched,
 } from '../../../shared/ui/hooks/useServices';
 import { showFailure } from '../../../shared/ui/kit';
+import { KEPT_DRAFTS } from '../../measuring';
 import { CLASH_WATCH } from '../application/ClashWatch';
 import { checkBid, type Warning } from '../domain/bidCheck';
 
@@ -21,5 +22,8 @@ export function useWarnings(): readonly Warning[] {
     watch.review(job).catch(showFailure);
   }, [watch, job, lines]);
   const clashes = useWatched(watch, () => [watch.clashesIn(job)])[0];
-  return checkBid(job, clashes, notation);
+  const unfinished = useWatched(useService(KEPT_DRAFTS), drafts =>
+    drafts.unfinishedSheets(job),
+  );
+  return checkBid(job, clashes, notation, unfinished);
 }

@@ -38,6 +38,28 @@ interface KeptDraft {
 export const pageOf = ({ sourceFile, pageIndex }: Drawing): string =>
   `${sourceFile} ${pageIndex}`;
 
+/** A draft that can still be finished. `move` carries its points to a drawing that has replaced theirs. */
+function resumable(job: JobView, kept: KeptDraft) {
+  const sheet = job.sheet(kept.sheetId);
+  const { itemIds, kind } = kept.inHand;
+  const itemId = itemIds[kind];
+  if (!sheet || (itemId && !job.item(itemId))) {
+    return undefined;
+  }
+  const isOnPage = (drawing: Drawing) => pageOf(drawing) === kept.page;
+  const earlier = isOnPage(sheet) ? null : sheet.superseded.find(isOnPage);
+  // A kill can come between saving a shape and forgetting its draft.
+  const wasFinished = job
+    .measurementsOn(sheet.id)
+    .some(({ id }) => id > kept.id);
+  if (earlier === undefined || wasFinished) {
+    return undefined;
+  }
+  const move = (point: SheetPoint) =>
+    earlier ? transformPoint(earlier.toSheet, point) : point;
+  return { ...kept, move };
+}
+
 /** Each sheet's unfinished work, kept so that it outlasts the app. None of it is in the bid. */
 class KeptDrafts extends Watched {
   areRead = false;
@@ -61,25 +83,22 @@ class KeptDrafts extends Watched {
       });
   }
 
-  /** What was left unfinished on a sheet. `move` carries its points to a drawing that has replaced theirs. */
+  /** What was left unfinished on a sheet that is being opened. */
   leftOn(job: JobView, sheetId: string) {
-    const [kept, sheet] = [this.bySheet.get(sheetId), job.sheet(sheetId)];
-    if (!kept || !sheet || this.onScreen.has(sheetId)) {
-      return null;
-    }
-    const isOnPage = (drawing: Drawing) => pageOf(drawing) === kept.page;
-    const earlier = isOnPage(sheet) ? null : sheet.superseded.find(isOnPage);
-    // A kill can come between saving a shape and forgetting its draft.
-    const wasFinished = job
-      .measurementsOn(sheetId)
-      .some(({ id }) => id > kept.id);
-    if (earlier === undefined || wasFinished) {
+    const kept = this.waitingOn(sheetId);
+    const left = kept && resumable(job, kept);
+    if (kept && !left && job.sheet(sheetId)) {
       this.forget(sheetId);
-      return null;
     }
-    const move = (point: SheetPoint) =>
-      earlier ? transformPoint(earlier.toSheet, point) : point;
-    return { ...kept, move };
+    return left;
+  }
+
+  /** The ids of the sheets whose unfinished work was meant for the bid. */
+  unfinishedSheets(job: JobView): string[] {
+    return [...this.bySheet.keys()].filter(sheetId => {
+      const kept = this.waitingOn(sheetId);
+      return kept && !kept.inHand.isJustMeasuring && resumable(job, kept);
+    });
   }
 
   keep(sheet: Sheet, inHand: ToolInHand, draft: unknown): void {
@@ -92,12 +111,17 @@ class KeptDrafts extends Watched {
   /** Leaves a draft for whoever opens its sheet next. */
   putDown(sheetId: string): void {
     this.onScreen.delete(sheetId);
+    this.announce();
   }
 
   forget(sheetId: string): void {
-    this.putDown(sheetId);
     this.bySheet.delete(sheetId);
+    this.putDown(sheetId);
     this.write();
+  }
+
+  private waitingOn(sheetId: string): KeptDraft | undefined {
+    return this.onScreen.has(sheetId) ? undefined : this.bySheet.get(sheetId);
   }
 
   private async read(saves: SaveQueue): Promise<void> {

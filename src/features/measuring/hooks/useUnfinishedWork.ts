@@ -1,12 +1,15 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useJob } from '../../../shared/ui/hooks/useJob';
 import { useService } from '../../../shared/ui/hooks/useServices';
-import { showToast } from '../../../shared/ui/kit';
+import { showToast, withdrawToast } from '../../../shared/ui/kit';
 import { KEPT_DRAFTS, pageOf } from '../application/KeptDrafts';
+import { itemFor } from '../domain/activeItem';
 import { toolInHand } from '../domain/ToolInHand';
 import type { Face } from './Face';
 import { useChoices } from './useChoices';
 import { useOpenSheet } from './useOpenSheet';
+
+const RESUMED = 'This was left unfinished. Carry on, or cancel it.';
 
 /** Sees that a mode's draft is never lost: it is kept as it grows, taken up again, and finished on leaving. */
 export function useUnfinishedWork(face: Face): void {
@@ -25,14 +28,22 @@ export function useUnfinishedWork(face: Face): void {
       left.inHand.mode === inHand.mode
     ) {
       face.resume(left.draft, left.move);
-      showToast('This was left unfinished. Carry on, or cancel it.');
+      showToast(RESUMED);
     }
   });
   const keep = useEffectEvent((now: unknown, choices: typeof inHand) => {
     if (now) {
-      drafts.keep(sheet, choices, now);
+      const { kind, itemIds } = choices;
+      // With none chosen it is for the latest item, which may be another by the time it is taken up.
+      const itemId = itemFor(job, kind, itemIds[kind])?.id;
+      drafts.keep(
+        sheet,
+        { ...choices, itemIds: { ...itemIds, [kind]: itemId } },
+        now,
+      );
     } else if (isKept.current) {
       drafts.forget(sheet.id);
+      withdrawToast(RESUMED);
     }
     isKept.current = !!now;
   });

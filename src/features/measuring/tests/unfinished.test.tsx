@@ -7,8 +7,8 @@ import {
 import { anItem, SQUARE } from '../../../../test/support/builders';
 import { press, type RunningApp } from '../../../../test/support/renderApp';
 import type { Sheet } from '../../../shared/domain/entities';
-import { updated } from '../../../shared/domain/job/changes';
-import { removeSheets } from '../../../shared/domain/job/removals';
+import { added, updated } from '../../../shared/domain/job/changes';
+import { removeItems, removeSheets } from '../../../shared/domain/job/removals';
 import { DRAFTS_KEY } from '../application/KeptDrafts';
 import { requestsFor, RoomProposal } from '../application/RoomProposal';
 import { openViewer } from './openViewer';
@@ -39,17 +39,18 @@ async function startOutline() {
 }
 
 /** Unmounting finishes a shape, as a kill would not, so `button` ends it first and its draft is put back. */
-async function killAndReopen(app: RunningApp, button = 'Cancel') {
-  const { project, sheets } = app.desk.job;
+async function kill(app: RunningApp, thenOpen: string, button = 'Cancel') {
   const { smallValues } = app.ports;
   const left = await smallValues.get(DRAFTS_KEY);
   await press(button);
   await stores(app, []);
   const get = smallValues.get.bind(smallValues);
   smallValues.get = async key => (key === DRAFTS_KEY ? left : get(key));
-  const next = await app.restart(
-    `/projects/${project.id}/sheets/${sheets[0].id}`,
-  );
+  return app.restart(`/projects/${app.desk.projectId}/${thenOpen}`);
+}
+
+async function killAndReopen(app: RunningApp, button?: string) {
+  const next = await kill(app, `sheets/${app.desk.job.sheets[0].id}`, button);
   await layOutBoard();
   return next;
 }
@@ -69,6 +70,39 @@ test('a shape outlasts a kill, stays out of the bid, and goes on into its own it
   await tapSheet(SQUARE[3]);
   await press('Done');
   expect(quantities(app)).toEqual([25, 0]);
+  expect(screen.queryByText(/left unfinished/)).toBeNull();
+});
+
+test('the bid check leads to a shape that was left, which a newer item does not take', async () => {
+  const first = await openViewer(project => ({
+    lineItems: [anItem(project, { name: 'Tile', kind: 'area' })],
+  }));
+  await press('Area');
+  await screen.findByText('Tap each corner in turn');
+  await tapSheet(...SQUARE.slice(0, 3));
+  await stores(first, [{ draft: { points: { length: 3 } } }]);
+  const app = await kill(first, 'bid');
+  const roof = anItem(app.desk.job.project, { name: 'Roof', kind: 'area' });
+  await act(async () => app.desk.edit('Add', [added('lineItems', roof)]));
+  await press(/has an unfinished measurement$/);
+  await layOutBoard();
+  await reads('12.50 SF');
+  await press('Done');
+  expect(quantities(app)).toEqual([12.5, 0]);
+  await press('Back');
+  await screen.findByText('Bid check');
+  expect(screen.queryByText(/unfinished/)).toBeNull();
+});
+
+test('a shape whose item was deleted does not come back on another', async () => {
+  const { desk } = await kill(await startOutline(), 'bid');
+  const going = removeItems(desk.job, [desk.job.items[0].id]);
+  await act(async () => desk.edit('Delete', going));
+  await press(/has no measurements$/);
+  await layOutBoard();
+  await press('Area');
+  await screen.findByText('Tap each corner in turn');
+  await reads('0.00 SF');
 });
 
 test('a shape that was finished just before a kill is not offered again', async () => {

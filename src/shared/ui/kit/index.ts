@@ -9,7 +9,14 @@ export { Field, Labelled, type FieldProps } from './Field';
 export { Icon, type Glyph } from './Icon';
 export { NameDialog } from './NameDialog';
 export { NoticeLayer } from './NoticeLayer';
-export { ask, askFirst, hideToast, showFailure, showToast } from './notices';
+export {
+  ask,
+  askFirst,
+  hideToast,
+  showFailure,
+  showToast,
+  withdrawToast,
+} from './notices';
 export { ActionBar, Column, Page, ScrollBody, TopBar } from './Page';
 export { Blank, Failed, Note, Progress, Waiting } from './States';
 export { Tappable } from './Tappable';

@@ -65,6 +65,13 @@ export function hideToast(): void {
   useNotices.setState({ toast: null });
 }
 
+/** Hides a toast that is no longer true, unless another has taken its place. */
+export function withdrawToast(message: string): void {
+  if (useNotices.getState().toast?.message === message) {
+    hideToast();
+  }
+}
+
 export function showFailure(error: unknown): void {
   if (!(error instanceof Cancelled)) {
     useNotices.setState({
