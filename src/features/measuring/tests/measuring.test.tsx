@@ -210,6 +210,23 @@ test('the item list gives a cost beside the quantity that it is for', async () =
   expect(await screen.findByText('3 → 4 EA · $8.00')).toBeOnTheScreen();
 });
 
+test('the item list gives a count of cable the decimals of a length', async () => {
+  await openViewer((project, sheet) => {
+    const item = anItem(project, {
+      kind: 'count',
+      unit: 'LF',
+      wastePct: 10,
+      unitCost: 1,
+      steps: [{ type: 'drops', count: 1, length: { value: 20, unit: 'ft' } }],
+    });
+    return { lineItems: [item], measurements: [drawn(item, sheet, SQUARE)] };
+  });
+  await press(/^Active item/);
+  expect(
+    await screen.findByText('80.00 → 88.00 LF · $88.00'),
+  ).toBeOnTheScreen();
+});
+
 test('a toast floats over a plan, and takes room of its own on any other screen', async () => {
   await openViewer();
   // A failure stays for as long as the test takes.
