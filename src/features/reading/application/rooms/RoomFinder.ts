@@ -88,8 +88,8 @@ export class RoomFinder {
     }
 
     const isCentred = quick && this.surveyAround(tap, FIRST_REACH - 1);
-    const lookIn = async (window: SurveyWindow) =>
-      traceIn(await this.survey({ document, work }, window, signal));
+    const lookIn = async (window: SurveyWindow, halftone?: number) =>
+      traceIn(await this.survey({ document, work }, window, signal, halftone));
     let window: SurveyWindow | null = firstWindow(sheet, tap);
     let best = isCentred ? quick : await lookIn(window);
     for (
@@ -104,6 +104,12 @@ export class RoomFinder {
         );
         best = { ...trace, isSure: trace.isSure && isLarge };
       }
+    }
+    const halftone = this.surveyAround(tap, 0)?.survey.halftone;
+    if (halftone && !best.isSure) {
+      // What is black may be ducts, but may be new walls, so the doubt stays.
+      const bare = await lookIn(firstWindow(sheet, tap), halftone);
+      best = bare.isSure ? { ...bare, isSure: false } : best;
     }
     return this.answer({ document, work }, best);
   }
@@ -123,6 +129,7 @@ export class RoomFinder {
     { document, work }: Opened,
     window: SurveyWindow,
     signal?: AbortSignal,
+    halftone?: number,
   ): Promise<Surveyed> {
     const { image, box, zoom } = await readGrey(
       document,
@@ -132,12 +139,16 @@ export class RoomFinder {
       signal,
     );
     const [survey] = await Promise.all([
-      work.run('surveyWalls', { image, pixel: this.scale / zoom }, { signal }),
+      work.run(
+        'surveyWalls',
+        { image, pixel: this.scale / zoom, halftone },
+        { signal },
+      ),
       // The renderer is free meanwhile, and the room will need its name.
       this.readLettering({ document, work }),
     ]);
     const surveyed = { box, survey, centre: window.centre };
-    if (window.step === 0) {
+    if (window.step === 0 && !halftone) {
       this.surveyed = [surveyed, ...this.surveyed].slice(0, SURVEYS_KEPT);
     }
     return surveyed;

@@ -16,6 +16,7 @@ import { findBranches } from './branches';
 import type { Strip } from './Strip';
 import { withoutClutter } from './clutter';
 import type { Extent } from './Grid';
+import { halftoneOf, onlyHalftone } from './halftone';
 import { isLeaf } from './leaves';
 import { closeOpenings } from './openings';
 import { withoutPatterns } from './patterns';
@@ -27,6 +28,7 @@ import { gradeWalls } from './walls';
 
 /** The walls and openings in part of a sheet, in metres from its top left, read in several ways. */
 export interface Survey extends Extent {
+  readonly halftone: number | null;
   readonly usual: readonly Barrier[];
   /** With doubtful walls too. */
   readonly lenient: readonly Barrier[];
@@ -57,11 +59,17 @@ function eachOnce(openings: readonly Barrier[]): Barrier[] {
 export function* surveyWalls({
   image,
   pixel,
+  halftone,
 }: {
   image: GreyImage;
   pixel: number;
+  /** Reads only what is drawn in this grey, or paler. */
+  halftone?: number;
 }): Work<Survey> {
-  const ink = new Ink(image, pixel);
+  const ink = new Ink(
+    halftone ? yield* onlyHalftone(image, halftone) : image,
+    pixel,
+  );
   const allEdges = yield* findEdges(ink, SIZES.shortestWall, LONGEST_BREAK);
   const edges = yield* withoutPatterns(ink, allEdges);
   const bands = yield* findBands(ink, edges);
@@ -96,6 +104,7 @@ export function* surveyWalls({
   };
   return {
     ...extent,
+    halftone: yield* halftoneOf(image, pixel),
     usual: yield* withoutClutter(extent, atLeast(LIKELY, barriers)),
     lenient: yield* withoutClutter(extent, barriers),
     crowded: atLeast(PROBABLE, walls).filter(

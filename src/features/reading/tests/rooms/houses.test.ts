@@ -148,3 +148,11 @@ test('a long room is read again only as widely as its floor reaches', async () =
   const [first, second] = readPixels.mock.calls.map(([, { width }]) => width);
   expect(second).toBeLessThan(first / 2);
 });
+
+test('black ducts over a building in halftone do not part a room', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(SHELL + BEDROOM + NEXT_DOOR + BELOW, { width: 2.4, grey: 0.67 });
+    pen.path('M160 180H500v9H160ZM360 189V420h9V189', { width: 1.6 });
+  });
+  expect(room).toMatchObject(WHOLE);
+});
