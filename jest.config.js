@@ -2,7 +2,7 @@ const common = {
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   // These packages ship only ES modules or Flow source.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@exodus|lucide-react-native|nativewind|standard-navigation|uuid|@cucumber.messages|jest-cucumber|rbush|quickselect|saxen))',
+    'node_modules/(?!(@?react-native|@react-navigation|@exodus|lucide-react-native|nativewind|standard-navigation|uuid|@cucumber.messages|jest-cucumber|rbush|quickselect))',
   ],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };

@@ -1,5 +1,4 @@
 import { expect } from 'expect';
-import { readWorkbook } from '../../src/features/prices/application/workbook/readWorkbook';
 import type { BundledAssets } from '../../src/shared/application/ports/BundledAssets';
 import type { DeviceRegion } from '../../src/shared/application/ports/DeviceRegion';
 import type { SmallValues } from '../../src/shared/application/ports/SmallValues';
@@ -32,15 +31,21 @@ export const bundledAssetsContract: Contract<BundledAssets> = {
 };
 
 export const workbooksContract: Contract<Workbooks> = {
-  async 'writes a file that reads back'(workbooks) {
+  async 'reads what it wrote'(workbooks) {
     const blank = { format: '0.00', formula: 'D1' };
     const data = [['=A1 <b>', blank, { ...blank, value: 1.35 }]];
     const bytes = await workbooks.write([
       { sheet: 'Łódź', data, columns: [], stickyRowsCount: 1 },
     ]);
-    expect(await readWorkbook(bytes, async () => {})).toEqual([
-      { name: 'Łódź', rows: [{ number: 1, cells: ['=A1 <b>', '', 1.35] }] },
+    expect(await workbooks.read(bytes)).toEqual([
+      { sheet: 'Łódź', data: [['=A1 <b>', null, 1.35]] },
     ]);
+  },
+
+  async 'says how to save a file that it cannot read'(workbooks) {
+    await expect(workbooks.read(Uint8Array.of(1, 2, 3))).rejects.toThrow(
+      'save it again',
+    );
   },
 };
 

@@ -129,7 +129,7 @@ export async function planImport(
     }
     const unit = listed.unit ?? old?.unit ?? own;
     const price = {
-      code,
+      code: old?.code ?? code,
       name,
       amount,
       unit,

@@ -5,12 +5,12 @@ import {
   type FileStore,
   type OutsideFile,
 } from '../../../shared/application/ports/FileStore';
+import type { Workbooks } from '../../../shared/application/ports/Workbooks';
 import { newId } from '../../../shared/domain/entities';
 import { Refusal } from '../../../shared/domain/errors';
 import { LIMITS } from '../../../shared/domain/limits';
 import type { Cell, PriceList, Row } from '../domain/lists/cells';
 import { tidied } from '../domain/PriceBook';
-import { readWorkbook } from './workbook/readWorkbook';
 
 /** Room for titles, headers and section rows beside the most prices that the book takes. */
 const MOST_ROWS = LIMITS.priceRows * 1.1;
@@ -25,27 +25,23 @@ const notUtf8 = () =>
     'This file is not an Excel workbook or UTF-8 text. Open it in your spreadsheet, and save it as “Excel Workbook (.xlsx)” or “CSV UTF-8”.',
   );
 
-interface ListWatch {
-  readonly signal?: AbortSignal;
-  onProgress?(fraction: number): void;
+function cellOf(value: unknown): Cell {
+  if (typeof value === 'number') {
+    return value;
+  }
+  const text =
+    value instanceof Date ? value.toJSON()?.slice(0, 10) : (value ?? '');
+  // An export guards text that looks like a formula with an apostrophe.
+  return tidied(String(text)).replace(/^'(?=[=+\-@])/, '');
 }
 
-// An export guards text that looks like a formula with an apostrophe.
-const cellOf = (value: Cell): Cell =>
-  typeof value === 'number'
-    ? value
-    : tidied(value).replace(/^'(?=[=+\-@])/, '');
-
-async function rowsOf(
-  written: readonly Row[],
-  { signal }: ListWatch,
-): Promise<Row[]> {
-  const breathe = breathing(signal);
+async function rowsOf(grid: readonly (readonly unknown[])[]): Promise<Row[]> {
+  const breathe = breathing();
   const rows: Row[] = [];
-  for (const [index, row] of written.entries()) {
-    const cells = row.cells.map(cellOf);
+  for (const [index, values] of grid.entries()) {
+    const cells = values.map(cellOf);
     if (cells.some(cell => cell !== '')) {
-      rows.push({ number: row.number, cells });
+      rows.push({ number: index + 1, cells });
     }
     if (index % 500 === 0) {
       await breathe();
@@ -71,10 +67,7 @@ function delimiterOf(text: string): string {
 }
 
 /** CSV, or cells pasted from a spreadsheet. */
-export async function listFromText(
-  written: string,
-  watch: ListWatch = {},
-): Promise<PriceList> {
+export async function listFromText(written: string): Promise<PriceList> {
   const text = written.replace(/\r\n?/g, '\n');
   const delimiter = delimiterOf(text);
   const { data, errors, meta } = Papa.parse<string[]>(text, {
@@ -90,28 +83,21 @@ export async function listFromText(
       `A quotation mark in row ${(errors[0].row ?? 0) + 1} is out of place, so the rows after it cannot be told apart. Correct it, or save the list as “Excel Workbook (.xlsx)”.`,
     );
   }
-  const rows = await rowsOf(
-    data.map((cells, index) => ({ number: index + 1, cells })),
-    watch,
-  );
+  const rows = await rowsOf(data);
   return { delimiter, tabs: rows.length > 0 ? [{ name: null, rows }] : [] };
 }
 
 async function listFromWorkbook(
+  workbooks: Workbooks,
   bytes: Uint8Array,
-  watch: ListWatch,
 ): Promise<PriceList> {
-  const breathe = breathing(watch.signal);
-  const written = await readWorkbook(bytes, fraction => {
-    watch.onProgress?.(fraction);
-    return breathe();
-  });
-  if (written.reduce((all, { rows }) => all + rows.length, 0) > MOST_ROWS) {
+  const sheets = await workbooks.read(bytes);
+  if (sheets.reduce((rows, { data }) => rows + data.length, 0) > MOST_ROWS) {
     throw tooLong();
   }
   const tabs = [];
-  for (const { name, rows } of written) {
-    tabs.push({ name: tidied(name), rows: await rowsOf(rows, watch) });
+  for (const { sheet, data } of sheets) {
+    tabs.push({ name: tidied(sheet), rows: await rowsOf(data) });
   }
   const filled = tabs.filter(({ rows }) => rows.length > 0);
   return {
@@ -129,9 +115,8 @@ function textFrom(bytes: Uint8Array): string {
 }
 
 export async function listFromFile(
-  files: FileStore,
+  { files, workbooks }: { files: FileStore; workbooks: Workbooks },
   file: OutsideFile,
-  watch: ListWatch = {},
 ): Promise<PriceList> {
   if ((file.size ?? 0) > LIMITS.priceFileBytes) {
     throw tooLong();
@@ -145,11 +130,11 @@ export async function listFromFile(
     throw tooLong();
   }
   if (/\.xls[xm]$/i.test(file.name)) {
-    return listFromWorkbook(bytes, watch);
+    return listFromWorkbook(workbooks, bytes);
   }
   // A zero byte is valid UTF-8, but no list has one.
   if (bytes.includes(0)) {
     throw notUtf8();
   }
-  return listFromText(textFrom(bytes), watch);
+  return listFromText(textFrom(bytes));
 }

@@ -13,9 +13,12 @@ export type Named = Pick<Price, 'code' | 'section' | 'name' | 'unit'>;
 export const identityOf = ({ code, section, name, unit }: Named): string =>
   (code ?? `${section ?? ''}\n${name}\n${unit}`).toLowerCase();
 
-/** Two suppliers can use one code, and then the name tells their products apart. */
+/**
+ * Two suppliers can use one code, and then the name tells their products apart. Leading zeros do
+ * not, since a workbook that shows 000123 often stores 123.
+ */
 export const productOf = (price: Named): string =>
-  `${identityOf(price)}\n${price.name.toLowerCase()}`;
+  `${identityOf(price).replace(/^0+(?=\d+$)/, '')}\n${price.name.toLowerCase()}`;
 
 interface Entry {
   readonly price: Price;

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import {
   FILE_STORE,
   type OutsideFile,
 } from '../../../shared/application/ports/FileStore';
+import { WORKBOOKS } from '../../../shared/application/ports/Workbooks';
 import { Refusal } from '../../../shared/domain/errors';
 import { useService } from '../../../shared/ui/hooks/useServices';
 import { listFromFile, listFromText } from '../application/readList';
@@ -17,28 +18,17 @@ export interface ReadList {
   readonly tables: readonly Table[];
 }
 
-const BAR_STEPS = 25;
-
-/** Reads a picked file, or pasted cells, as far as its tables. Closing the screen calls it off. */
+/** Reads a picked file, or pasted cells, as far as its tables. */
 export function usePriceList() {
   const files = useService(FILE_STORE);
+  const workbooks = useService(WORKBOOKS);
   const picked = useService(PICKED_LIST);
-  const [progress, setProgress] = useState(0);
-  const reading = useRef<AbortController | null>(null);
-  useEffect(() => () => reading.current?.abort(), []);
   const { data, error, isPending, mutate, reset } = useMutation({
     async mutationFn(source: OutsideFile | string): Promise<ReadList> {
-      reading.current = new AbortController();
-      setProgress(0);
-      const watch = {
-        signal: reading.current.signal,
-        onProgress: (done: number) =>
-          setProgress(Math.floor(done * BAR_STEPS) / BAR_STEPS),
-      };
       const [name, list] =
         typeof source === 'string'
-          ? ['Pasted cells', await listFromText(source, watch)]
-          : [source.name, await listFromFile(files, source, watch)];
+          ? ['Pasted cells', await listFromText(source)]
+          : [source.name, await listFromFile({ files, workbooks }, source)];
       const tables = findTables(list);
       if (tables.length === 0) {
         throw new Refusal(
@@ -57,7 +47,6 @@ export function usePriceList() {
     list: data,
     error,
     isReading: isPending,
-    progress,
     paste: (cells: string) => mutate(cells),
     pick: usePickList(mutate),
     reset,

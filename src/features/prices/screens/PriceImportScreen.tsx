@@ -6,9 +6,9 @@ import {
   Field,
   Note,
   Page,
-  Progress,
   ScrollBody,
   TopBar,
+  Waiting,
 } from '../../../shared/ui/kit';
 import { useGoBack } from '../../../shared/ui/routes';
 import { ImportPreview } from '../components/ImportPreview';
@@ -17,8 +17,7 @@ import { usePriceList } from '../hooks/usePriceList';
 
 export default function PriceImportScreen() {
   const goBack = useGoBack();
-  const { list, error, isReading, progress, paste, pick, reset } =
-    usePriceList();
+  const { list, error, isReading, paste, pick, reset } = usePriceList();
   const [cells, setCells] = useState('');
   const leave = list && cells ? reset : goBack;
 
@@ -26,13 +25,7 @@ export default function PriceImportScreen() {
     <Page>
       <TopBar title="Import prices" subtitle={list?.name} onBack={leave} />
       {isReading ? (
-        <ScrollBody>
-          <Progress
-            label="Reading the list"
-            fraction={progress}
-            onCancel={goBack}
-          />
-        </ScrollBody>
+        <Waiting label="Reading the list" />
       ) : list ? (
         <WithBook>
           {book => <ImportPreview list={list} book={book} onCancel={leave} />}

@@ -205,3 +205,19 @@ test.each([
 ])('%s is refused, with what to do', async (name, contents, advice) => {
   await expect(imported(contents, { name })).rejects.toThrow(advice);
 });
+
+test('a workbook that stores 007 as a number updates that price', async () => {
+  const { book } = await imported(CLEAN);
+  const bytes = await writeExcelFile([
+    ['Code', 'Name', 'Price'],
+    [{ type: Number, value: 7, format: '000' }, '1/2" board, type X', 0.7],
+  ]).toArrayBuffer();
+  const { plan } = await imported(new Uint8Array(bytes), {
+    book,
+    name: 'list.xlsx',
+  });
+  expect(plan).toMatchObject({
+    added: [],
+    changed: [{ price: { code: '007', amount: 0.7 } }],
+  });
+});

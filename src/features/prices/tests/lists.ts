@@ -33,7 +33,7 @@ export async function imported(
   contents: string | Uint8Array,
   { book = PriceBook.EMPTY, name = 'list.csv', ...choices }: Setting = {},
 ) {
-  const list = await listFromFile(ports.files, outsideFile(name, contents));
+  const list = await listFromFile(ports, outsideFile(name, contents));
   const plan = await planImport(
     { tables: findTables(list), ...choices },
     { book, delimiter: list.delimiter, usualCurrency: 'USD' },

@@ -1,3 +1,4 @@
+import type { Sheet } from 'read-excel-file/universal';
 import type { Row } from '../../domain/cells';
 import { token } from '../token';
 
@@ -9,8 +10,10 @@ export interface TabToWrite {
   readonly stickyRowsCount: number;
 }
 
-/** Writes Excel files. The library cannot pause, so a device that has another thread runs it there. */
+/** Excel files. Neither library can pause, so a device that has another thread runs them there. */
 export interface Workbooks {
+  /** Rejects with a `Refusal` if the file is damaged, locked or too large. */
+  read(bytes: Uint8Array): Promise<Sheet[]>;
   write(tabs: TabToWrite[]): Promise<Uint8Array>;
 }
 

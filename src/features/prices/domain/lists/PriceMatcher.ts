@@ -48,7 +48,7 @@ export class PriceMatcher {
     }
     // With several under one code, nothing says which of them was renamed.
     return this.meaning === 'renamed' && known.length < 2
-      ? { old: known[0], repeats: earlier }
+      ? { old: old ?? known[0], repeats: earlier }
       : { old };
   }
 }

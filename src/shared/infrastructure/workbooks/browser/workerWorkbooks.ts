@@ -10,5 +10,6 @@ function inWorker<T>(work: (xlsx: Remote<Workbooks>) => Promise<T>) {
 }
 
 export const workerWorkbooks: Workbooks = {
+  read: bytes => inWorker(xlsx => xlsx.read(bytes)),
   write: tabs => inWorker(xlsx => xlsx.write(tabs)),
 };
