@@ -23,7 +23,7 @@ import { useDesk } from '../../../shared/ui/hooks/useJob';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { Checkbox, Chip, Dialog, Note } from '../../../shared/ui/kit';
 import { reshaped, trialLine } from '../application/reshapeItem';
-import { slopedEdges } from '../domain/slopedEdges';
+import { slopedParts } from '../domain/slopedParts';
 import { stepForm } from '../domain/stepForms';
 import type { StepPlace } from '../domain/stepOffers';
 import { stepPresets } from '../domain/stepPresets';
@@ -58,7 +58,7 @@ export function StepDialog({
   const change = useItemEdit(item.id);
   const form = useSlots();
   const [draft, setDraft] = useState(first);
-  const [takesEdges, setTakesEdges] = useState<boolean>();
+  const [takesParts, setTakesParts] = useState<boolean>();
   const openings = useOpeningRows(
     first.type === 'openings'
       ? (first.openings ?? [usualOpening('door', system)])
@@ -84,25 +84,25 @@ export function StepDialog({
     }
     return next;
   };
-  const edgesFor = (next?: Line | null) => {
-    const { edges, isOnlyRoof } = slopedEdges(
+  const partsFor = (next?: Line | null) => {
+    const { parts, isOnlyRoof } = slopedParts(
       job.items,
       item,
       next?.item ?? item,
     );
-    return { edges, areTaken: takesEdges ?? isOnlyRoof };
+    return { parts, areTaken: takesParts ?? isOnlyRoof };
   };
   const save = () => {
     const next = form.read(lineFrom);
-    const sloped = edgesFor(next);
-    if (next && change(next.item, sloped.areTaken ? sloped.edges : [])) {
+    const sloped = partsFor(next);
+    if (next && change(next.item, sloped.areTaken ? sloped.parts : [])) {
       onClose();
     }
   };
 
   const presets = stepPresets(first, from, system);
   const trial = form.peek(lineFrom);
-  const { edges, areTaken } = edgesFor(trial);
+  const { parts, areTaken } = partsFor(trial);
   const overriding = countOverriding(line, trial?.item.steps.at(index));
   return (
     <Dialog
@@ -136,12 +136,12 @@ export function StepDialog({
       {draft.type === 'openings' && (
         <OpeningFields form={form} openings={openings} hideLabel />
       )}
-      {edges.length > 0 && (
+      {parts.length > 0 && (
         <Checkbox
-          label="Give its edges this pitch too"
-          detail={listed(edges.map(({ name }) => name))}
+          label="Give these the same pitch"
+          detail={listed(parts.map(({ name }) => name))}
           value={areTaken}
-          onChange={setTakesEdges}
+          onChange={setTakesParts}
         />
       )}
       {trial && trial.source.total > 0 && (

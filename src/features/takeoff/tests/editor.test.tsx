@@ -229,24 +229,27 @@ test('a measurement takes a name and its own height, but not more door than wall
 });
 
 test.each([
-  ['reaches the hips of the only roof', 1, 1224.74],
-  ["leaves hips that may be another roof's", 2, 1060.66],
-])('a new pitch %s', async (_, roofs, hips) => {
+  ['reaches the hips and framing of the only roof', false, 1224.74, 12],
+  ["leaves those that may be another roof's", true, 1060.66, 6],
+])('a new pitch %s', async (_, hasGarage, hips, framingRise) => {
   const { job, item, measure } = kitJob('shingle-roof');
   measure('hips', run(1000));
-  const other = { ...item('roof'), id: 'garage', name: 'Garage roof' };
+  const roof = item('roof');
+  const framing = {
+    ...roof,
+    id: 'framed',
+    tradeId: 'framing',
+    follows: [{ itemId: roof.id, takes: 'measured' as const }],
+  };
+  const garage = hasGarage ? [{ ...roof, id: 'garage' }] : [];
   const { desk } = await renderApp({
-    jobs: [
-      {
-        ...job.contents,
-        lineItems: [...job.items, ...(roofs > 1 ? [other] : [])],
-      },
-    ],
-    at: `/projects/${job.project.id}/items/${item('roof').id}`,
+    jobs: [{ ...job.contents, lineItems: [...job.items, framing, ...garage] }],
+    at: `/projects/${job.project.id}/items/${roof.id}`,
   });
   await press('Roof pitch');
   await enter('Rise', '12');
-  expect(desk.job.item(item('roof').id)?.steps).toMatchObject([{ rise: 12 }]);
+  expect(desk.job.item(roof.id)?.steps).toMatchObject([{ rise: 12 }]);
+  expect(desk.job.item('framed')?.steps).toMatchObject([{ rise: framingRise }]);
   expect(desk.job.line(item('hips').id)?.measured).toBeCloseTo(hips);
   await waitFor(() => desk.undo());
   expect(desk.job.line(item('hips').id)?.measured).toBeCloseTo(1060.66);
