@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import type { LineItem } from '../../../shared/domain/entities';
-import { roundTo } from '../../../shared/domain/numbers/decimal';
 import { useNotation } from '../../../shared/ui/hooks/useServices';
 import { Badge, Text } from '../../../shared/ui/kit';
 
@@ -20,10 +19,7 @@ export function ItemPrice({
   ) : (
     <View className="items-end">
       <Text variant="row" figures>
-        {notation.unitCost(
-          roundTo(item.unitCost, item.unitCost < 1 ? 3 : 2),
-          currency,
-        )}
+        {notation.unitCost(item.unitCost, currency)}
       </Text>
       <Text variant="caption" tone="soft">
         {item.unit === 'EA' ? 'each' : `per ${item.unit}`}

@@ -5,11 +5,17 @@ interface Named {
   readonly name: string;
 }
 
-/** In the singular, so that "Switches" meets "Single-pole switch". */
+const KIT_WORDS = new Map([
+  ['socket', 'outlet'],
+  ['receptacle', 'outlet'],
+  ['skirting', 'baseboard'],
+]);
+
+/** In the singular and as the kits say them, so that "Switches" meets "Single-pole switch". */
 const wordsOf = ({ name }: Named) =>
-  (searchable(name).match(/\p{L}{2,}/gu) ?? []).map(word =>
-    word.replace(/(ch|sh|x)es$|s$/, '$1'),
-  );
+  (searchable(name).match(/\p{L}{2,}/gu) ?? [])
+    .map(word => word.replace(/(ch|sh|x)es$|s$/, '$1'))
+    .map(word => KIT_WORDS.get(word) ?? word);
 
 /** Whether a kit line's name holds every word of an item's. */
 export function isNamedFor(item: Named, line: Named): boolean {

@@ -130,7 +130,7 @@ describe('what is already measured', () => {
     const job = withCounts({
       'Ceiling light': 6,
       Switches: 4,
-      'Duplex outlet': 12,
+      'Duplex sockets': 12,
       Dimmer: 1,
       'Count 1': 2,
     });
@@ -155,7 +155,7 @@ describe('what is already measured', () => {
     ).toEqual([
       ['Ceiling light', 6, 143],
       ['Switches', 4, 25.9],
-      ['Duplex outlet', 12, 25.7],
+      ['Duplex sockets', 12, 25.7],
       ['Dimmer', 1, 25.9],
       ['Smoke and CO alarm', 2, 106],
       ['GFCI outlet', 0, 48],
