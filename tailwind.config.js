@@ -9,6 +9,8 @@ module.exports = {
     '!./src/**/tests/**',
   ],
   presets: [require('nativewind/preset')],
+  // A finger leaves :hover on whatever it last touched.
+  future: { hoverOnlyWhenSupported: true },
   darkMode: 'class',
   theme: {
     extend: {
