@@ -37,7 +37,7 @@ function itemRow(line: Line, estimate: Estimate, sign = 1): TableRow {
   const working = isPlain ? '' : workingOf(line, project.unitSystem, notation);
   const details = [follows ? `${working} (${follows})` : working, item.notes];
   if (item.measureOnly) {
-    const figures = [measured, '', '', '', 'Measure only'];
+    const figures = [measured, '', '', '', 'Measures only'];
     return { name: item.name, look: 'soft', figures, details };
   }
   const figures = [
