@@ -22,8 +22,8 @@ export interface ByteSource {
 
 const WRONG_PASSWORD = 4;
 const PAGES_KEPT = 2;
-/** PDFium keeps every stream it has read until the file is closed, so a long set is reopened this often. */
-const BYTES_BEFORE_REOPENING = 48_000_000;
+/** PDFium holds about twice what it has read until the file is closed, so a long set is reopened this often. */
+const BYTES_BEFORE_REOPENING = 8_000_000;
 
 /** An open PDF, in a worker or in Node. Each call must finish before the next begins. */
 export class PdfFile {
