@@ -2,7 +2,7 @@ import { letteringOf } from '../domain/Lettering';
 import { readSheetText } from '../domain/names/readSheetText';
 import { findSnapPoints } from '../domain/snapping/findSnapPoints';
 import { surveyWalls } from '../domain/rooms/survey';
-import { traceRoom } from '../domain/rooms/traceRoom';
+import { tracePastScreens, traceRoom } from '../domain/rooms/traceRoom';
 import { measureDimension } from '../domain/scale/measureDimension';
 import { offerScales } from '../domain/scale/offerScales';
 import { readScaleText } from '../domain/scale/readScaleText';
@@ -18,6 +18,7 @@ export const ANALYSES = {
   findSnapPoints,
   surveyWalls,
   traceRoom,
+  tracePastScreens,
   readScaleText,
   measureDimension,
   offerScales,

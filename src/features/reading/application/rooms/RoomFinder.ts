@@ -7,9 +7,10 @@ import type {
 import { metresPerPx } from '../../../../shared/domain/quantities/measure';
 import type { Lettering } from '../../domain/Lettering';
 import { lineBetween, type Spot } from '../../domain/lines/Line';
+import type { Outline } from '../../domain/rooms/outline';
 import { readRoomLabel } from '../../domain/rooms/roomLabel';
 import type { Survey } from '../../domain/rooms/survey';
-import type { Trace } from '../../domain/rooms/traceRoom';
+import type { Asked, Trace } from '../../domain/rooms/traceRoom';
 import {
   FIRST_REACH,
   firstWindow,
@@ -37,6 +38,8 @@ interface Surveyed {
   readonly box: Box;
   readonly survey: Survey;
 }
+
+type Traced = Trace & { readonly box: Box; readonly asked: Asked };
 
 const SURVEYS_KEPT = 6;
 
@@ -77,14 +80,18 @@ export class RoomFinder {
         tap: spotOf(tap),
         lines: lines.map(([from, to]) => lineBetween(spotOf(from), spotOf(to))),
       };
-      return { box, ...(await work.run('traceRoom', asked, { signal })) };
+      return {
+        box,
+        asked,
+        ...(await work.run('traceRoom', asked, { signal })),
+      };
     };
 
     await this.lookingAhead;
     const known = this.surveyAround(tap, 0);
     const quick = known && (await traceIn(known));
     if (quick?.isSure) {
-      return this.answer({ document, work }, quick);
+      return this.answer({ document, work }, quick, signal);
     }
 
     const isCentred = quick && this.surveyAround(tap, FIRST_REACH - 1);
@@ -111,7 +118,7 @@ export class RoomFinder {
       const bare = await lookIn(firstWindow(sheet, tap), halftone);
       best = bare.isSure ? { ...bare, isSure: false } : best;
     }
-    return this.answer({ document, work }, best);
+    return this.answer({ document, work }, best, signal);
   }
 
   /** Surveys where the pointer is, so that a click there is answered at once. */
@@ -186,25 +193,34 @@ export class RoomFinder {
 
   private async answer(
     opened: Opened,
-    { box, outline, others, isSure, spill }: Trace & { box: Box },
+    { box, asked, outline, others, isSure, spill }: Traced,
+    signal?: AbortSignal,
   ): Promise<RoomAnswer> {
     if (!outline) {
       return spill ? 'not enclosed' : 'on a wall';
     }
     const lettering = await this.readLettering(opened);
-    const [first, ...rest] = [outline, ...others].map(reading => {
+    const labelled = (reading: Outline) => {
       const points = this.placed(box, reading.corners);
       return {
         ...reading,
         points,
-        ...readRoomLabel(lettering, points, reading.area),
+        ...readRoomLabel(lettering, points, reading),
       };
-    });
+    };
+    const fitting = (readings: readonly Outline[]) =>
+      readings.map(labelled).find(({ hasItsArea }) => hasItsArea);
+    const first = labelled(outline);
     // A printed area only chooses among outlines; it never becomes the quantity.
     const { points, name, openEdges, doorways } =
-      (first.disagrees && rest.find(({ hasItsArea }) => hasItsArea)) || first;
+      (first.disagrees &&
+        (fitting(others) ??
+          fitting(
+            await opened.work.run('tracePastScreens', asked, { signal }),
+          ))) ||
+      first;
     return {
-      isSure: isSure && !first.disagrees,
+      isSure: first.isConfirmed || (isSure && !first.disagrees),
       outline: {
         points,
         closed: true,

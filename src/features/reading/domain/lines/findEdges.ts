@@ -153,6 +153,7 @@ function follower(
             expected - v < 2 * STRAY
           ) {
             ragged++;
+            missed -= 0.5;
           }
         }
       }

@@ -8,18 +8,22 @@ export interface Extent {
   readonly pixel: number;
 }
 
+/** Surveys start a multiple of this many pixels from the sheet's corner, so cells fall alike wherever the tap is. */
+export const LATTICE = 60;
+
 /** Square cells over part of a sheet, numbered row by row. */
 export class Grid {
   readonly columns: number;
 
   readonly rows: number;
 
-  constructor(
-    { width, height }: Extent,
-    readonly cell: number,
-  ) {
-    this.columns = Math.ceil(width / cell);
-    this.rows = Math.ceil(height / cell);
+  readonly cell: number;
+
+  constructor({ width, height, pixel }: Extent, roughCell: number) {
+    const period = LATTICE * pixel;
+    this.cell = period / Math.round(period / roughCell);
+    this.columns = Math.ceil(width / this.cell);
+    this.rows = Math.ceil(height / this.cell);
   }
 
   /** Visits the cells within `margin` of a strip, a row at a time; `to` is past the last. */

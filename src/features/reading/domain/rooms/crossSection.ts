@@ -30,7 +30,11 @@ function outlineOf(profile: readonly number[], floor: number, step: number) {
   while (
     foot < limit &&
     (profile[foot + 1] < profile[foot] - 0.02 ||
-      profile[foot] > 0.85 * profile[peak])
+      profile[foot] > 0.85 * profile[peak] ||
+      // Two lines that touch, as the faces of a wall's board do, are one outline.
+      (profile[foot] > 0.65 &&
+        profile[foot + 1] > 0.85 * profile[peak] &&
+        profile[foot + 3] < 0.1))
   ) {
     foot++;
   }

@@ -13,6 +13,8 @@ export const LEAST_WALLED = 0.4;
 const MOST_CORNERS = 20;
 /** In metres. */
 const LONGEST_STUB = 2.5;
+/** How far out an outline is, in metres, where it takes the wrong face of a partition. */
+const WRONG_FACE = 0.1;
 /** The points that a filled wall has for its looks alone. */
 const AS_IF_FILLED = 5;
 
@@ -85,10 +87,17 @@ function swollenArea({ usual }: Survey, { corners }: Outline): number {
     .reduce((total, area) => total + area, 0);
 }
 
+export const restsOnGuess = ({ guessed }: Outline): boolean =>
+  guessed.walls + guessed.openings >= SIZES.narrowestDoor;
+
+/** A plain box with one way in cannot be two rooms. */
+export const isOneRoom = ({ corners, doorways }: Outline): boolean =>
+  corners.length === 4 && doorways.length === 1;
+
 export const looksSound = (survey: Survey, outline: Outline): boolean =>
   outline.corners.length <= MOST_CORNERS &&
   outline.walled > LEAST_WALLED &&
-  outline.guessed < SIZES.narrowestDoor &&
+  outline.shaky * WRONG_FACE < AGREEMENT * outline.area &&
   outline.islands < AGREEMENT * outline.area &&
   swollenArea(survey, outline) / 2 < AGREEMENT * outline.area &&
   !hasLoosePartition(survey, outline) &&

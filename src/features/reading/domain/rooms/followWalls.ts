@@ -14,12 +14,13 @@ import {
 import { SIZES } from './sizes';
 import { areParallel, centreLine, holds, lengthened, passage } from './Strip';
 
+/** A filled wall would have its inner leaf filled too, so this is a line beside it, such as a dimension. */
+const isAgainstFill = ({ fill }: Rival) => fill < -0.2;
+
 /** Partitions stop at a wall's inner leaf, but run on past a shelf or a radiator to the wall behind it. */
 function isInnerLeaf(ink: Ink, band: Rival, near: Near): boolean {
-  // A filled wall would have its inner leaf filled too.
-  const isAgainstFill = band.fill < -0.2;
   if (
-    isAgainstFill ||
+    isAgainstFill(band) ||
     band.length < LONG ||
     band.thickness > SIZES.thickestPartition + 0.05
   ) {
@@ -56,14 +57,13 @@ function isInnerLeaf(ink: Ink, band: Rival, near: Near): boolean {
 }
 
 const isSameLeaf = (wall: Rival, band: Rival) =>
-  wall.leans &&
-  band.leans &&
   (band.body === 'hollow' || band.body === 'lined') &&
   wall.body !== 'solid' &&
+  !isAgainstFill(band) &&
   isAsThick(wall, band) &&
   (areParallel(wall, band)
-    ? isInLine(wall, band)
-    : band.length > SIZES.widestDoor);
+    ? (wall.leans || band.leans) && isInLine(wall, band)
+    : wall.leans && band.leans && band.length > SIZES.widestDoor);
 
 /** Two-line walls have no line across where they meet, and a counter against a wall has. */
 function opensInto(ink: Ink, wall: Rival, band: Rival): boolean {

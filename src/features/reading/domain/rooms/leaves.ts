@@ -12,8 +12,11 @@ import {
 import { CERTAIN, type Barrier } from './Barrier';
 import type { Gap } from './gaps';
 import { SIZES } from './sizes';
-import { areParallel, holds, runWithin, type Strip } from './Strip';
+import { areParallel, holds, middleOf, runWithin, type Strip } from './Strip';
 import type { Swing } from './swings';
+
+/** In metres, with its lines. */
+const LEAF_THICKNESS = 0.06;
 
 /** Two leaves on their own tracks, each reaching about halfway from its jamb. A sliding window has a sill along each face too. */
 export function hasSlidingDoor(gap: Gap, edges: readonly Line[]): boolean {
@@ -90,8 +93,13 @@ export function hasLeafAjar(
             0.12 + thickness / 2,
         ),
       ).length;
+    // Between two corners, one fold alone is half of a shower's cross.
+    const halves = new Set(
+      leaves.map(leaf => along(gap, tipOf(leaf)) > length / 2),
+    );
     const folds =
       count === 4 &&
+      (gap.resumes || gap.jambs > 0 || halves.size > 1) &&
       leaves.some(leaf =>
         leaves.some(
           next =>
@@ -108,9 +116,24 @@ export function hasLeafAjar(
 }
 
 /** An open leaf looks like a thin wall, by itself or with the face of the wall that it stands beside. */
-export const isLeaf = (strip: Strip, swings: readonly Swing[]): boolean =>
-  swings.some(
-    ({ leaf }) =>
+export const isLeaf = (
+  strip: Strip,
+  swings: readonly Swing[],
+  walls: readonly Barrier[],
+): boolean =>
+  swings.some(({ leaf }) => {
+    const liesAlong = (margin: number) =>
       strip.length < leaf.length + 0.1 &&
-      runWithin(strip, leaf, 0.03) > 0.85 * strip.length,
-  );
+      runWithin(strip, leaf, margin) > 0.85 * strip.length;
+    // The wall that a door opens against goes on past its tip.
+    const goesOn = (wall: Barrier) =>
+      wall.points >= CERTAIN &&
+      holds(
+        wall,
+        spotOn(leaf, leaf.length + 0.2, across(leaf, middleOf(strip))),
+      );
+    return (
+      liesAlong(LEAF_THICKNESS) &&
+      (liesAlong(LEAF_THICKNESS / 2) || !walls.some(goesOn))
+    );
+  });

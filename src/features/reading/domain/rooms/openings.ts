@@ -3,6 +3,7 @@ import {
   endOf,
   indexLines,
   lineBetween,
+  shifted,
   spotOn,
   type Line,
 } from '../lines/Line';
@@ -19,6 +20,7 @@ import {
 import { gapsAfter, type Gap } from './gaps';
 import { joinedUp } from './joinedUp';
 import { hasLeafAjar, hasSlidingDoor } from './leaves';
+import { isPartition } from './manner';
 import { SIZES } from './sizes';
 import {
   areParallel,
@@ -27,6 +29,7 @@ import {
   holds,
   indexStrips,
   lengthened,
+  middleOf,
   runWithin,
 } from './Strip';
 import type { Swing } from './swings';
@@ -93,6 +96,25 @@ function judge(
       (gap.thickness > SIZES.thickestPartition ? CERTAIN : PROBABLE)
     ? doorway(LIKELY)
     : null;
+}
+
+/** A shut door lies in the line of the wall that it hangs in, even if that wall was not read as far as its jamb. */
+function doorwayBehind(door: Line, walls: readonly Wall[]): Barrier {
+  const faceOf = (wall: Wall) =>
+    across(door, middleOf(wall)) - wall.thickness / 2;
+  const [wall] = walls
+    .filter(
+      other =>
+        areParallel(door, other) &&
+        isPartition(other) &&
+        other.points >= PROBABLE &&
+        Math.abs(faceOf(other)) < USUAL_WALL,
+    )
+    .sort((a, b) => b.length - a.length);
+  const sill = wall
+    ? { ...shifted(door, faceOf(wall)), thickness: wall.thickness }
+    : { ...door, thickness: USUAL_WALL };
+  return barrierOn(lengthened(sill, 0.03), 'doorway', wall ? 2.55 : 2.5);
 }
 
 /** Closes the doorways and windows between walls, flush with their faces. */
@@ -189,11 +211,7 @@ export function* closeOpenings(
       const face =
         across(shut, endOf(leaf)) < 0 ? shut : lineBetween(endOf(shut), shut);
       openings.push(
-        barrierOn(
-          lengthened({ ...face, thickness: USUAL_WALL }, 0.03),
-          'doorway',
-          2.5,
-        ),
+        doorwayBehind(face, near(face, 0, USUAL_WALL, SIZES.widestDoor)),
       );
     }
     yield;

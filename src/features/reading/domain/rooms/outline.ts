@@ -13,18 +13,21 @@ import {
 import { cornersBetween, type Face } from './faces';
 import { SIZES } from './sizes';
 import { areParallel, centreLine } from './Strip';
-import { LIKELY, PROBABLE, type Barrier } from './Barrier';
+import { LIKELY, NEARLY_CERTAIN, PROBABLE, type Barrier } from './Barrier';
 import type { BorderStep } from './FloorGrid';
 
 export interface Outline {
   readonly corners: readonly Spot[];
   readonly area: number;
+  readonly perimeter: number;
   readonly openEdges: readonly number[];
   readonly doorways: readonly (readonly [Spot, Spot])[];
   /** The share of it, lines that the user drew aside, that runs along a wall. */
   readonly walled: number;
-  /** The length of it that rests on little evidence. */
-  readonly guessed: number;
+  /** The lengths of it that rest on little evidence. */
+  readonly guessed: { readonly walls: number; readonly openings: number };
+  /** The length of it that is less than nearly certain. */
+  readonly shaky: number;
   /** The area inside it that is not floor. */
   readonly islands: number;
 }
@@ -117,16 +120,23 @@ export function outlineOf(
   );
   const shareOf = (isCounted: (barrier: Barrier) => boolean) =>
     met.filter(isCounted).length / met.length;
+  const guessed = (isWall: boolean) =>
+    perimeter *
+    shareOf(
+      ({ kind, points }) => points <= LIKELY && (kind === 'wall') === isWall,
+    );
   const doors = barriers.filter(({ kind }) => kind === 'doorway');
   return {
     corners,
     area: areaOf(corners),
+    perimeter,
     openEdges,
     doorways: closed.flatMap(([from, to]) => doorwaysOn(from, to, doors)),
     walled: shareOf(
       ({ kind, points }) => kind === 'wall' && points >= PROBABLE,
     ),
-    guessed: perimeter * shareOf(({ points }) => points <= LIKELY),
+    guessed: { walls: guessed(true), openings: guessed(false) },
+    shaky: perimeter * shareOf(({ points }) => points < NEARLY_CERTAIN),
     islands: areaOf(border) - floorArea,
   };
 }

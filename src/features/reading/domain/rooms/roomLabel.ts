@@ -5,6 +5,7 @@ import {
 import { spansAt } from '../../../../shared/domain/markup/rings';
 import { toBase } from '../../../../shared/domain/units/units';
 import { centreOf, gapsBetween, type Lettering } from '../Lettering';
+import type { Outline } from './outline';
 
 /** Letters of any alphabet that has capitals, without the property escapes that Hermes lacks. */
 const WORD = /[A-Za-zÀ-ɏͰ-ԯ]{3}|\b(WC|RM|CL|BR)\b/;
@@ -15,9 +16,14 @@ const ROOM_NUMBER = /^#?[A-Z]{0,2}-?\d{1,4}(\.\d{1,2})?[A-Z]?$/;
 const NOT_A_NAME =
   /[A-Za-z]-\w*\d|\d\s*['"x×]|[=@:]|\b(typ|see|ceiling|clg|aff)\b/i;
 const PRINTED_AREA = /(\d[\d.,]*)\s*(m[²2]|N?\.?S\.?F\b|SQ\.? ?FT|ft[²2])/i;
+const PRINTED_SIZE = /\d['"]\s*[x×]\s*\d/i;
 
 /** A printed area is rounded, and may be taken to another face of the wall. */
 const AREA_SLACK = 0.05;
+/** No wrong outline is likely to come this near by chance. */
+const CLOSE_FIT = 0.02;
+/** In metres. */
+const HALF_A_WALL = 0.07;
 
 const isName = ({ text }: Lettering) =>
   WORD.test(text) &&
@@ -80,22 +86,23 @@ function hasSeveralNames(inside: readonly Lettering[]): boolean {
   );
 }
 
-/** How far, as a share, a printed area is from a measured one in square metres, beyond its own rounding. */
-function misfit([, digits, unit]: RegExpExecArray, area: number): number {
+/** How far, as a share, a printed area is from a measured one in square metres: at least and at most, given its rounding. */
+function misfit([, digits, unit]: RegExpExecArray, area: number) {
   const isMetric = /^m/i.test(unit);
   const value = Number(
     isMetric ? digits.replace(',', '.') : digits.replace(/,/g, ''),
   );
   const each = isMetric ? 1 : toBase({ value: 1, unit: 'ft' }) ** 2;
   const rounding = Number.isInteger(value) ? each : 0;
-  return (Math.abs(value * each - area) - rounding) / area;
+  const gap = Math.abs(value * each - area);
+  return { least: (gap - rounding) / area, most: (gap + rounding) / area };
 }
 
 /** The name that is printed in an outline, and whether a printed area or a second room's name speaks against that outline. */
 export function readRoomLabel(
   lettering: readonly Lettering[],
   outline: readonly SheetPoint[],
-  area: number,
+  { area, perimeter }: Pick<Outline, 'area' | 'perimeter'>,
 ) {
   const around = boxAround(outline);
   const level = lettering.filter(
@@ -108,14 +115,25 @@ export function readRoomLabel(
   });
   const printed = inside.flatMap(line => {
     const match = PRINTED_AREA.exec(line.text);
-    return match ? [{ line, fits: misfit(match, area) < AREA_SLACK }] : [];
+    return match ? [{ line, match }] : [];
   });
-  const fitting = printed.find(({ fits }) => fits);
+  const fitting = printed.find(
+    ({ match }) => misfit(match, area).least < AREA_SLACK,
+  );
+  // House plans that print a room's size give its area to the middle of its walls.
+  const fitsGross = printed.some(
+    ({ line, match }) =>
+      misfit(match, area + perimeter * HALF_A_WALL).least < AREA_SLACK &&
+      stackAround(line, inside).some(({ text }) => PRINTED_SIZE.test(text)),
+  );
   return {
     name:
       (fitting && nameAmong(stackAround(fitting.line, inside))) ||
       nameAmong(inside),
     hasItsArea: !!fitting,
-    disagrees: !fitting && (printed.length > 0 || hasSeveralNames(inside)),
+    isConfirmed: !!fitting && misfit(fitting.match, area).most < CLOSE_FIT,
+    disagrees:
+      !fitting &&
+      ((printed.length > 0 && !fitsGross) || hasSeveralNames(inside)),
   };
 }

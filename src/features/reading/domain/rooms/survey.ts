@@ -79,7 +79,7 @@ export function* surveyWalls({
   const edgesNear = indexLines(edges.filter(edge => !edge.nearPattern));
 
   const walls = graded.map(wall =>
-    isLeaf(wall, swings)
+    isLeaf(wall, swings, graded)
       ? { ...wall, points: Math.min(wall.points, LIKELY) }
       : wall,
   );

@@ -1,16 +1,29 @@
-import { endOf, type Line, type Spot } from '../lines/Line';
+import { apart, endOf, type Line, type Spot } from '../lines/Line';
 import type { Work } from '../Work';
-import { barrierOn, CERTAIN, LIKELY, type Barrier } from './Barrier';
+import {
+  barrierOn,
+  CERTAIN,
+  LIKELY,
+  NEARLY_CERTAIN,
+  type Barrier,
+} from './Barrier';
 import { withoutClutter } from './clutter';
-import { AGREEMENT, leaks, LEAST_WALLED, looksSound } from './doubts';
+import {
+  AGREEMENT,
+  isOneRoom,
+  leaks,
+  LEAST_WALLED,
+  looksSound,
+  restsOnGuess,
+} from './doubts';
 import { facesAlong } from './faces';
 import { FloorGrid, type Spill } from './FloorGrid';
 import { outlineOf, type Outline } from './outline';
 import { SIZES } from './sizes';
-import { flipped, holds, runWithin } from './Strip';
+import { flipped, holds, middleOf, runWithin } from './Strip';
 import type { Survey } from './survey';
 
-interface Asked {
+export interface Asked {
   readonly survey: Survey;
   readonly tap: Spot;
   /** Drawn by the user to close an open space. */
@@ -125,27 +138,59 @@ export function* traceRoom(asked: Asked): Work<Trace> {
   // Floor behind a slot too narrow for a room's door may lie past a break in a wall, as under a label.
   const furnished = (yield* read(asked, crowded, SIZES.widestCupboardDoor))
     .outline;
-  const isSure =
+  const agrees = (other: Outline | null) =>
+    Math.abs(shareIn(other) - 1) < AGREEMENT;
+  // A bathroom is all neck, between its fittings.
+  const hasNeck =
+    shut &&
+    shareIn(shut) <= MAIN_PART &&
+    outline.area > (2 * SIZES.widestDoor) ** 2;
+  const isSound =
     !isLeaky &&
     looksSound(survey, outline) &&
-    (!shut || shareIn(shut) > MAIN_PART) &&
-    [lenient, furnished].every(
-      other => Math.abs(shareIn(other) - 1) < AGREEMENT,
-    );
-  if (isSure) {
-    return { outline, spill, isSure, others: shut ? [shut] : [] };
+    agrees(furnished) &&
+    (isOneRoom(outline) || (!hasNeck && agrees(lenient)));
+  const sure = { outline, spill, isSure: true, others: shut ? [shut] : [] };
+  if (isSound && !restsOnGuess(outline)) {
+    return sure;
   }
-  const strict = yield* read(
-    asked,
-    survey.usual.filter(({ points }) => points > LIKELY),
-  );
+  const strict = survey.usual.filter(({ points }) => points > LIKELY);
+  const plainer = (yield* read(asked, strict)).outline;
+  // One bare doorway is a safe guess if it leads to somewhere much larger, which is no part of this room.
+  if (
+    isSound &&
+    outline.guessed.walls < SIZES.shortestWall &&
+    outline.guessed.openings < SIZES.widestDoor &&
+    (!plainer || shareIn(plainer) > 2)
+  ) {
+    return sure;
+  }
   // A guessed wall or doorway is no use if the room is as plain without it.
-  const plainer = strict.outline;
   const isPlainer =
     plainer &&
-    outline.guessed > SIZES.narrowestDoor &&
+    restsOnGuess(outline) &&
+    !restsOnGuess(plainer) &&
     plainer.corners.length <= outline.corners.length &&
     isWhole(plainer) &&
     looksSound(survey, plainer);
   return doubted(isPlainer ? plainer : outline, furnished, plainer);
+}
+
+/** A door in no good wall may be a shower's. Gives the room with each such door open, for a printed area to choose among. */
+export function* tracePastScreens(asked: Asked): Work<Outline[]> {
+  const { doors, usual } = asked.survey;
+  const outlines: (Outline | null)[] = [];
+  for (const door of doors.filter(
+    one => apart(middleOf(one), asked.tap) < 2 * SIZES.widestDoor,
+  )) {
+    const opened = usual.filter(
+      barrier =>
+        barrier.points >= NEARLY_CERTAIN ||
+        runWithin(barrier, door, 0.1) < door.length / 2,
+    );
+    if (opened.length < usual.length) {
+      outlines.push((yield* read(asked, opened)).outline);
+    }
+  }
+  return outlines.flatMap(outline => outline ?? []);
 }

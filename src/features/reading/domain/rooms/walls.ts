@@ -130,6 +130,22 @@ function doubtOdd(
   }
 }
 
+/** A scanner can thin one of a wall's lines. Its other is then a wall's line that no wall has claimed. */
+const isThinnedWall = (band: Rival, near: Near, manner: Manner) =>
+  band.body === 'hollow' &&
+  band.length > SIZES.widestDoor &&
+  isPartition(band) &&
+  !isSlender(band) &&
+  !band.patterned &&
+  band.heavierPen > Math.max(0.8 * manner.wallPen, 1.45 * manner.usualPen) &&
+  band.pen > 0.8 * manner.usualPen &&
+  !near(band, -0.05, band.thickness + 0.05).some(
+    wall =>
+      wall.points >= LIKELY &&
+      areParallel(wall, band) &&
+      touch(wall, band, 0.05),
+  );
+
 function wallOn(band: Rival): Wall {
   const { body, pen, points, length, thickness } = band;
   const isSmall =
@@ -195,6 +211,10 @@ export function* gradeWalls(
       ({ body, fill, length }) =>
         (body !== 'solid' || fill < manner.wallFill / 2) && length < 2 * LONG,
     );
+  } else {
+    standing
+      .filter(band => band.points < LIKELY && isThinnedWall(band, near, manner))
+      .forEach(band => (band.points = PROBABLE));
   }
   const held = new Set(trusted);
   const vouchers = new Set(

@@ -1,10 +1,12 @@
 import type { Drawing, SheetScale } from '../../../../shared/domain/entities';
-import type {
-  Box,
-  SheetPoint,
+import {
+  boxAround,
+  type Box,
+  type SheetPoint,
 } from '../../../../shared/domain/geometry/points';
 import { metresPerPx } from '../../../../shared/domain/quantities/measure';
 import type { Spill } from './FloorGrid';
+import { LATTICE } from './Grid';
 
 export type ScaledDrawing = Drawing & SheetScale;
 
@@ -60,12 +62,23 @@ function windowOf(
     sheet.heightPx,
     y + reachOn('bottom', last.y + last.height - y),
   );
-  const box = { x: left, y: top, width: right - left, height: bottom - top };
-  const zoom = Math.min(
+  const area = (right - left) * (bottom - top);
+  let zoom = Math.min(
     scale / Math.min(COARSEST, Math.max(FINEST, scale)),
-    Math.sqrt(STEPS[step].pixels / Math.max(1, box.width * box.height)),
     sheet.sourceType === 'image' ? MOST_ENLARGED : Infinity,
   );
+  // In steps, so that taps all over a large room read the same pixels.
+  while (area * zoom ** 2 > STEPS[step].pixels + 1) {
+    zoom *= 0.9;
+  }
+  const onLattice = (at: number, limit: number) =>
+    at < limit
+      ? Math.min(limit, (Math.round((at * zoom) / LATTICE) * LATTICE) / zoom)
+      : limit;
+  const box = boxAround([
+    [onLattice(left, sheet.widthPx), onLattice(top, sheet.heightPx)],
+    [onLattice(right, sheet.widthPx), onLattice(bottom, sheet.heightPx)],
+  ]);
   return { centre: [x, y], step, box, zoom };
 }
 

@@ -4,17 +4,21 @@ import { drawPlan, type Pen } from '../draughtsman';
 
 const SCALE = { scaleUnitsPerPx: 1 / 36, scaleUnit: 'ft' } as const;
 
-/** There are 18 points to the foot, and the bedroom is 12 ft square, from 100 to 316 each way. */
-async function bedroomIn(draw: (pen: Pen) => void) {
+async function roomIn(draw: (pen: Pen) => void) {
   const open = await drawPlan([640, 560], draw);
-  const answer = await new RoomFinder({
-    ...open.sheet,
-    ...SCALE,
-  }).find(open, [440, 440]);
+  const answer = await new RoomFinder({ ...open.sheet, ...SCALE }).find(
+    open,
+    [440, 440],
+  );
   if (typeof answer === 'string') {
     throw new Error(`No room: ${answer}`);
   }
-  const { outline } = answer;
+  return answer;
+}
+
+/** There are 18 points to the foot, and the bedroom is 12 ft square, from 100 to 316 each way. */
+async function bedroomIn(draw: (pen: Pen) => void) {
+  const { outline } = await roomIn(draw);
   return {
     share: (shapeArea(outline) * SCALE.scaleUnitsPerPx ** 2) / 144,
     corners: outline.points.length,
@@ -145,7 +149,9 @@ test('a long room is read again only as widely as its floor reaches', async () =
     [1144, 1240],
   );
   expect(room).toMatchObject({ isSure: true });
-  const [first, second] = readPixels.mock.calls.map(([, { width }]) => width);
+  const [first, second] = new Set(
+    readPixels.mock.calls.map(([, { width }]) => width),
+  );
   expect(second).toBeLessThan(first / 2);
 });
 
@@ -153,6 +159,120 @@ test('black ducts over a building in halftone do not part a room', async () => {
   const room = await bedroomIn(pen => {
     pen.path(SHELL + BEDROOM + NEXT_DOOR + BELOW, { width: 2.4, grey: 0.67 });
     pen.path('M160 180H500v9H160ZM360 189V420h9V189', { width: 1.6 });
+  });
+  expect(room).toMatchObject(WHOLE);
+});
+
+test('every tap in a room gives one outline', async () => {
+  const open = await drawPlan([1400, 1400], pen => {
+    const place = { at: [500, 500], turn: 3 } as const;
+    pen.path(
+      `${SHELL}M100 100V316H200v-2H316V190h-2V100Z${NEXT_DOOR}${BELOW}`,
+      { ...WALLS['two-line'], ...place },
+    );
+  });
+  const areas = [];
+  for (const step of [0, 59, 203]) {
+    const answer = await new RoomFinder({ ...open.sheet, ...SCALE }).find(
+      open,
+      [1300 + step, 1500 - step],
+    );
+    areas.push(
+      typeof answer === 'string' ? 0 : shapeArea(answer.outline) / 36 ** 2,
+    );
+  }
+  expect(areas[0]).toBeCloseTo(143, -0.5);
+  expect(areas).toEqual(Array(3).fill(expect.closeTo(areas[0], 3)));
+});
+
+test('a wall with one line thinned, as by a scanner, still parts two rooms', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(`${SHELL}M100 100V316H540V100ZM100 323V450H540V323Z`, {
+      width: 1.6,
+    });
+    pen.path('M316 100V316', { width: 0.75 });
+    pen.path('M326 100V316', { width: 1.7 });
+    pen.path('M60 40V500M40 60H600M580 40V500M40 520H600', { width: 0.4 });
+  });
+  expect(room).toMatchObject(WHOLE);
+});
+
+test.each([0, 0.18])(
+  'a face drawn as two lines that touch is one face, %d pt along',
+  async shift => {
+    const room = await bedroomIn(pen => {
+      pen.path(`${SHELL}M100 100V316H540V100ZM100 323V450H540V323Z`, {
+        width: 2.2,
+      });
+      pen.path('M315.3 100V316M316.7 100V316M322.3 100V316M323.7 100V316', {
+        width: 1.15,
+        at: [shift, 0],
+      });
+    });
+    expect(room).toMatchObject(WHOLE);
+  },
+);
+
+const WITH_DOORWAY = `${SHELL}M100 100V316H140v7H100V450H316V323H185v-7H316V100Z${NEXT_DOOR}`;
+
+test("a door's leaf and the shelf beside it make no wall", async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(WITH_DOORWAY, { width: 1.2 });
+    pen.path('M131 316v-43M138 316v-45', { width: 1.2 });
+    pen.path('M140.5 316v-45A45 45 0 0 1 185.5 316M60 40V500M40 60H600');
+  });
+  expect(room).toEqual({ ...WHOLE, doorways: 1 });
+});
+
+test("a shower's cross is no folding door", async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(
+      `${SHELL}M100 100V193H316V100ZM100 200V316H316V200Z${NEXT_DOOR}M100 323V450H236V323ZM243 323V450H316V323Z`,
+      WALLS.black,
+    );
+    pen.path('M241 314l21 -21l-21 -21M270 285l14 -14M270 301l14 14');
+  });
+  expect(room).toEqual({
+    ...WHOLE,
+    share: expect.closeTo(116 / 216, 1.5),
+    doorways: 0,
+  });
+});
+
+test('a printed area takes in the shower behind its screen', async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(`${SHELL}${BEDROOM}${NEXT_DOOR}${BELOW}`, WALLS.black);
+    pen.path('M150 200h7v116h-7Z', WALLS.black);
+    pen.path('M104 200v-46A46 46 0 0 1 150 200');
+    pen.write('142 SF', [240, 160]);
+  });
+  expect(room.share).toBeCloseTo(141.5 / 144, 2);
+});
+
+test.each([
+  ['a larger room', true, 'H540V450H323V150'],
+  ['a nook', false, 'H420V200H323V150'],
+])(
+  'with a bare doorway in its corner to %s, a room is sure: %s',
+  async (_, isSure, beyond) => {
+    const room = await roomIn(pen =>
+      pen.path(
+        `M91 91H549V459H91ZM316 150V316H100V100${beyond}Z${BELOW}${isSure ? '' : 'M427 100H540V450H323V207H427Z'}`,
+        WALLS['two-line'],
+      ),
+    );
+    expect(room.isSure).toBe(isSure);
+    expect(room.outline.points).toHaveLength(4);
+  },
+);
+
+test("a dimension in line with a filled wall's insulation is no wall", async () => {
+  const room = await bedroomIn(pen => {
+    pen.path(SHELL + BEDROOM + NEXT_DOOR + BELOW, WALLS.grey);
+    pen.path(`${SHELL}${BEDROOM}${NEXT_DOOR}${BELOW}M307 100V450`, {
+      width: 0.7,
+    });
+    pen.path(`M307 324${'l9 3l-9 3'.repeat(21)}`);
   });
   expect(room).toMatchObject(WHOLE);
 });

@@ -224,7 +224,7 @@ describe('the label in a room of 20 m²', () => {
         [100, 100],
         [0, 100],
       ],
-      20,
+      { area: 20, perimeter: 18 },
     );
 
   test('joins a stacked name and number, and leaves out codes and sizes', () => {
@@ -241,6 +241,20 @@ describe('the label in a room of 20 m²', () => {
       name: 'PATIENT ROOM 137',
       disagrees: false,
     });
+  });
+
+  test('may give the area to the middle of the walls, under a printed size', () => {
+    expect(read(['232 SQ FT', 45]).disagrees).toBe(true);
+    expect(read([`13'-1" X 16'-5"`, 40], ['232 SQ FT', 45])).toMatchObject({
+      disagrees: false,
+      isConfirmed: false,
+    });
+  });
+
+  test('confirms the outline only if its area fits closely', () => {
+    expect(read(['20,14 m²', 40]).isConfirmed).toBe(true);
+    expect(read(['20 m²', 40]).isConfirmed).toBe(false);
+    expect(read(['20,70 m²', 40]).isConfirmed).toBe(false);
   });
 
   test.each([
